@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import { createContext, use } from 'react';
+import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+
+import { formatFullDate, getTodayDate, type DateRange } from '@/lib/format/dates';
+
+import { Pressable } from './pressable';
+import { COMPACT_FONT_SCALE, Text } from './text';
+
+export type CalendarDayState = {
+  selectedDates: readonly string[];
+  range?: DateRange;
+  unavailableDates?: readonly string[];
+  minDate?: string;
+  maxDate?: string;
+  onDatePress?: (date: string) => void;
+};
+
+/** The library memoises its day cells, so the selection reaches them through context. */
+export const CalendarDayContext = createContext<CalendarDayState>({ selectedDates: [] });
+
+export function CalendarDay({ date: dateData }: { date?: DateData }) {
+  const { selectedDates, range, unavailableDates, minDate, maxDate, onDatePress } = use(CalendarDayContext);
+  if (!dateData) return null;
+
+  const date = dateData.dateString;
+  const isSelected = selectedDates.includes(date);
+  const isInRange = range !== undefined && date >= range.startDate && date <= range.endDate;
+  const isUnavailable = unavailableDates?.includes(date) ?? false;
+  const isDisabled = isUnavailable || date < (minDate ?? date) || date > (maxDate ?? date);
+  return (
+    <Pressable
+      role={onDatePress ? 'button' : undefined}
+      aria-label={isUnavailable ? `${formatFullDate(date)}, unavailable` : formatFullDate(date)}
+      aria-selected={isSelected || isInRange}
+      disabled={isDisabled}
+      onPress={() => onDatePress?.(date)}
+      className="h-11 w-full py-1"
+    >
+      <View
+        className={clsx(
+          'flex-1',
+          isInRange && 'bg-primary/12',
+          date === range?.startDate && 'rounded-l-[10px]',
+          date === range?.endDate && 'rounded-r-[10px]',
+        )}
+      >
+        <View
+          className={clsx('flex-1 items-center justify-center rounded-[10px]', isSelected && 'bg-primary')}
+        >
+          <Text
+            variant="label"
+            weight={isSelected ? 'bold' : 'medium'}
+            tone={isSelected ? 'onPrimary' : 'default'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className={clsx(isUnavailable && 'line-through')}
+          >
+            {dateData.day}
+          </Text>
+          {date === getTodayDate() && <View className="absolute bottom-0.5 h-1 w-1 rounded-full bg-accent" />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

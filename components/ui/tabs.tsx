@@ -1,0 +1,113 @@
+import { clsx } from 'clsx';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { formatCompactCount } from '@/lib/format/counts';
+
+import { Pressable } from './pressable';
+import { COMPACT_FONT_SCALE, Text } from './text';
+
+const PRECEDING_TAB_WIDTH = 96;
+
+export type TabOption<Value> = { value: Value; label: string; count?: number };
+
+type TabsProps<Value> = {
+  options: readonly TabOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+};
+
+function TabLabel({ option, isSelected }: { option: TabOption<string>; isSelected: boolean }) {
+  return (
+    <Text
+      variant="label"
+      tone={isSelected ? 'default' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {option.label}
+      {option.count !== undefined && (
+        <Text weight="medium" tone="muted">{` ${formatCompactCount(option.count)}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+/** Two to four views of one screen. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  className,
+}: TabsProps<Value>) {
+  return (
+    <View role="tablist" className={clsx('flex-row rounded-input bg-surface-muted', className)}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className={clsx('min-h-11 p-[3px]', options.length > 2 ? 'shrink grow' : 'flex-1')}
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[10px] border px-2',
+                isSelected ? 'border-border bg-surface' : 'border-transparent',
+              )}
+            >
+              <TabLabel option={option} isSelected={isSelected} />
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Underlined tabs that span the screen's width and scroll the selected one into view. */
+export function Tabs<Value extends string>({ options, value, onChange, className }: TabsProps<Value>) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - PRECEDING_TAB_WIDTH, 0) });
+  }, [selectedOffset]);
+
+  return (
+    <View role="tablist" className={clsx('border-b border-border', className)}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-1"
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+              }
+              className="min-h-11 justify-center px-3"
+            >
+              <TabLabel option={option} isSelected={isSelected} />
+              {isSelected && (
+                <View className="absolute bottom-0 left-3 right-3 h-[3px] rounded-full bg-primary" />
+              )}
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
