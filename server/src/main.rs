@@ -1,1 +1,61 @@
-fn main(){}
+use std::sync::Arc;
+
+use clap::{Args, Parser};
+use setfolk::{
+    clock::SystemClock,
+    config::Config,
+    logging::initialize_logging,
+    mail::SmtpMailer,
+    openapi::build_openapi_document,
+    server::{Dependencies, Listeners, start_server},
+    wallet::BankTransferProvider,
+};
+
+/// The Setfolk server.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Migrates the database, then serves the API and runs background jobs.
+    Serve(Box<ServeArguments>),
+    /// Prints the OpenAPI document.
+    PrintOpenapi,
+}
+
+#[derive(Args)]
+struct ServeArguments {
+    #[command(flatten)]
+    config: Config,
+
+    /// For example smtps://user:password@smtp.example.com.
+    #[arg(long, env, hide_env_values = true)]
+    smtp_url: String,
+
+    /// The bank account to which users send top-ups, as they should read it.
+    #[arg(long, env)]
+    bank_transfer_details: String,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    initialize_logging("info,sqlx=warn");
+    match Command::parse() {
+        Command::Serve(arguments) => serve(*arguments).await,
+        Command::PrintOpenapi => {
+            println!("{:#}", build_openapi_document()?);
+            Ok(())
+        }
+    }
+}
+
+async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
+    let ServeArguments { config, smtp_url, bank_transfer_details } = arguments;
+    let dependencies = Dependencies {
+        clock: Arc::new(SystemClock),
+        mailer: Arc::new(SmtpMailer::new(&smtp_url, config.mail_from.clone())?),
+        top_up_provider: Arc::new(BankTransferProvider::new(bank_transfer_details)),
+        extra_routes: Arc::new(|_| {}),
+        response_headers: Vec::new(),
+    };
+    let listeners = Listeners::bind(&config)?;
+    start_server(config, listeners, dependencies).await?.run_until_signal().await
+}

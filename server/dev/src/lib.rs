@@ -1,0 +1,32 @@
+//! Stand-ins and routes for development and tests. The production binary contains none of this.
+
+mod clock;
+mod mailer;
+mod routes;
+mod top_up_provider;
+
+use std::sync::Arc;
+
+pub use clock::AdjustableClock;
+pub use mailer::CapturingMailer;
+use setfolk::server::Dependencies;
+pub use top_up_provider::FakeTopUpProvider;
+
+/// The browser preview is served from another origin.
+const CORS_HEADERS: [(&str, &str); 5] = [
+    ("Access-Control-Allow-Origin", "*"),
+    ("Access-Control-Allow-Methods", "*"),
+    ("Access-Control-Allow-Headers", "Authorization, *"),
+    ("Access-Control-Expose-Headers", "*"),
+    ("Access-Control-Max-Age", "7200"),
+];
+
+pub fn create_dev_dependencies(clock: Arc<AdjustableClock>, mailer: Arc<CapturingMailer>) -> Dependencies {
+    Dependencies {
+        clock: clock.clone(),
+        mailer: mailer.clone(),
+        top_up_provider: Arc::new(FakeTopUpProvider),
+        extra_routes: Arc::new(move |config| routes::configure_routes(config, clock.clone(), mailer.clone())),
+        response_headers: CORS_HEADERS.to_vec(),
+    }
+}

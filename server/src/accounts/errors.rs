@@ -1,0 +1,15 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::error::ErrorCode;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum AccountErrorCode {
+    InvalidCredentials,
+    EmailNotConfirmed,
+    InvalidCode,
+    IncorrectPassword,
+}
+
+impl ErrorCode for AccountErrorCode {}

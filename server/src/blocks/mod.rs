@@ -1,0 +1,5 @@
+//! Blocking a user, with its effects on other features.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

@@ -1,0 +1,5 @@
+//! The home feed.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

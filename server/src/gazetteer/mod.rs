@@ -1,0 +1,9 @@
+//! Cities and addresses.
+
+mod cities;
+
+pub use cities::{City, get_city};
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

@@ -1,0 +1,12 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::error::ErrorCode;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ListingErrorCode {
+    ListingUnavailable,
+}
+
+impl ErrorCode for ListingErrorCode {}

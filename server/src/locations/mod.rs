@@ -1,0 +1,9 @@
+//! Shooting locations.
+
+mod errors;
+
+pub use errors::LocationErrorCode;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

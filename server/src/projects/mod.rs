@@ -1,0 +1,9 @@
+//! Projects, their script breakdown, budget and credits.
+
+mod errors;
+
+pub use errors::ProjectErrorCode;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

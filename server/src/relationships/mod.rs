@@ -1,0 +1,9 @@
+//! Follows and connections.
+
+mod errors;
+
+pub use errors::RelationshipErrorCode;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

@@ -1,0 +1,1 @@
+//! Reads the scenes and characters of a screenplay.

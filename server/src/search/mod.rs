@@ -1,0 +1,5 @@
+//! Search across every area.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

@@ -1,0 +1,176 @@
+//! Starts and stops the HTTP server and the background workers.
+
+use std::{
+    net::{SocketAddr, TcpListener},
+    sync::Arc,
+};
+
+use actix_web::{
+    App, HttpRequest, HttpResponse, HttpServer,
+    middleware::{DefaultHeaders, from_fn},
+    web::{self, Data, PathConfig},
+};
+use anyhow::Context;
+use tokio::task::JoinHandle;
+use tokio_util::sync::CancellationToken;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::{
+    clock::Clock,
+    config::Config,
+    database,
+    error::{ApiError, ApiResult},
+    logging::log_request,
+    mail::Mailer,
+    routes,
+    state::AppState,
+    wallet::TopUpProvider,
+    workers,
+};
+
+const WORKER_POOL_SIZE: u32 = 10;
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+
+/// Adds an entry point's own routes, ahead of the API's.
+pub type ExtraRoutes = Arc<dyn Fn(&mut web::ServiceConfig) + Send + Sync>;
+
+/// What an entry point hands to the server.
+pub struct Dependencies {
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub top_up_provider: Arc<dyn TopUpProvider>,
+    pub extra_routes: ExtraRoutes,
+    /// Headers added to every response.
+    pub response_headers: Vec<(&'static str, &'static str)>,
+}
+
+pub struct Listeners {
+    pub http: TcpListener,
+    pub socket: TcpListener,
+}
+
+impl Listeners {
+    pub fn bind(config: &Config) -> anyhow::Result<Self> {
+        let bind_port = |variable_name: &str, port: u16| {
+            TcpListener::bind(SocketAddr::new(config.http_host, port))
+                .with_context(|| format!("cannot listen on {variable_name} {port}"))
+        };
+        Ok(Self {
+            http: bind_port("HTTP_PORT", config.http_port)?,
+            socket: bind_port("SOCKET_PORT", config.socket_port)?,
+        })
+    }
+}
+
+pub struct RunningServer {
+    pub state: AppState,
+    shutdown: CancellationToken,
+    tasks: Vec<JoinHandle<anyhow::Result<()>>>,
+}
+
+impl RunningServer {
+    /// Stops accepting requests, and waits for those in progress and for running jobs.
+    pub async fn stop(mut self) -> anyhow::Result<()> {
+        self.shutdown.cancel();
+        for task in self.tasks.drain(..) {
+            task.await??;
+        }
+        Ok(())
+    }
+
+    /// Runs until SIGINT or SIGTERM, or until one of the server's tasks fails.
+    pub async fn run_until_signal(self) -> anyhow::Result<()> {
+        use tokio::signal::unix::{SignalKind, signal};
+        let mut terminate_signal = signal(SignalKind::terminate())?;
+        tokio::select! {
+            _ = tokio::signal::ctrl_c() => {}
+            _ = terminate_signal.recv() => {}
+            _ = self.shutdown.cancelled() => {}
+        }
+        tracing::info!("shutting down");
+        self.stop().await
+    }
+
+    fn spawn_task(&mut self, task: impl Future<Output = anyhow::Result<()>> + Send + 'static) {
+        let shutdown_guard = self.shutdown.clone().drop_guard();
+        self.tasks.push(tokio::spawn(async move {
+            let _shutdown_guard = shutdown_guard;
+            task.await
+        }));
+    }
+}
+
+impl Drop for RunningServer {
+    fn drop(&mut self) {
+        self.shutdown.cancel();
+    }
+}
+
+pub async fn start_server(
+    config: Config,
+    listeners: Listeners,
+    dependencies: Dependencies,
+) -> anyhow::Result<RunningServer> {
+    config.validate()?;
+    std::fs::create_dir_all(&config.media_directory).context("cannot create MEDIA_DIRECTORY")?;
+    let database_url = &config.database.database_url;
+    // A connection opened on an Actix thread dies with that thread, so the workers have their own pool.
+    let worker_pool = database::connect_pool(database_url, WORKER_POOL_SIZE).await?;
+    database::run_migrations(&worker_pool).await?;
+    let state = AppState {
+        pool: database::connect_pool(database_url, config.database.database_pool_size).await?,
+        config: Arc::new(config),
+        clock: dependencies.clock.clone(),
+        mailer: dependencies.mailer.clone(),
+        top_up_provider: dependencies.top_up_provider.clone(),
+    };
+    let worker_state = AppState { pool: worker_pool, ..state.clone() };
+
+    let shutdown = CancellationToken::new();
+    let http_server = create_http_server(state, listeners.http, dependencies, shutdown.clone())?;
+    let mut server =
+        RunningServer { state: worker_state.clone(), shutdown: shutdown.clone(), tasks: Vec::new() };
+    server.spawn_task(async move { Ok(http_server.await?) });
+    server.spawn_task(workers::run_workers(worker_state, shutdown));
+    Ok(server)
+}
+
+fn create_http_server(
+    state: AppState,
+    listener: TcpListener,
+    dependencies: Dependencies,
+    shutdown: CancellationToken,
+) -> anyhow::Result<actix_web::dev::Server> {
+    let worker_count = match state.config.http_worker_count {
+        Some(worker_count) => worker_count,
+        None => std::thread::available_parallelism()?,
+    };
+    tracing::info!(address = %listener.local_addr()?, "listening");
+    let state = Data::new(state);
+    let Dependencies { extra_routes, response_headers, .. } = dependencies;
+    let server = HttpServer::new(move || {
+        let default_headers = DefaultHeaders::new().add(("X-Content-Type-Options", "nosniff"));
+        App::new()
+            .wrap(response_headers.iter().copied().fold(default_headers, DefaultHeaders::add))
+            .wrap(from_fn(log_request))
+            .app_data(state.clone())
+            .app_data(PathConfig::default().error_handler(|_, request| create_route_error(request).into()))
+            .configure(|config| extra_routes(config))
+            .configure(|config| routes::configure_routes(&mut ServiceConfig::new(config)))
+            .default_service(web::to(reject_unknown_route))
+    });
+    Ok(server
+        .workers(worker_count.get())
+        .shutdown_signal(shutdown.cancelled_owned())
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .listen(listener)?
+        .run())
+}
+
+async fn reject_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {
+    Err(create_route_error(&request))
+}
+
+fn create_route_error(request: &HttpRequest) -> ApiError {
+    ApiError::not_found(request.method().as_str(), request.path())
+}

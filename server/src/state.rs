@@ -1,0 +1,21 @@
+use std::sync::Arc;
+
+use sqlx::PgPool;
+
+use crate::{clock::Clock, config::Config, mail::Mailer, media::MediaSigner, wallet::TopUpProvider};
+
+/// What every handler, job and timer works with.
+#[derive(Clone)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub config: Arc<Config>,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub top_up_provider: Arc<dyn TopUpProvider>,
+}
+
+impl AppState {
+    pub fn create_media_signer(&self) -> MediaSigner<'_> {
+        MediaSigner::new(&self.config, self.clock.now())
+    }
+}

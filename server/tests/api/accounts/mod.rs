@@ -1,0 +1,3 @@
+mod passwords;
+mod sessions;
+mod sign_up;

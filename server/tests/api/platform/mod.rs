@@ -1,0 +1,3 @@
+mod configuration;
+mod input;
+mod mail_delivery;

@@ -1,0 +1,136 @@
+use std::{
+    path::Path,
+    sync::Arc,
+    time::{Duration, Instant},
+};
+
+use chrono::TimeDelta;
+use clap::Parser;
+use setfolk::{
+    config::Config,
+    server::{Dependencies, Listeners, RunningServer, start_server},
+    state::AppState,
+    timers::run_due_timers,
+};
+use setfolk_dev::{AdjustableClock, CapturingMailer, create_dev_dependencies};
+use sqlx::PgPool;
+use tempfile::TempDir;
+
+use super::{ApiClient, TestDatabase};
+
+const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(20);
+/// Every test starts at this time, so that its dates can be literals.
+const START_TIME: &str = "2027-01-04T12:00:00Z";
+
+#[derive(Parser)]
+struct TestArguments {
+    #[command(flatten)]
+    config: Config,
+}
+
+pub struct TestServer {
+    /// An anonymous client.
+    pub client: ApiClient,
+    pub socket_url: String,
+    pub state: AppState,
+    pub pool: PgPool,
+    pub clock: Arc<AdjustableClock>,
+    pub mailer: Arc<CapturingMailer>,
+    pub media_directory: Arc<TempDir>,
+    // Fields drop in order, so the server stops before its database is dropped.
+    _running_server: RunningServer,
+    pub database: Arc<TestDatabase>,
+}
+
+pub async fn spawn_test_server() -> TestServer {
+    spawn_test_server_with(|_, _| {}).await
+}
+
+pub async fn spawn_test_server_with(customize: impl FnOnce(&mut Config, &mut Dependencies)) -> TestServer {
+    let clock = Arc::new(AdjustableClock::default());
+    clock.set_time(START_TIME.parse().unwrap());
+    let database = Arc::new(TestDatabase::create().await);
+    TestServer::start(database, Arc::new(TempDir::new().unwrap()), clock, Arc::default(), customize).await
+}
+
+/// The settings of a test's server, as command-line arguments. Timers run only when the test runs them.
+pub fn build_server_arguments(database_url: &str, media_directory: &Path) -> Vec<String> {
+    let settings = [
+        ("database-url", database_url),
+        ("database-pool-size", "6"),
+        ("media-directory", media_directory.to_str().unwrap()),
+        ("http-host", "127.0.0.1"),
+        ("http-port", "0"),
+        ("socket-port", "0"),
+        ("http-worker-count", "1"),
+        ("public-url", "http://127.0.0.1"),
+        ("secret-key", "test-secret-key-of-at-least-32-bytes"),
+        ("mail-from", "no-reply@setfolk.example"),
+        ("support-email", "support@setfolk.example"),
+        ("job-heartbeat-seconds", "1"),
+        ("timer-schedule", "0 0 0 29 2 *"),
+    ];
+    settings.iter().map(|(name, value)| format!("--{name}={value}")).collect()
+}
+
+impl TestServer {
+    async fn start(
+        database: Arc<TestDatabase>,
+        media_directory: Arc<TempDir>,
+        clock: Arc<AdjustableClock>,
+        mailer: Arc<CapturingMailer>,
+        customize: impl FnOnce(&mut Config, &mut Dependencies),
+    ) -> Self {
+        let arguments = build_server_arguments(&database.url, media_directory.path());
+        let mut config = TestArguments::parse_from(["test".to_owned()].into_iter().chain(arguments)).config;
+        let listeners = Listeners::bind(&config).unwrap();
+        let base_url = format!("http://{}", listeners.http.local_addr().unwrap());
+        let socket_url = format!("http://{}", listeners.socket.local_addr().unwrap());
+        config.public_url = base_url.clone();
+        let mut dependencies = create_dev_dependencies(clock.clone(), mailer.clone());
+        customize(&mut config, &mut dependencies);
+        let running_server = start_server(config, listeners, dependencies).await.unwrap();
+        Self {
+            client: ApiClient { base_url, access_token: None },
+            socket_url,
+            state: running_server.state.clone(),
+            pool: running_server.state.pool.clone(),
+            clock,
+            mailer,
+            media_directory,
+            _running_server: running_server,
+            database,
+        }
+    }
+
+    /// Starts a second server on the same database, media directory and clock.
+    pub async fn spawn_replica(&self) -> TestServer {
+        let (clock, mailer) = (self.clock.clone(), self.mailer.clone());
+        Self::start(self.database.clone(), self.media_directory.clone(), clock, mailer, |_, _| {}).await
+    }
+
+    /// Moves the clock and applies the deadlines that are then due. `self.clock.advance` only moves it.
+    pub async fn advance_clock(&self, duration: TimeDelta) {
+        self.clock.advance(duration);
+        run_due_timers(&self.state).await.unwrap();
+    }
+
+    /// Like `advance_clock`, to an RFC 3339 time.
+    pub async fn set_clock(&self, time: &str) {
+        self.clock.set_time(time.parse().unwrap());
+        run_due_timers(&self.state).await.unwrap();
+    }
+}
+
+/// Polls until `get_result` returns a value.
+pub async fn wait_until<T>(description: &str, mut get_result: impl AsyncFnMut() -> Option<T>) -> T {
+    let deadline = Instant::now() + WAIT_TIMEOUT;
+    loop {
+        if let Some(result) = get_result().await {
+            return result;
+        }
+        assert!(Instant::now() < deadline, "timeout after {WAIT_TIMEOUT:?} waiting until {description}");
+        tokio::time::sleep(POLL_INTERVAL).await;
+    }
+}
