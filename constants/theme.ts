@@ -4,7 +4,7 @@ export type ColorScheme = 'light' | 'dark';
 const FIXED_COLORS = {
   scrim: '#0A0F1C',
   onPhoto: '#FFFFFF',
-  gradientStart: '#234181',
+  gradientStart: '#1D3770',
   gradientEnd: '#0E1933',
 };
 

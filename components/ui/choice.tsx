@@ -46,6 +46,8 @@ export function Checkbox({ description, value, onChange, isDisabled, ...fieldPro
     <Field {...fieldProps} isLabelHidden>
       <Pressable
         role="checkbox"
+        aria-label={fieldProps.label}
+        accessibilityHint={description}
         aria-checked={value}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
@@ -83,6 +85,8 @@ export function RadioList<Value extends string | number>({
             <Pressable
               key={option.value}
               role="radio"
+              aria-label={option.label}
+              accessibilityHint={option.description}
               aria-checked={isSelected}
               disabled={option.isDisabled}
               onPress={() => onChange(option.value)}

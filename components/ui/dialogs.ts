@@ -27,18 +27,22 @@ export type DialogRequest =
   | ({ kind: 'confirmation'; resolve: (isConfirmed: boolean) => void } & ConfirmationOptions);
 
 type DialogState = {
-  request: DialogRequest | null;
+  /** `id` is the React key that gives a follow-up dialog its own state. */
+  request: (DialogRequest & { id: number }) | null;
   /** Mounted ModalLayer ids, from the root to the topmost. */
   layerIds: string[];
 };
 
 export const useDialogStore = create<DialogState>(() => ({ request: null, layerIds: [] }));
 
+let lastRequestId = 0;
+
 /** Returns false while another dialog is open, so a double tap opens one dialog. */
 function openDialog(request: DialogRequest): boolean {
   if (useDialogStore.getState().request) return false;
   Keyboard.dismiss();
-  useDialogStore.setState({ request });
+  lastRequestId += 1;
+  useDialogStore.setState({ request: { ...request, id: lastRequestId } });
   return true;
 }
 

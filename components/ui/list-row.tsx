@@ -73,9 +73,11 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
+  // An explicit label omits the icon glyphs, but would also omit the text of `trailing`.
+  const label = trailing ? undefined : [title, subtitle, value].filter(Boolean).join(', ');
   if (!onPress) return <View className={rowClassName}>{content}</View>;
   return (
-    <Pressable onPress={() => onPress()} disabled={isDisabled} className={rowClassName}>
+    <Pressable aria-label={label} onPress={() => onPress()} disabled={isDisabled} className={rowClassName}>
       {content}
     </Pressable>
   );

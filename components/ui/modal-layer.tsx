@@ -17,7 +17,7 @@ export function useLayerRegistration(layerId: string, isEnabled = true): void {
 /** Shows the requested dialog while `layerId` is topmost: iOS presents only from the topmost view controller. */
 export function DialogOutlet({ layerId }: { layerId: string }) {
   const request = useDialogStore((state) => (state.layerIds.at(-1) === layerId ? state.request : null));
-  return request ? <DialogSheet request={request} /> : null;
+  return request ? <DialogSheet key={request.id} request={request} /> : null;
 }
 
 /** Hosts dialogs and toasts inside a modal. */
@@ -37,7 +37,7 @@ export function OverlayHost() {
   const request = useDialogStore((state) => (state.layerIds.length === 0 ? state.request : null));
   return (
     <>
-      {request && <DialogSheet request={request} />}
+      {request && <DialogSheet key={request.id} request={request} />}
       <ToastHost />
     </>
   );

@@ -8,6 +8,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { ThemeScope } from './theme-provider';
 
+// Keeps the header's back button and actions reachable.
+const HEADER_CLEARANCE = 60;
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
 
@@ -29,7 +31,6 @@ let visibleToast: ToastContent | null = null;
 function presentToast(content: ToastContent): void {
   visibleToast = content;
   Toast.show({
-    type: 'message',
     props: content,
     visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     onHide: () => {
@@ -87,5 +88,5 @@ export function ToastHost() {
     },
     [],
   );
-  return <Toast config={TOAST_CONFIG} topOffset={top + 8} />;
+  return <Toast type="message" config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { applyOpacity } from '@/constants/theme';
 import { useThemeColors, useThemeScheme } from '@/hooks/use-theme';
 
 import {
@@ -42,7 +43,12 @@ export function Artwork({ name, width = 180 }: { name: ArtworkName; width?: numb
   // Lines stay dark in both schemes, because they are drawn over gold.
   const palette =
     useThemeScheme() === 'dark'
-      ? { line: colors.onAccent, paper: colors.text, tint: colors.primary, disc: colors.gradientStart }
+      ? {
+          line: colors.onAccent,
+          paper: colors.text,
+          tint: colors.primary,
+          disc: applyOpacity(colors.info, 0.45),
+        }
       : { line: colors.primary, paper: colors.surface, tint: colors.border, disc: colors.surfaceMuted };
   const Drawing = DRAWINGS[name];
   return (
