@@ -1,0 +1,4 @@
+import type { SeedContext } from '../context';
+
+/** Creates gear and service listings. */
+export async function seedListings(context: SeedContext): Promise<void> {}

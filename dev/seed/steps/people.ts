@@ -1,0 +1,27 @@
+import { createUser } from '../../scripts/support/registration';
+import { getAccountDetails, mapConcurrently, type SeedContext } from '../context';
+import { type Handle, HANDLES, NEWCOMER_HANDLE, PEOPLE, type Person } from '../people';
+
+/** Older than anything that the later steps create. */
+const ACCOUNT_AGE = { days: 180 };
+
+async function createPerson(context: SeedContext, handle: Handle): Promise<void> {
+  const { displayName, role, accountType = 'person', cityId, avatar }: Person = PEOPLE[handle];
+  const avatarPath = avatar && (await context.getMediaPath(avatar));
+  await createUser(context.apiUrl, {
+    ...getAccountDetails(handle),
+    displayName,
+    role,
+    accountType,
+    cityId,
+    avatarPath,
+  });
+}
+
+/** Creates every account and its profile. */
+export async function seedPeople(context: SeedContext): Promise<void> {
+  await createPerson(context, NEWCOMER_HANDLE);
+  await context.setTimeAgo(ACCOUNT_AGE);
+  const handles = HANDLES.filter((handle) => handle !== NEWCOMER_HANDLE);
+  await mapConcurrently(handles, (handle) => createPerson(context, handle));
+}

@@ -1,0 +1,4 @@
+import type { SeedContext } from '../context';
+
+/** Creates promotions and ads. */
+export async function seedPromotions(context: SeedContext): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { SeedContext } from '../context';
+
+/** Creates reels, stories and demo reels. */
+export async function seedVideos(context: SeedContext): Promise<void> {}
