@@ -61,16 +61,20 @@ pub fn build_openapi_document() -> anyhow::Result<Value> {
     let mut document = serde_json::to_value(document)?;
     document["components"]["securitySchemes"] =
         json!({ "bearer": { "type": "http", "scheme": "bearer", "bearerFormat": "JWT" } });
-    add_error_responses(&mut document);
+    complete_responses(&mut document);
     reference_page_items(&mut document);
     document.sort_all_objects();
     Ok(document)
 }
 
-fn add_error_responses(document: &mut Value) {
+fn complete_responses(document: &mut Value) {
     let paths = document["paths"].as_object_mut().into_iter().flat_map(|paths| paths.values_mut());
     let operations = paths.filter_map(Value::as_object_mut).flat_map(|methods| methods.values_mut());
     for operation in operations {
+        for response in operation["responses"].as_object_mut().into_iter().flat_map(|map| map.values_mut()) {
+            // OpenAPI 3.1 requires a description, and the operation's summary already gives the detail.
+            response["description"] = json!("Success.");
+        }
         operation["responses"]["default"] = json!({
             "description": "An error.",
             "content": { "application/json": { "schema": { "$ref": "#/components/schemas/ErrorResponse" } } },
