@@ -1,9 +1,10 @@
-use std::sync::Arc;
+use std::{path::PathBuf, sync::Arc};
 
 use clap::{Args, Parser};
 use setfolk::{
     clock::SystemClock,
-    config::Config,
+    config::{Config, DatabaseConfig},
+    gazetteer::import_address_file,
     logging::initialize_logging,
     mail::SmtpMailer,
     openapi::build_openapi_document,
@@ -19,6 +20,12 @@ enum Command {
     Serve(Box<ServeArguments>),
     /// Prints the OpenAPI document.
     PrintOpenapi,
+    /// Adds the street addresses of an OpenAddresses CSV file to the gazetteer.
+    ImportAddresses {
+        csv_path: PathBuf,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
 }
 
 #[derive(Args)]
@@ -40,6 +47,7 @@ async fn main() -> anyhow::Result<()> {
     initialize_logging("info,sqlx=warn");
     match Command::parse() {
         Command::Serve(arguments) => serve(*arguments).await,
+        Command::ImportAddresses { csv_path, database } => import_address_file(&database, &csv_path).await,
         Command::PrintOpenapi => {
             println!("{:#}", build_openapi_document()?);
             Ok(())

@@ -2,6 +2,7 @@ use serde::Serialize;
 use sqlx::PgExecutor;
 use utoipa::ToSchema;
 
+use super::Point;
 use crate::error::{ApiError, ApiResult};
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -27,4 +28,17 @@ pub async fn get_city(executor: impl PgExecutor<'_>, city_id: i32) -> ApiResult<
     .fetch_optional(executor)
     .await?
     .ok_or_else(|| ApiError::invalid_field("cityId", format!("{city_id} is not a known city")))
+}
+
+/// Returns the city that `point` belongs to, or else the closest one.
+pub async fn find_nearest_city(executor: impl PgExecutor<'_>, point: Point) -> sqlx::Result<City> {
+    sqlx::query_as!(
+        City,
+        "SELECT id, name, region, country_code, latitude, longitude, time_zone
+         FROM cities WHERE id = (SELECT find_nearest_city_id($1, $2))",
+        point.latitude,
+        point.longitude,
+    )
+    .fetch_one(executor)
+    .await
 }

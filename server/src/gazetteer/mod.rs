@@ -1,9 +1,16 @@
 //! Cities and addresses.
 
+mod address_csv;
+mod address_import;
+mod address_search;
 mod cities;
+mod city_search;
+mod extract;
+mod places;
+mod routes;
 
-pub use cities::{City, get_city};
-
-use utoipa_actix_web::service_config::ServiceConfig;
-
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub use address_import::{ImportSummary, import_address_file, import_addresses};
+pub use cities::{City, find_nearest_city, get_city};
+pub use extract::{BUNDLED_EXTRACT, Extract, import_extract};
+pub use places::{Place, PlaceKind, Point};
+pub use routes::configure_routes;
