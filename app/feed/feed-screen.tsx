@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/screen';
+
+export function FeedScreen() {
+  return (
+    <Screen header="large" title="Feed">
+      {null}
+    </Screen>
+  );
+}

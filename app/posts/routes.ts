@@ -1,0 +1,9 @@
+import type { RouteDefinitions } from '@/app/navigation/route-definition';
+
+export type PostsParamList = {
+  PostDetail: { postId: string };
+  PostComposer: { groupId?: string } | undefined;
+  TagPosts: { tag: string };
+};
+
+export const postsRoutes: RouteDefinitions<PostsParamList> = {};

@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+/**
+ * Components that run in the background of every screen, such as a socket connection. They mount once a user
+ * with a profile is signed in, inside the navigation container, and unmount on sign-out.
+ */
+const HOSTS: Record<string, ComponentType> = {};
+
+export function SignedInHosts() {
+  return Object.entries(HOSTS).map(([name, Host]) => <Host key={name} />);
+}

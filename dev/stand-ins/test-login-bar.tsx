@@ -1,0 +1,41 @@
+import { ScrollView } from 'react-native';
+
+import { showErrorToast } from '@/components/error-toast';
+import { Button } from '@/components/ui/button';
+import { ThemeScope } from '@/components/ui/theme-provider';
+import { signIn } from '@/lib/api/generated';
+import { startSession } from '@/lib/auth/session';
+import { useSessionStore } from '@/lib/auth/session-store';
+
+import accounts from '../seed/accounts.json';
+
+// An automated browser takes screenshots, so it gets the bar only on request.
+const isEnabled = !navigator.webdriver || new URLSearchParams(location.search).has('testLogins');
+
+async function signInAs({ email, password }: (typeof accounts)[number]): Promise<void> {
+  const { data } = await signIn({ body: { email, password } });
+  await startSession(data);
+}
+
+/** One-tap test logins while signed out. The bar takes the place of the status bar, so it covers no control. */
+export function TestLoginBar({ height }: { height: number }) {
+  const isSignedOut = useSessionStore((state) => state.isRestored && !state.session);
+  if (!isEnabled || !isSignedOut) return null;
+  return (
+    <ThemeScope scheme="dark" className="absolute inset-x-0 top-0">
+      <ScrollView horizontal style={{ height }} contentContainerClassName="items-center gap-2 px-4">
+        {accounts.map((account) => (
+          <Button
+            key={account.handle}
+            label={`@${account.handle}`}
+            accessibilityLabel={`Sign in as ${account.handle}`}
+            icon={account.isModerator ? 'shield-checkmark-outline' : undefined}
+            variant="secondary"
+            size="small"
+            onPress={() => void signInAs(account).catch(showErrorToast)}
+          />
+        ))}
+      </ScrollView>
+    </ThemeScope>
+  );
+}

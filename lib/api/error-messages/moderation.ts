@@ -1,0 +1,3 @@
+import type { ErrorMessages } from './types';
+
+export const moderationErrorMessages: ErrorMessages = {};

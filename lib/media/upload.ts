@@ -1,0 +1,48 @@
+import type { AxiosProgressEvent } from 'axios';
+
+import type { Media } from '@/lib/api/generated';
+import { client } from '@/lib/api/generated/client.gen';
+import { getServices, type LocalFile } from '@/lib/services';
+
+export type UploadOptions = {
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress?: (progress: number) => void;
+  /** Aborting rejects with the error code `cancelled`. */
+  signal?: AbortSignal;
+};
+
+type UploadRequestOptions = {
+  body: never;
+  bodySerializer: () => FormData;
+  headers: { 'Content-Type': string };
+  timeout: number;
+  signal: AbortSignal | undefined;
+  onUploadProgress: (event: AxiosProgressEvent) => void;
+};
+
+/** Returns the options that make a generated multipart operation send `file` in the field `file`. */
+export async function createUploadRequest(
+  file: LocalFile,
+  { onProgress, signal }: UploadOptions = {},
+): Promise<UploadRequestOptions> {
+  const form = new FormData();
+  await getServices().fileStore.appendToForm(form, 'file', file);
+  return {
+    // The generated serializer would turn a phone's file reference into JSON, so the form replaces the body.
+    body: {} as never,
+    bodySerializer: () => form,
+    // Without it axios labels the body as URL-encoded on phones. The platform adds the boundary.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 0,
+    signal,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
+  };
+}
+
+export async function uploadMedia(file: LocalFile, options?: UploadOptions): Promise<Media> {
+  const { data } = await client.post<{ 200: Media }, unknown, true>({
+    url: '/media',
+    ...(await createUploadRequest(file, options)),
+  });
+  return data;
+}

@@ -1,0 +1,39 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { accountStorage } from './account-storage';
+
+const accountStores: { getState: () => object; reset: () => void; restore: () => Promise<void> | void }[] =
+  [];
+
+/**
+ * Creates a zustand store that belongs to the signed-in account: it survives a restart, is loaded before the
+ * first screen renders, and returns to `initialState` on sign-out. Call it at module level with a unique
+ * `name` and JSON state, and change the state with `setState`.
+ */
+export function createAccountStore<State extends object>(
+  name: string,
+  initialState: State,
+): UseBoundStore<StoreApi<State>> {
+  const store = create<State>()(
+    persist(() => initialState, { name, storage: createJSONStorage(() => accountStorage) }),
+  );
+  accountStores.push({
+    getState: store.getState,
+    reset: () => void store.setState(initialState, true),
+    restore: () => store.persist.rehydrate(),
+  });
+  return store;
+}
+
+export async function restoreAccountStores(): Promise<void> {
+  await Promise.all(accountStores.map((store) => store.restore()));
+}
+
+export function resetAccountStores(): void {
+  accountStores.forEach((store) => store.reset());
+}
+
+export function isMentionedInAccountStores(text: string): boolean {
+  return accountStores.some((store) => JSON.stringify(store.getState()).includes(text));
+}

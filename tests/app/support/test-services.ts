@@ -1,0 +1,28 @@
+import { AdjustableConnectivity } from '@/dev/stand-ins/adjustable-connectivity';
+import { InMemoryTokenStore } from '@/dev/stand-ins/in-memory-token-store';
+import type { Services, Tokens } from '@/lib/services';
+
+import type { FakeApi } from './fake-api';
+
+export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
+
+/** Device functions are Jest mocks: `services.mediaPicker.pickMedia.mockResolvedValue([buildPickedMedia()])`. */
+export function createTestServices(api: FakeApi, tokens: Tokens | null = TEST_TOKENS) {
+  return {
+    apiUrl: 'http://api.test',
+    httpAdapter: api.adapter,
+    connectivity: new AdjustableConnectivity(),
+    tokenStore: new InMemoryTokenStore(tokens),
+    mediaPicker: { pickMedia: jest.fn(async () => []) },
+    documentPicker: { pickDocument: jest.fn(async () => null) },
+    fileStore: {
+      appendToForm: jest.fn(async (form, fieldName, file) => form.append(fieldName, file.uri)),
+      keepFile: jest.fn(async (file) => file),
+      releaseFile: jest.fn(async () => undefined),
+      releaseUnusedFiles: jest.fn(async () => undefined),
+    },
+    fileSharing: { shareTextFile: jest.fn(async () => undefined) },
+    videoThumbnails: { createThumbnail: jest.fn(async (uri, timeMs) => `${uri}-${timeMs}.jpg`) },
+    deviceLocation: { getCurrentPosition: jest.fn(async () => ({ lat: 34.05, lng: -118.24 })) },
+  } satisfies Services;
+}
