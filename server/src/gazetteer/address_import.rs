@@ -8,11 +8,8 @@ use anyhow::{Context, ensure};
 use sqlx::PgPool;
 
 use super::address_csv::{AddressRow, Header, read_lines};
-use super::{BUNDLED_EXTRACT, import_extract};
-use crate::{
-    config::DatabaseConfig,
-    database::{connect_pool, run_migrations},
-};
+use super::prepare_gazetteer;
+use crate::{config::DatabaseConfig, database::connect_pool};
 
 const BATCH_ROW_COUNT: usize = 5_000;
 
@@ -30,9 +27,8 @@ pub struct ImportSummary {
 /// Imports the valid rows of `csv_path`, and then fails if any row was invalid.
 pub async fn import_address_file(database: &DatabaseConfig, csv_path: &Path) -> anyhow::Result<()> {
     let file = File::open(csv_path).with_context(|| format!("cannot open {}", csv_path.display()))?;
+    prepare_gazetteer(database).await?;
     let pool = connect_pool(&database.database_url, database.database_pool_size).await?;
-    run_migrations(&pool).await?;
-    import_extract(&pool, &BUNDLED_EXTRACT).await?;
     let summary = import_addresses(&pool, BufReader::new(file), &mut std::io::stdout())
         .await
         .with_context(|| format!("cannot import {}", csv_path.display()))?;

@@ -1,8 +1,14 @@
 //! Imports the extract in server/data, which dev/gazetteer builds.
 
+use std::io::Read;
+
 use flate2::read::GzDecoder;
 use sqlx::{PgConnection, PgPool};
-use std::io::Read;
+
+use crate::{
+    config::DatabaseConfig,
+    database::{connect_pool, run_migrations},
+};
 
 const COPY_CHUNK_BYTES: usize = 64 * 1024;
 
@@ -30,6 +36,15 @@ const CREATE_STAGING_TABLES: &str = "
     CREATE TEMPORARY TABLE staged_addresses (
         kind place_kind, label text, city_name text, latitude float8, longitude float8
     ) ON COMMIT DROP";
+
+/// Migrates the database and imports the bundled extract. An entry point calls it before `start_server`.
+pub async fn prepare_gazetteer(database: &DatabaseConfig) -> anyhow::Result<()> {
+    let pool = connect_pool(&database.database_url, database.database_pool_size).await?;
+    run_migrations(&pool).await?;
+    import_extract(&pool, &BUNDLED_EXTRACT).await?;
+    pool.close().await;
+    Ok(())
+}
 
 /// Imports `extract` in one transaction unless its version is already stored. Returns whether it did.
 pub async fn import_extract(pool: &PgPool, extract: &Extract<'_>) -> anyhow::Result<bool> {

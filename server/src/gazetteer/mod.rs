@@ -11,6 +11,6 @@ mod routes;
 
 pub use address_import::{ImportSummary, import_address_file, import_addresses};
 pub use cities::{City, find_nearest_city, get_city};
-pub use extract::{BUNDLED_EXTRACT, Extract, import_extract};
+pub use extract::{BUNDLED_EXTRACT, Extract, import_extract, prepare_gazetteer};
 pub use places::{Place, PlaceKind, Point};
 pub use routes::configure_routes;
