@@ -31,15 +31,19 @@ pub async fn attach_media(
     Ok(())
 }
 
-/// Stops serving the media at `expires_at`. A timer then deletes the files.
+/// Stops serving the media at `expires_at`, unless it expires earlier. A timer then deletes the files.
 pub async fn release_media(
     transaction: &mut PgConnection,
     media_keys: &[Uuid],
     expires_at: DateTime<Utc>,
 ) -> ApiResult<()> {
-    sqlx::query!("UPDATE media SET expires_at = $2 WHERE key = ANY ($1)", media_keys, expires_at)
-        .execute(transaction)
-        .await?;
+    sqlx::query!(
+        "UPDATE media SET expires_at = LEAST(expires_at, $2) WHERE key = ANY ($1)",
+        media_keys,
+        expires_at
+    )
+    .execute(transaction)
+    .await?;
     Ok(())
 }
 

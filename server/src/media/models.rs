@@ -1,5 +1,6 @@
-use serde::Serialize;
-use utoipa::ToSchema;
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
@@ -8,6 +9,17 @@ use uuid::Uuid;
 pub enum MediaKind {
     Image,
     Video,
+}
+
+/// Why a video could not be rendered. Each value is also an API error code.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "media_failure_code", rename_all = "snake_case")]
+pub enum MediaFailureCode {
+    MediaUnreadable,
+    ProcessingTimedOut,
+    StorageUnavailable,
+    InternalError,
 }
 
 /// A row of the `media_records` view. `MediaSigner` turns it into `Media`.
@@ -21,6 +33,7 @@ pub struct MediaRecord {
     pub duration_ms: Option<i32>,
     pub placeholder: String,
     pub is_ready: bool,
+    pub failure_code: Option<MediaFailureCode>,
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -38,4 +51,32 @@ pub struct Media {
     #[schema(required)]
     pub url: Option<String>,
     pub thumbnail_url: String,
+    /// Present when the video's transcoding failed, so that it will never have a `url`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub failure_code: Option<MediaFailureCode>,
+}
+
+/// Describes the multipart body in the OpenAPI document.
+#[derive(ToSchema)]
+pub struct UploadForm {
+    /// An image of up to 30 MB and 120 megapixels, or a video of up to 1 GB and 20 minutes.
+    #[schema(value_type = String, format = Binary)]
+    pub file: Vec<u8>,
+}
+
+#[derive(Clone, Copy, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum MediaVariant {
+    Display,
+    Thumbnail,
+}
+
+#[derive(Deserialize, IntoParams, Validate)]
+#[into_params(parameter_in = Query)]
+#[garde(allow_unvalidated)]
+pub struct UrlSignature {
+    /// A Unix time in seconds.
+    pub expires: i64,
+    pub signature: String,
 }
