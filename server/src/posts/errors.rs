@@ -7,6 +7,9 @@ use crate::error::ErrorCode;
 #[serde(rename_all = "snake_case")]
 pub enum PostErrorCode {
     PollClosed,
+    AlreadyVoted,
+    NotGroupMember,
+    NotPortfolioEligible,
 }
 
 impl ErrorCode for PostErrorCode {}
