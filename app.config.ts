@@ -7,7 +7,8 @@ const MICROPHONE_PERMISSION = 'Setfolk records sound with your reels, stories an
 const PHOTOS_PERMISSION = 'Setfolk lets you choose photos and videos for your profile, posts and listings.';
 const LOCATION_PERMISSION = 'Setfolk uses your location to show shooting locations and gear near you.';
 
-const { API_URL, HTTP_PORT, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Setfolk',
@@ -50,20 +51,17 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     'expo-font',
     'expo-localization',
     'expo-video',
   ],
   extra: {
-    apiUrl: API_URL,
-    developmentServerPort: HTTP_PORT ?? '8080',
+    apiUrl: process.env.API_URL,
+    developmentServerPort: process.env.HTTP_PORT ?? '8080',
     hasGoogleMapsKey: {
-      android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
-      ios: Boolean(GOOGLE_MAPS_IOS_API_KEY),
+      android: Boolean(androidGoogleMapsApiKey),
+      ios: Boolean(iosGoogleMapsApiKey),
     },
   },
 };

@@ -51,7 +51,6 @@ export type ScreenProps<Name extends keyof AppParamList> = { route: RouteProp<Ap
 
 declare global {
   // React Navigation reads the param list from this global interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends AppParamList {}

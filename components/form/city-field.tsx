@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { City } from '@/lib/api/generated';
-import { client } from '@/lib/api/generated/client.gen';
+import { searchCitiesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 /** Validates a required CityField and yields the city's id. */
 export const cityIdSchema = z
@@ -22,15 +22,7 @@ export const cityIdSchema = z
 
 function CityResults({ searchText, onSelect }: { searchText: string; onSelect: (city: City) => void }) {
   const citiesQuery = useQuery({
-    queryKey: ['cities', searchText],
-    queryFn: async ({ signal }) =>
-      (
-        await client.get<{ 200: { items: City[] } }, unknown, true>({
-          url: '/cities',
-          query: { query: searchText },
-          signal,
-        })
-      ).data,
+    ...searchCitiesOptions({ query: { query: searchText } }),
     enabled: searchText !== '',
     placeholderData: keepPreviousData,
   });

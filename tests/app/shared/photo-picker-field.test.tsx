@@ -10,6 +10,7 @@ import { PermissionDeniedError } from '@/lib/device/errors';
 import { createPhotosSchema, toPhotoItem } from '@/lib/media/photo-items';
 
 import { buildMedia, buildPickedMedia } from '../support/builders';
+import { chooseDialogAction } from '../support/dialogs';
 import { FakeApi, networkError } from '../support/fake-api';
 import { renderComponent } from '../support/render';
 
@@ -39,7 +40,7 @@ async function renderPhotoForm({ api = new FakeApi(), photos = [] } = {}) {
     await pressButton('Choose from library');
     await screen.findByLabelText(`Remove photo ${count}`);
   }
-  return { onSubmit, services, pressButton, pickPhotos };
+  return { user, onSubmit, services, pressButton, pickPhotos };
 }
 
 const waitForUploads = () => waitFor(() => expect(screen.queryAllByLabelText(/^Uploading/)).toHaveLength(0));
@@ -103,11 +104,10 @@ test('removing a photo cancels its upload', async () => {
 
 test('Make cover moves an existing photo to the front', async () => {
   const photos = ['a', 'b', 'c'].map((key) => toPhotoItem(buildMedia({ key })));
-  const { onSubmit, pressButton } = await renderPhotoForm({ photos });
+  const { user, onSubmit, pressButton } = await renderPhotoForm({ photos });
 
   await pressButton('Photo 3');
-  await pressButton('Make cover');
-  await waitFor(() => expect(screen.queryByText('Make cover')).toBeNull());
+  await chooseDialogAction(user, 'Make cover');
   await pressButton('Save');
 
   expect(onSubmit).toHaveBeenCalledWith({ photoKeys: ['c', 'a', 'b'] });

@@ -1,0 +1,16 @@
+import type { Scene } from '../scene';
+
+const scenes: Scene[] = [
+  { name: 'settings', user: 'meher', path: '/settings' },
+  { name: 'settings-offline', user: 'meher', path: '/settings', isOffline: true },
+  { name: 'change-password', user: 'meher', path: '/settings/password' },
+  { name: 'account-error', user: 'meher', path: '/feed', failingEndpoint: '/me' },
+  {
+    name: 'create-sheet',
+    user: 'meher',
+    path: '/feed',
+    actions: (page) => page.getByRole('button', { name: 'Create', exact: true }).click(),
+  },
+];
+
+export default scenes;
