@@ -13,8 +13,8 @@ export type PhotoItem = {
   uploadedAtMs: number | null;
 };
 
-// The server deletes an upload that nothing uses after a day, so an older draft uploads its files again.
-const UPLOAD_MAX_AGE_MS = 12 * 60 * 60 * 1000;
+// The server deletes an upload that nothing uses after a week, so an older draft uploads its files again.
+const UPLOAD_MAX_AGE_MS = 6 * 24 * 60 * 60 * 1000;
 
 /** Turns an entity's photo into a form value. */
 export function toPhotoItem(media: Media): PhotoItem {

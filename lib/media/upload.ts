@@ -1,7 +1,6 @@
 import type { AxiosProgressEvent } from 'axios';
 
-import type { Media } from '@/lib/api/generated';
-import { client } from '@/lib/api/generated/client.gen';
+import { type Media, uploadMedia as sendUploadRequest } from '@/lib/api/generated';
 import { getServices, type LocalFile } from '@/lib/services';
 
 export type UploadOptions = {
@@ -40,9 +39,6 @@ export async function createUploadRequest(
 }
 
 export async function uploadMedia(file: LocalFile, options?: UploadOptions): Promise<Media> {
-  const { data } = await client.post<{ 200: Media }, unknown, true>({
-    url: '/media',
-    ...(await createUploadRequest(file, options)),
-  });
+  const { data } = await sendUploadRequest(await createUploadRequest(file, options));
   return data;
 }

@@ -18,7 +18,9 @@ test('a new user signs up, confirms the email and completes onboarding', async (
 
   await page.getByRole('button', { name: 'Add a photo' }).click();
   const photoPath = await createImageFile();
-  await chooseFiles(page, page.getByRole('button', { name: 'Choose from library' }), [photoPath]);
+  await chooseFiles(page, [photoPath], () =>
+    page.getByRole('button', { name: 'Choose from library' }).click(),
+  );
   await page.getByLabel('Name').fill('Sam Rivera');
   await page.getByLabel('Handle', { exact: true }).fill(handle);
   await expect(page.getByText(`@${handle} is available.`)).toBeVisible();

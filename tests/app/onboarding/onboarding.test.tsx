@@ -5,12 +5,10 @@ import { apiError, FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
 
 function renderOnboarding(api = new FakeApi()) {
-  api
-    .on('GET /cities', buildPage([buildCity()]))
-    .on('GET /handle-availability', ({ query }) => ({
-      handle: query.handle,
-      isAvailable: query.handle !== 'lena.dp',
-    }));
+  api.on('GET /cities', buildPage([buildCity()])).on('GET /handle-availability', ({ query }) => ({
+    handle: query.handle,
+    isAvailable: query.handle !== 'lena.dp',
+  }));
   return renderScreen('Onboarding', { api, account: buildAccount({ profile: null, city: null }) });
 }
 
