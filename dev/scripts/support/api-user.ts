@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -11,7 +11,7 @@ import {
 } from 'axios';
 
 import { type Client, createClient } from '@/lib/api/generated/client';
-import { signIn } from '@/lib/api/generated/sdk.gen';
+import { signIn, uploadMedia } from '@/lib/api/generated/sdk.gen';
 import type { Media, TokenPair } from '@/lib/api/generated/types.gen';
 
 /** A third of an access token's lifetime, so that a browser given these tokens has no need to refresh them. */
@@ -73,9 +73,8 @@ export class ApiUser implements Credentials {
   }
 
   async uploadMedia(filePath: string): Promise<Media> {
-    const form = new FormData();
-    form.append('file', await openAsBlob(filePath), path.basename(filePath));
-    return (await this.client.instance.post<Media>('/media', form)).data;
+    const file = new File([await readFile(filePath)], path.basename(filePath));
+    return (await uploadMedia({ client: this.client, body: { file } })).data;
   }
 
   private async sendAuthenticatedRequest(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
