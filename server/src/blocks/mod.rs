@@ -1,5 +1,12 @@
 //! Blocking a user, with its effects on other features.
 
+mod personal_data;
+mod routes;
+
+pub use personal_data::{erase_user_data, export_user_data};
+
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(routes::block_user).service(routes::unblock_user).service(routes::list_blocked_users);
+}

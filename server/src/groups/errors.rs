@@ -7,6 +7,9 @@ use crate::error::ErrorCode;
 #[serde(rename_all = "snake_case")]
 pub enum GroupErrorCode {
     GroupMembershipRequired,
+    GroupOwnerRequired,
+    GroupOwnerCannotLeave,
+    GroupCannotBecomePublic,
 }
 
 impl ErrorCode for GroupErrorCode {}

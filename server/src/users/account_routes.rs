@@ -9,10 +9,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::{AccountType, UserErrorCode, UserRecord, UserRole, UserSummary, handle::Handle};
+use super::{AccountType, UserRecord, UserRole, UserSummary, handle::Handle};
 use crate::{
     accounts::{AuthenticatedAccount, UserStatus},
-    error::{ApiError, ApiResult, ConstraintResultExt},
+    error::{ApiResult, ConstraintResultExt},
     gazetteer::{City, get_city},
     http::{ValidJson, ValidQuery},
     media::{MediaKind, attach_media},
@@ -123,9 +123,7 @@ async fn insert_profile(state: &AppState, account_id: Uuid, request: &CreateProf
     )
     .execute(&mut *transaction)
     .await
-    .map_constraint("users_handle_unique", || {
-        ApiError::conflict(UserErrorCode::HandleTaken, format!("handle {} is taken", request.handle.0))
-    })?;
+    .map_constraint("users_handle_unique", || request.handle.create_taken_error())?;
     Ok(transaction.commit().await?)
 }
 

@@ -1,13 +1,22 @@
-//! Profiles and people search.
+//! Accounts' profiles and people search.
 
 mod account_routes;
+mod editing;
 mod errors;
 mod handle;
 mod moderator_role;
+mod person;
+mod personal_data;
+mod search;
 mod summary;
 
+pub use editing::remove_user;
 pub use errors::UserErrorCode;
+pub use handle::Handle;
 pub use moderator_role::set_moderator_role;
+pub use person::{Person, PersonRecord, PersonRow, build_people_page};
+pub use personal_data::{erase_user_data, export_user_data};
+pub use search::{PeopleFilters, begin_search_transaction, find_people, prepare_search_query};
 pub use summary::{AccountType, UserRecord, UserRole, UserSummary, get_visible_user};
 
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -16,5 +25,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(account_routes::get_account)
         .service(account_routes::create_profile)
-        .service(account_routes::get_handle_availability);
+        .service(account_routes::get_handle_availability)
+        .service(editing::update_profile)
+        .service(search::search_people);
 }
