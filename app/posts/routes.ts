@@ -4,6 +4,8 @@ export type PostsParamList = {
   PostDetail: { postId: string };
   PostComposer: { groupId?: string } | undefined;
   TagPosts: { tag: string };
+  PostLikers: { postId: string };
+  CaptionEditor: { postId: string };
 };
 
 export const postsRoutes: RouteDefinitions<PostsParamList> = {};

@@ -1,0 +1,35 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ComponentProps } from 'react';
+
+import { PaginatedList } from '@/components/paginated-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import type { Comment } from '@/lib/api/generated';
+import { listCommentsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { cursorPagination } from '@/lib/query/pagination';
+
+import { CommentRow } from './comment-row';
+
+type CommentListProps = Pick<
+  ComponentProps<typeof PaginatedList<Comment>>,
+  'header' | 'onRefresh' | 'listRef'
+> & {
+  postId: string;
+};
+
+export function CommentList({ postId, ...listProps }: CommentListProps) {
+  const commentsQuery = useInfiniteQuery({
+    ...listCommentsInfiniteOptions({ path: { postId } }),
+    ...cursorPagination,
+    select: undefined,
+  });
+  return (
+    <PaginatedList
+      query={commentsQuery}
+      renderItem={(comment) => <CommentRow comment={comment} />}
+      skeleton={<SkeletonRows count={3} />}
+      emptyState={<EmptyState title="No comments yet" message="Start the conversation." />}
+      {...listProps}
+    />
+  );
+}

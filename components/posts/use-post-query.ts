@@ -1,0 +1,27 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Post } from '@/lib/api/generated';
+import { getPostOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { findCachedPost } from '@/lib/posts/post-cache';
+import { updateCachedEntity } from '@/lib/query/cache-updates';
+
+const PROCESSING_POLL_INTERVAL_MS = 2000;
+
+/** Loads a post, starting from a list's cached copy. Polls while its video is processed, and updates the lists. */
+export function usePostQuery(postId: string): UseQueryResult<Post> {
+  const postQuery = useQuery({
+    ...getPostOptions({ path: { postId } }),
+    initialData: () => findCachedPost(postId),
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'uploading' && !state.error ? PROCESSING_POLL_INTERVAL_MS : false,
+  });
+  const fetchedPost = postQuery.isFetchedAfterMount ? postQuery.data : undefined;
+
+  useEffect(() => {
+    if (fetchedPost) updateCachedEntity<Post>(fetchedPost.id, fetchedPost);
+  }, [fetchedPost]);
+
+  return postQuery;
+}
