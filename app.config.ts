@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BACKGROUND },
     // A restored backup would bring back an account's cache and drafts without its tokens.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     [
@@ -46,6 +47,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PERMISSION,
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

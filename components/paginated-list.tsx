@@ -11,8 +11,9 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useThemeColors } from '@/hooks/use-theme';
+import { hasErrorStatus } from '@/lib/api/api-error';
 import { getErrorMessage, OFFLINE_MESSAGE } from '@/lib/api/error-messages';
-import { flattenPages, type Page } from '@/lib/query/pagination';
+import { dropLaterPages, flattenPages, type Page } from '@/lib/query/pagination';
 
 import { hasQueryFailed, QueryErrorState, type QueryStatus } from './query-error-state';
 
@@ -83,7 +84,9 @@ export function PaginatedList<Item>({
   const isOnline = useIsOnline();
   const paddingBottom = useContentBottomPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const items = useMemo(() => flattenPages(query.data), [query.data]);
+  // Cached items must not outlive the user's access to them.
+  const data = hasErrorStatus(query.error, 403, 404) ? undefined : query.data;
+  const items = useMemo(() => flattenPages(data), [data]);
   const ownRef = useRef<FlashListRef<Item>>(null);
   const ref = listRef ?? ownRef;
   useScrollToTop(ref);
@@ -91,6 +94,7 @@ export function PaginatedList<Item>({
   async function refreshList(): Promise<void> {
     if (!isOnline) return showToast(OFFLINE_MESSAGE, { tone: 'danger' });
     setIsRefreshing(true);
+    if (data) dropLaterPages(data);
     const [{ error }] = await Promise.all([query.refetch(), onRefresh?.()]).finally(() =>
       setIsRefreshing(false),
     );
@@ -113,7 +117,7 @@ export function PaginatedList<Item>({
   }
 
   function renderPlaceholder(): ReactNode {
-    if (query.data) return emptyState;
+    if (data) return emptyState;
     if (hasQueryFailed(query)) return <QueryErrorState query={query} />;
     return skeleton;
   }

@@ -34,6 +34,8 @@ export type AppForm<Input extends FieldValues, Output> = UseFormReturn<Input, un
   isSubmitting: boolean;
   /** The last failure that belongs to no field. Render it with FormError. */
   submitError: string | null;
+  /** The number of fields that block a submit the user has tried. */
+  invalidFieldCount: number;
 };
 
 /** react-hook-form with zod validation, server errors under their fields, a discard guard and a draft. */
@@ -109,5 +111,7 @@ export function useAppForm<Input extends FieldValues, Output>({
       });
   }
 
-  return { ...form, submit, isSubmitting: formState.isSubmitting, submitError };
+  const { errors, isSubmitted, isSubmitting } = formState;
+  const invalidFieldCount = isSubmitted ? Object.keys(errors).length : 0;
+  return { ...form, submit, isSubmitting, submitError, invalidFieldCount };
 }

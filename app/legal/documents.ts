@@ -73,13 +73,13 @@ export const PRIVACY: LegalDocument = {
       heading: 'What other members see',
       paragraphs: [
         'Your profile, posts, listings and reviews are visible to signed-in members, except people you block. Posts in a private group are visible to its members. Your email address is not shown.',
-        'An application and its self-tape go only to the owner of the casting call. A delivery address goes only to the other side of the order. A location shows its approximate area until a booking is paid and can no longer be cancelled for free.',
+        'An application and its self-tape go only to the owner of the casting call. A delivery address goes to the other side of the order. A location shows its approximate area until a booking is paid and can no longer be cancelled for free.',
       ],
     },
     {
       heading: 'What moderators see',
       paragraphs: [
-        'Moderators see reported content, disputed orders, bank details for transfers and the evidence you send for verification. That evidence is deleted 30 days after the decision. If a message is reported they see that message, not the rest of the conversation. Messages are not end-to-end encrypted.',
+        'Moderators see reported content, disputed orders, exact location and delivery addresses, bank details for transfers and the evidence you send for verification. That evidence is deleted 30 days after the decision. If a message is reported they see that message, not the rest of the conversation. Messages are not end-to-end encrypted.',
       ],
     },
     {

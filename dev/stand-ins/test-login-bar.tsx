@@ -1,7 +1,8 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { showErrorToast } from '@/components/error-toast';
-import { Button } from '@/components/ui/button';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-provider';
 import { signIn } from '@/lib/api/generated';
 import { startSession } from '@/lib/auth/session';
@@ -23,19 +24,20 @@ export function TestLoginBar({ height }: { height: number }) {
   if (!isEnabled || !isSignedOut) return null;
   return (
     <ThemeScope scheme="dark" className="absolute inset-x-0 top-0">
-      <ScrollView horizontal style={{ height }} contentContainerClassName="items-center gap-2 px-4">
+      <View style={{ height }} className="flex-row flex-wrap content-center justify-center gap-1 px-4">
         {accounts.map((account) => (
-          <Button
+          <Pressable
             key={account.handle}
-            label={`@${account.handle}`}
-            accessibilityLabel={`Sign in as ${account.handle}`}
-            icon={account.isModerator ? 'shield-checkmark-outline' : undefined}
-            variant="secondary"
-            size="small"
+            aria-label={`Sign in as ${account.handle}`}
             onPress={() => void signInAs(account).catch(showErrorToast)}
-          />
+            className="rounded-full bg-surface-muted px-4 py-0.5"
+          >
+            <Text variant="caption" weight="semibold" tone={account.isModerator ? 'accent' : 'default'}>
+              @{account.handle}
+            </Text>
+          </Pressable>
         ))}
-      </ScrollView>
+      </View>
     </ThemeScope>
   );
 }

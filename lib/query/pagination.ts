@@ -1,5 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import { queryClient } from './query-client';
+
 export type Page<Item> = { items: Item[]; nextCursor?: string | null };
 
 /** Spread after generated infinite options: `useInfiniteQuery({ ...listXInfiniteOptions(), ...cursorPagination })`. */
@@ -12,4 +14,13 @@ export const cursorPagination = {
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>, unknown> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function keepFirstPage<Data>({ pages, pageParams }: InfiniteData<Data>): InfiniteData<Data> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
+/** Trims the cached list whose data is `data`, because a refetch reloads every cached page, one after another. */
+export function dropLaterPages(data: InfiniteData<unknown>): void {
+  queryClient.setQueriesData({ predicate: (query) => query.state.data === data }, keepFirstPage(data));
 }

@@ -9,6 +9,7 @@ import Constants from 'expo-constants';
 
 import { accountStorage } from '@/lib/storage/account-storage';
 
+import { keepFirstPage } from './pagination';
 import { CACHE_MAX_AGE_MS, queryClient } from './query-client';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -27,9 +28,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
     ...query,
     state: {
       ...query.state,
-      data: isInfiniteData(data)
-        ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-        : data,
+      data: isInfiniteData(data) ? keepFirstPage(data) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,

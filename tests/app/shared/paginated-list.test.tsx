@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { PaginatedList } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { listLoginSessionsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { invalidateOperations } from '@/lib/query/cache-updates';
 import { cursorPagination } from '@/lib/query/pagination';
 
 import { buildPage } from '../support/builders';
@@ -20,6 +21,7 @@ function DeviceList() {
   const query = useInfiniteQuery({ ...listLoginSessionsInfiniteOptions(), ...cursorPagination });
   return (
     <PaginatedList
+      testID="list"
       query={query}
       renderItem={(device) => <Text>{device.deviceName}</Text>}
       skeleton={<SkeletonRows />}
@@ -75,4 +77,32 @@ test('a list opened offline says so and loads on reconnect', async () => {
   await act(() => services.connectivity.setOnline(true));
 
   expect(await screen.findByText('Phone')).toBeOnTheScreen();
+});
+
+test('pull to refresh reloads the first page only', async () => {
+  const api = new FakeApi().on(
+    ROUTE,
+    buildPage([PHONE], 'cursor-1'),
+    buildPage([TABLET]),
+    buildPage([PHONE], 'cursor-2'),
+    () => new Promise(() => {}),
+  );
+  await renderComponent(<DeviceList />, { api });
+  await screen.findByText('Tablet');
+
+  await act(() => screen.getByTestId('list').props.refreshControl.props.onRefresh());
+
+  await waitFor(() => expect(screen.queryByText('Tablet')).toBeNull());
+  expect(screen.getByText('Phone')).toBeOnTheScreen();
+});
+
+test('cached items disappear once access to the list is lost', async () => {
+  const api = new FakeApi().on(ROUTE, buildPage([PHONE]), apiError(403, 'forbidden'));
+  await renderComponent(<DeviceList />, { api });
+  await screen.findByText('Phone');
+
+  await act(() => invalidateOperations('listLoginSessions'));
+
+  expect(await screen.findByText("You don't have access to that.")).toBeOnTheScreen();
+  expect(screen.queryByText('Phone')).toBeNull();
 });

@@ -23,7 +23,11 @@ async function renderThenRefetch(refetchReply) {
     api: new FakeApi().on('GET /health', { status: 'ok' }, refetchReply),
   });
   await screen.findByText('ok');
-  await act(() => invalidateOperations('getHealth'));
+  await act(async () => {
+    await invalidateOperations('getHealth');
+    // Observers are notified in the next task.
+    await new Promise((resolve) => setTimeout(resolve));
+  });
 }
 
 test('an unreachable server shows the offline state', async () => {
