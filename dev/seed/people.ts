@@ -261,7 +261,9 @@ export const PEOPLE = {
 
 export type Handle = keyof typeof PEOPLE;
 
-export const HANDLES = Object.keys(PEOPLE) as Handle[];
-
 /** Joined today. No step gives this user content, so their screens show real empty states. */
 export const NEWCOMER_HANDLE: Handle = 'sam.rivera';
+
+export const ESTABLISHED_HANDLES = (Object.keys(PEOPLE) as Handle[]).filter(
+  (handle) => handle !== NEWCOMER_HANDLE,
+);

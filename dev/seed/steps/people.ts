@@ -1,6 +1,6 @@
 import { createUser } from '../../scripts/support/registration';
 import { getAccountDetails, mapConcurrently, type SeedContext } from '../context';
-import { type Handle, HANDLES, NEWCOMER_HANDLE, PEOPLE, type Person } from '../people';
+import { ESTABLISHED_HANDLES, type Handle, NEWCOMER_HANDLE, PEOPLE, type Person } from '../people';
 
 /** Older than anything that the later steps create. */
 const ACCOUNT_AGE = { days: 180 };
@@ -22,6 +22,5 @@ async function createPerson(context: SeedContext, handle: Handle): Promise<void>
 export async function seedPeople(context: SeedContext): Promise<void> {
   await createPerson(context, NEWCOMER_HANDLE);
   await context.setTimeAgo(ACCOUNT_AGE);
-  const handles = HANDLES.filter((handle) => handle !== NEWCOMER_HANDLE);
-  await mapConcurrently(handles, (handle) => createPerson(context, handle));
+  await mapConcurrently(ESTABLISHED_HANDLES, (handle) => createPerson(context, handle));
 }
