@@ -1,4 +1,4 @@
-//! Starts and stops the HTTP server and the background workers.
+//! Starts and stops the HTTP server, the Socket.IO server and the background workers.
 
 use std::{
     net::{SocketAddr, TcpListener},
@@ -16,6 +16,7 @@ use tokio_util::sync::CancellationToken;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
+    chat::SocketServer,
     clock::Clock,
     config::Config,
     database,
@@ -29,6 +30,7 @@ use crate::{
 };
 
 const WORKER_POOL_SIZE: u32 = 10;
+const SOCKET_POOL_SIZE: u32 = 8;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
 
 /// Adds an entry point's own routes, ahead of the API's.
@@ -113,7 +115,7 @@ pub async fn start_server(
 ) -> anyhow::Result<RunningServer> {
     config.validate()?;
     std::fs::create_dir_all(&config.media_directory).context("cannot create MEDIA_DIRECTORY")?;
-    let database_url = &config.database.database_url;
+    let database_url = &config.database.database_url.clone();
     // A connection opened on an Actix thread dies with that thread, so the workers have their own pool.
     let worker_pool = database::connect_pool(database_url, WORKER_POOL_SIZE).await?;
     database::run_migrations(&worker_pool).await?;
@@ -125,12 +127,16 @@ pub async fn start_server(
         top_up_provider: dependencies.top_up_provider.clone(),
     };
     let worker_state = AppState { pool: worker_pool, ..state.clone() };
+    let socket_pool = database::connect_pool(database_url, SOCKET_POOL_SIZE).await?;
+    let socket_state = AppState { pool: socket_pool, ..state.clone() };
+    let socket_server = SocketServer::create(socket_state, listeners.socket).await?;
 
     let shutdown = CancellationToken::new();
     let http_server = create_http_server(state, listeners.http, dependencies, shutdown.clone())?;
     let mut server =
         RunningServer { state: worker_state.clone(), shutdown: shutdown.clone(), tasks: Vec::new() };
     server.spawn_task(async move { Ok(http_server.await?) });
+    server.spawn_task(socket_server.run(shutdown.clone()));
     server.spawn_task(workers::run_workers(worker_state, shutdown));
     Ok(server)
 }

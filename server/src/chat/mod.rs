@@ -1,14 +1,27 @@
-//! Private messages.
+//! Private messages, and the Socket.IO server that delivers them.
 
 mod errors;
+mod messages;
+mod models;
+pub mod personal_data;
+mod routes;
+mod shared_cards;
+mod socket;
+mod threads;
+mod writer;
 
 pub use errors::ChatErrorCode;
+pub use messages::{get_message, remove_message};
+pub use models::MessageRecord;
+pub use socket::{SocketSchemas, SocketServer};
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
-
-/// The payloads of Socket.IO events, which no HTTP operation mentions.
-#[derive(utoipa::OpenApi)]
-#[openapi(components(schemas()))]
-pub struct SocketSchemas;
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(routes::list_threads)
+        .service(routes::get_unread_thread_count)
+        .service(routes::get_thread)
+        .service(routes::update_thread)
+        .service(routes::list_messages);
+}
