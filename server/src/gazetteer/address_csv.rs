@@ -1,8 +1,10 @@
 //! Reads an OpenAddresses CSV one line at a time, so that a damaged row cannot affect the next.
 
 use std::io::{self, BufRead};
+use std::sync::LazyLock;
 
 use anyhow::{Context, bail};
+use regex::Regex;
 use unicode_normalization::UnicodeNormalization;
 
 use super::Point;
@@ -11,6 +13,10 @@ const DELIMITERS: [u8; 4] = *b",;\t|";
 const REQUIRED_COLUMNS: [&str; 4] = ["LON", "LAT", "NUMBER", "STREET"];
 const MAX_HEADER_LINE_NUMBER: usize = 20;
 const MAX_FIELD_BYTES: usize = 200;
+
+/// "10117.0" or "10,117".
+static FORMATTED_INTEGER: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"^(?:(\d+)[.,]0|(\d{2,3})[.,](\d{3}))$").expect("the pattern is valid"));
 
 pub struct AddressRow {
     pub point: Point,
@@ -87,12 +93,12 @@ impl Header {
                 longitude: parse_degrees("LON", &get_field("LON")?, 180.0)?,
                 latitude: parse_degrees("LAT", &get_field("LAT")?, 90.0)?,
             },
-            number: get_field("NUMBER")?,
+            number: get_field("NUMBER")?.trim_end_matches(".0").to_owned(),
             street: get_field("STREET")?,
             unit: get_field("UNIT")?,
             city: get_field("CITY")?,
             region: get_field("REGION")?,
-            postcode: get_field("POSTCODE")?,
+            postcode: restore_postcode(&get_field("POSTCODE")?),
         };
         if row.street.is_empty() {
             bail!("STREET is empty");
@@ -121,6 +127,11 @@ fn validate_field(column_name: &str, value: &str) -> anyhow::Result<String> {
         bail!("{column_name} ({value:?}) contains a control character");
     }
     Ok(value.to_owned())
+}
+
+/// Restores a postcode that a spreadsheet treated as a quantity.
+fn restore_postcode(value: &str) -> String {
+    FORMATTED_INTEGER.replace(value, "$1$2$3").into_owned()
 }
 
 /// A comma is always a decimal comma: degrees have no thousands.

@@ -42,6 +42,8 @@ async fn spreadsheet_exports_give_the_same_address() {
 
     for variant in [
         csv.clone(),
+        csv.replace(",4,", ",4.0,").replace("10115", "10115.0"),
+        csv.replace("10115", "\"10,115\""),
         format!("\u{feff}{}", csv.replace('\n', "\r\n")),
         csv.replace('\n', "\r"),
         csv.replace(',', ";").replace('.', ","),
