@@ -4,6 +4,7 @@ pub mod accounts;
 pub mod ads;
 pub mod blocks;
 pub mod casting;
+pub mod catalog;
 pub mod chat;
 pub mod clock;
 pub mod config;

@@ -45,6 +45,7 @@ pub enum ErrorCode {
     Verification(crate::verification::VerificationErrorCode),
     Report(crate::reports::ReportErrorCode),
     Wallet(crate::wallet::WalletErrorCode),
+    Catalog(crate::catalog::CatalogErrorCode),
     Listing(crate::listings::ListingErrorCode),
     Location(crate::locations::LocationErrorCode),
     Order(crate::orders::OrderErrorCode),

@@ -1,0 +1,16 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::error::ErrorCode;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum CatalogErrorCode {
+    AmountTooLarge,
+    DatesInPast,
+    DatesUnavailable,
+    ItemChanged,
+    OwnItem,
+}
+
+impl ErrorCode for CatalogErrorCode {}

@@ -1,0 +1,39 @@
+//! What listings and locations share: content, approval, availability, pricing and ratings.
+
+mod approval;
+mod availability;
+mod dates;
+mod editing;
+mod errors;
+mod models;
+mod personal_data;
+mod pricing;
+mod queries;
+mod ratings;
+mod routes;
+
+pub use approval::{list_pending_items, remove_item};
+pub use availability::{
+    AvailabilityCalendar, check_dates_available, free_dates, load_calendar, reserve_dates,
+};
+pub use dates::{DateRange, get_local_date};
+pub use editing::{ItemContent, insert_item, update_item};
+pub use errors::CatalogErrorCode;
+pub use models::{
+    CatalogItem, CatalogItemRecord, CatalogItemType, CatalogStatus, CatalogSummary, CatalogSummaryRecord,
+};
+pub use personal_data::{erase_owned_items, export_owned_items};
+pub use pricing::{MAX_AMOUNT_MINOR, Quote, calculate_fee, calculate_quote, quote_order};
+pub use queries::{OrderableItem, get_visible_item, lock_item, lock_orderable_item};
+pub use ratings::{add_item_rating, add_user_rating, calculate_rating_average};
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(routes::get_catalog_quote)
+        .service(routes::get_catalog_calendar)
+        .service(routes::archive_catalog_item)
+        .service(routes::restore_catalog_item)
+        .service(approval::decide_catalog_item);
+}
