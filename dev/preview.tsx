@@ -6,6 +6,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 import { createApp } from '@/app/create-app';
 
 import { createBrowserServices } from './stand-ins/browser-services';
+import { adaptHistoryToMetro } from './stand-ins/metro-history';
 import { TestLoginBar } from './stand-ins/test-login-bar';
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -19,10 +20,9 @@ function PhoneSafeArea({ children }: { children: ReactNode }) {
   );
 }
 
-// Metro serves the preview at /index.html, which is not one of the app's links.
-if (location.pathname === '/index.html') history.replaceState(null, '', `/${location.search}`);
-
-const App = createApp(createBrowserServices(), PhoneSafeArea);
+const services = createBrowserServices();
+adaptHistoryToMetro();
+const App = createApp(services, PhoneSafeArea);
 
 function Preview() {
   return (
