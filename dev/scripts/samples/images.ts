@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
+import { createPost, followUser, listFeed } from '@/lib/api/generated/sdk.gen';
+
 import { readCommandOutput } from '../support/processes';
 import { createUser } from '../support/registration';
 import {
@@ -54,12 +56,17 @@ async function checkServedImage(servedPath: string, original: PhoneFile): Promis
 const suite: SampleSuite = {
   subdirectory: 'phone-files',
   async createCases(directory, apiUrl) {
-    const author = await createUser(apiUrl);
+    const [author, follower] = await Promise.all([createUser(apiUrl), createUser(apiUrl)]);
+    await followUser({ client: follower.client, path: { userId: author.id } });
     const images = readPhoneFileManifest(directory).filter((file) => file.durationSeconds === undefined);
     return images.map((image) => ({
       name: path.basename(image.filePath),
       async run() {
-        const media = await author.uploadMedia(image.filePath);
+        const { key } = await author.uploadMedia(image.filePath);
+        await createPost({ client: author.client, body: { kind: 'post', mediaKeys: [key] } });
+        const { data: feed } = await listFeed({ client: follower.client });
+        const media = feed.items[0]?.media[0];
+        assert.ok(media?.key === key, `The follower's feed does not start with media ${key}`);
         assertAspectRatio(media, image);
         for (const url of [media.url!, media.thumbnailUrl]) {
           await inspectDownload(url, (servedPath) => checkServedImage(servedPath, image));

@@ -1,3 +1,5 @@
+import { updateProfile } from '@/lib/api/generated/sdk.gen';
+
 import { createUser } from '../../scripts/support/registration';
 import { getAccountDetails, mapConcurrently, type SeedContext } from '../context';
 import { ESTABLISHED_HANDLES, type Handle, NEWCOMER_HANDLE, PEOPLE, type Person } from '../people';
@@ -6,15 +8,13 @@ import { ESTABLISHED_HANDLES, type Handle, NEWCOMER_HANDLE, PEOPLE, type Person 
 const ACCOUNT_AGE = { days: 180 };
 
 async function createPerson(context: SeedContext, handle: Handle): Promise<void> {
-  const { displayName, role, accountType = 'person', cityId, avatar }: Person = PEOPLE[handle];
-  const avatarPath = avatar && (await context.getMediaPath(avatar));
-  await createUser(context.apiUrl, {
-    ...getAccountDetails(handle),
-    displayName,
-    role,
-    accountType,
-    cityId,
-    avatarPath,
+  const { avatar, accountType = 'person', ...profile }: Person = PEOPLE[handle];
+  const { displayName, role, cityId } = profile;
+  await createUser(context.apiUrl, { ...getAccountDetails(handle), displayName, role, accountType, cityId });
+  const avatarKey = avatar && (await context.uploadMedia(handle, avatar));
+  await updateProfile({
+    client: context.getUser(handle).client,
+    body: { bio: '', skills: [], disciplines: [], languages: [], ...profile, handle, accountType, avatarKey },
   });
 }
 
