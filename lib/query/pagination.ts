@@ -9,6 +9,8 @@ export const cursorPagination = {
   // The generated query function merges an object into the request, so {} asks for the first page. Its type
   // would demand each operation's path parameters again.
   initialPageParam: {} as never,
+  // The generated options' `select` type has an unresolved generic that would become the type of `data`.
+  select: undefined,
   getNextPageParam: (lastPage: Page<unknown>): string | undefined => lastPage.nextCursor ?? undefined,
 };
 
