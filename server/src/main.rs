@@ -4,10 +4,11 @@ use clap::{Args, Parser};
 use setfolk::{
     clock::SystemClock,
     config::{Config, DatabaseConfig},
-    gazetteer::import_address_file,
+    gazetteer::{import_address_file, prepare_gazetteer},
     logging::initialize_logging,
     mail::SmtpMailer,
     openapi::build_openapi_document,
+    screenplay::parse_standard_input,
     server::{Dependencies, Listeners, start_server},
     wallet::BankTransferProvider,
 };
@@ -20,6 +21,8 @@ enum Command {
     Serve(Box<ServeArguments>),
     /// Prints the OpenAPI document.
     PrintOpenapi,
+    /// Prints the scenes and characters of the screenplay on standard input as JSON.
+    ParseScreenplay,
     /// Adds the street addresses of an OpenAddresses CSV file to the gazetteer.
     ImportAddresses {
         csv_path: PathBuf,
@@ -48,6 +51,7 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(arguments) => serve(*arguments).await,
         Command::ImportAddresses { csv_path, database } => import_address_file(&database, &csv_path).await,
+        Command::ParseScreenplay => parse_standard_input(),
         Command::PrintOpenapi => {
             println!("{:#}", build_openapi_document()?);
             Ok(())
@@ -65,5 +69,7 @@ async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
         response_headers: Vec::new(),
     };
     let listeners = Listeners::bind(&config)?;
+    config.validate()?;
+    prepare_gazetteer(&config.database).await?;
     start_server(config, listeners, dependencies).await?.run_until_signal().await
 }

@@ -5,6 +5,7 @@ use std::sync::Arc;
 use clap::{Arg, ArgAction, Args, Command, FromArgMatches};
 use setfolk::{
     config::Config,
+    gazetteer::prepare_gazetteer,
     logging::initialize_logging,
     server::{Listeners, start_server},
     wallet::BankTransferProvider,
@@ -40,6 +41,7 @@ async fn main() -> anyhow::Result<()> {
     if !Postgres::database_exists(&config.database.database_url).await? {
         Postgres::create_database(&config.database.database_url).await?;
     }
+    prepare_gazetteer(&config.database).await?;
     let mut dependencies = create_dev_dependencies(Arc::default(), Arc::default());
     if arguments.get_flag("bank_transfer") {
         dependencies.top_up_provider = Arc::new(BankTransferProvider::new(BANK_DETAILS.to_owned()));

@@ -2,6 +2,7 @@ mod fdx;
 mod headings;
 mod pdf;
 mod plain_text;
+mod subprocess;
 
 use setfolk::screenplay::parse_screenplay;
 
