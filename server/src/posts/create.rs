@@ -11,14 +11,15 @@ use uuid::Uuid;
 
 use super::{
     Post, PostErrorCode, PostKind, edit::require_portfolio_eligible, load_post, markup::collect_tags,
-    models::MAX_CAPTION_LENGTH, publication::publish_post,
+    models::MAX_CAPTION_LENGTH, publication::publish_post, rendering::queue_video,
 };
 use crate::{
     accounts::AuthenticatedUser,
     error::{ApiError, ApiResult},
     http::{IdempotentJson, OptionalIdempotencyKeyHeader},
-    media::{MediaKind, attach_media},
+    media::{MediaKind, attach_media, list_media},
     state::AppState,
+    video::{TitleCardText, TrimRange, VideoEdit},
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -33,6 +34,7 @@ struct CreatePostRequest {
     #[serde(default)]
     #[garde(length(max = 20), inner(length(chars, max = 50)))]
     tags: Vec<String>,
+    /// One video, or up to 10 photos. A reel's photos become a slideshow.
     #[serde(default)]
     #[garde(length(max = 10))]
     media_keys: Vec<Uuid>,
@@ -41,6 +43,31 @@ struct CreatePostRequest {
     group_id: Option<Uuid>,
     #[serde(default)]
     is_portfolio: bool,
+    /// Makes the video the author's demo reel once it is published.
+    #[serde(default)]
+    is_demo_reel: bool,
+    /// The kept range may last 15 seconds in a story, 90 seconds in a reel and 5 minutes in a post.
+    trim: Option<TrimRange>,
+    #[serde(default)]
+    is_muted: bool,
+    /// The position of the cover frame in the source video or the slideshow, within `trim`.
+    cover_ms: Option<i32>,
+    /// The id of a reel template.
+    template_id: Option<String>,
+    #[garde(dive)]
+    title_card: Option<TitleCardText>,
+}
+
+impl CreatePostRequest {
+    fn build_video_edit(&self) -> VideoEdit {
+        VideoEdit {
+            trim: self.trim,
+            is_muted: self.is_muted,
+            cover_ms: self.cover_ms,
+            template_id: self.template_id.clone(),
+            title_card: self.title_card.clone().unwrap_or_default(),
+        }
+    }
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -54,6 +81,8 @@ struct NewPoll {
 }
 
 /// Publishes a post, reel or story.
+///
+/// One with a video or a slideshow is returned as `uploading`, and later becomes `published` or `failed`.
 #[utoipa::path(
     params(OptionalIdempotencyKeyHeader),
     request_body = CreatePostRequest,
@@ -71,11 +100,34 @@ pub async fn create_post(
     let claim = request.claim_optional_key(&mut transaction, user.id, now).await?;
     if claim.is_first_use {
         insert_post(&mut transaction, claim.resource_id, user.id, &request.body, now).await?;
-        attach_media(&mut transaction, user.id, MediaKind::Image, &request.body.media_keys).await?;
-        publish_post(&mut transaction, claim.resource_id, now).await?;
+        start_publication(&mut transaction, claim.resource_id, user.id, &request.body, now).await?;
     }
     transaction.commit().await?;
     Ok(Json(load_post(&state, user.id, claim.resource_id).await?))
+}
+
+/// Attaches the post's media, then publishes the post or queues the rendering that will.
+async fn start_publication(
+    transaction: &mut PgConnection,
+    post_id: Uuid,
+    author_id: Uuid,
+    request: &CreatePostRequest,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let sources = list_media(&mut *transaction, &request.media_keys).await?;
+    // Several keys have to be photos, so attaching refuses a video among them.
+    let media_kind = match sources.as_slice() {
+        [source] => source.kind,
+        _ => MediaKind::Image,
+    };
+    attach_media(transaction, author_id, media_kind, &request.media_keys).await?;
+    if media_kind == MediaKind::Video || request.kind == PostKind::Reel {
+        queue_video(transaction, post_id, request.kind, &sources, &request.build_video_edit()).await
+    } else if request.is_demo_reel {
+        Err(ApiError::unprocessable(PostErrorCode::NotPortfolioEligible, "isDemoReel requires a video"))
+    } else {
+        publish_post(transaction, post_id, now).await
+    }
 }
 
 fn validate_content(request: &CreatePostRequest) -> ApiResult<()> {
@@ -105,8 +157,8 @@ async fn insert_post(
     }
     sqlx::query!(
         "INSERT INTO posts (id, author_id, group_id, kind, status, caption, tags, media_keys, is_portfolio,
-                            poll_options, poll_closes_at, created_at)
-         VALUES ($1, $2, $3, $4, 'uploading', $5, $6, $7, $8, $9, $10, $11)",
+                            poll_options, poll_closes_at, created_at, becomes_demo_reel)
+         VALUES ($1, $2, $3, $4, 'uploading', $5, $6, $7, $8, $9, $10, $11, $12)",
         post_id,
         author_id,
         request.group_id,
@@ -118,10 +170,11 @@ async fn insert_post(
         request.poll.as_ref().map(|poll| poll.options.as_slice()),
         request.poll.as_ref().map(|poll| now + TimeDelta::hours(poll.duration_hours)),
         now,
+        request.is_demo_reel,
     )
     .execute(&mut *transaction)
     .await?;
-    if request.is_portfolio {
+    if request.is_portfolio || request.is_demo_reel {
         require_portfolio_eligible(transaction, post_id).await?;
     }
     Ok(())

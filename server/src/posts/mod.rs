@@ -13,6 +13,7 @@ pub mod personal_data;
 mod polls;
 mod publication;
 mod queries;
+mod rendering;
 
 pub use comments::remove_comment;
 pub use deletion::{delete_expired_stories as run_timers, delete_group_posts, remove_post};
@@ -20,11 +21,15 @@ pub use errors::PostErrorCode;
 pub use models::{Post, PostKind, PostStatus};
 pub use queries::{load_post, load_post_page, load_posts};
 
+use apalis::prelude::Monitor;
 use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::{jobs::register_worker, state::AppState};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(create::create_post)
+        .service(rendering::retry_post)
         .service(lists::get_post)
         .service(lists::list_tag_posts)
         .service(lists::list_reels)
@@ -43,9 +48,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(polls::vote_in_poll);
 }
 
-pub fn register_workers(
-    monitor: apalis::prelude::Monitor,
-    _state: &crate::state::AppState,
-) -> apalis::prelude::Monitor {
-    monitor
+pub fn register_workers(monitor: Monitor, state: &AppState) -> Monitor {
+    register_worker::<rendering::RenderPost>(monitor, state)
 }

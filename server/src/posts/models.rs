@@ -3,7 +3,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{media::Media, users::UserSummary};
+use crate::{
+    media::{Media, MediaFailureCode},
+    users::UserSummary,
+};
 
 pub const MAX_CAPTION_LENGTH: usize = 2200;
 
@@ -36,6 +39,10 @@ pub struct Post {
     pub group: Option<PostGroup>,
     pub kind: PostKind,
     pub status: PostStatus,
+    /// Present while `status` is `failed`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub failure_code: Option<MediaFailureCode>,
     pub caption: String,
     /// The caption's hashtags and any further tags, in lower case and without `#`.
     pub tags: Vec<String>,

@@ -6,7 +6,7 @@ use super::models::{Poll, PollOption, Post, PostGroup, PostKind, PostStatus};
 use crate::{
     error::{ApiError, ApiResult},
     http::{Page, PageQuery, TimeCursor},
-    media::MediaRecord,
+    media::{MediaFailureCode, MediaRecord},
     state::AppState,
     users::UserRecord,
 };
@@ -29,6 +29,7 @@ pub async fn load_posts(state: &AppState, viewer_id: Uuid, post_ids: &[Uuid]) ->
         }),
         kind: row.kind,
         status: row.status,
+        failure_code: row.failure_code,
         caption: row.caption,
         tags: row.tags,
         media: signer.sign_media_list(row.media),

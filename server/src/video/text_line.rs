@@ -38,21 +38,30 @@ impl LineRenderer<'_> {
             return Ok(None);
         }
         let text = if style.is_uppercase { text.to_uppercase() } else { text };
-        let font_size = style.font_size * self.unit_length;
-        match self.render_at_size(index, style, &text, font_size).await? {
-            Some(line) if line.width > self.max_width => {
-                self.render_at_size(index, style, &text, font_size * self.max_width / line.width).await
-            }
+        match self.render_at_full_size(index, style, &text).await? {
+            Some(line) if line.width > self.max_width => self.shrink_line(line).await.map(Some),
             line => Ok(line),
         }
     }
 
-    async fn render_at_size(
+    /// Scales the image about the middle of its line box. A smaller font would not fit exactly, because
+    /// Pango rounds each glyph's advance to whole pixels.
+    async fn shrink_line(&self, line: RenderedLine) -> ProcessingResult<RenderedLine> {
+        let width = self.max_width.floor().max(1.0);
+        let file_name = format!("shrunk-{}", line.file_name);
+        Vips::for_generated_files(self.directory)
+            .run_operation(&["thumbnail", &line.file_name, &file_name, &width.to_string()])
+            .await?;
+        let middle_y = line.line_height / 2.0;
+        let offset_y = middle_y + (line.offset_y - middle_y) * width / line.width;
+        Ok(RenderedLine { file_name, width, offset_y, ..line })
+    }
+
+    async fn render_at_full_size(
         &self,
         index: usize,
         style: &TitleCardLine,
         text: &str,
-        font_size: f64,
     ) -> ProcessingResult<Option<RenderedLine>> {
         let (font_name, font_bytes) = get_font(style.font_weight);
         let font_file_name = format!("line-{index}.ttf");
@@ -68,7 +77,7 @@ impl LineRenderer<'_> {
         );
         // Only the native format keeps the offset of the visible pixels.
         let file_name = format!("line-{index}.v");
-        let font = format!("--font={font_name} {:.2}px", font_size.max(1.0));
+        let font = format!("--font={font_name} {:.2}px", (style.font_size * self.unit_length).max(1.0));
         let font_file = format!("--fontfile={font_file_name}");
         let vips = Vips::for_generated_files(self.directory);
         match vips.run_operation(&["text", &file_name, &markup, &font, &font_file, "--rgba"]).await {

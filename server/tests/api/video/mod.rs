@@ -1,1 +1,8 @@
-
+mod encoding;
+mod publishing;
+mod recovery;
+mod slideshows;
+mod support;
+mod templates;
+mod transcoding;
+mod validation;
