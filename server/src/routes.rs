@@ -15,6 +15,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::blocks::configure_routes)
         .configure(crate::groups::configure_routes)
         .configure(crate::posts::configure_routes)
+        .configure(crate::profiles::configure_routes)
+        .configure(crate::group_deletion::configure_routes)
         .configure(crate::stories::configure_routes)
         .configure(crate::chat::configure_routes)
         .configure(crate::moderation::configure_routes)

@@ -14,7 +14,7 @@ use crate::{
 };
 
 /// Hides two users from each other, and removes their follows and connection. A repeat changes nothing.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[put("/users/{userId}/block")]
 pub async fn block_user(
     state: Data<AppState>,
@@ -39,7 +39,7 @@ pub async fn block_user(
 }
 
 /// Lifts the caller's block. It restores no follow or connection.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[delete("/users/{userId}/block")]
 pub async fn unblock_user(
     state: Data<AppState>,

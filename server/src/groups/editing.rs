@@ -66,7 +66,7 @@ pub async fn create_group(
 }
 
 /// Returns a group. A private group's name and description are visible to everyone.
-#[utoipa::path(params(("groupId" = Uuid, Path)), responses((status = 200, body = Group)))]
+#[utoipa::path(responses((status = 200, body = Group)))]
 #[get("/groups/{groupId}")]
 pub async fn get_group(
     state: Data<AppState>,
@@ -77,7 +77,7 @@ pub async fn get_group(
 }
 
 /// Replaces a group's details. A private group stays private, because its posts were written for members only.
-#[utoipa::path(params(("groupId" = Uuid, Path)), request_body = GroupRequest, responses((status = 200, body = Group)))]
+#[utoipa::path(request_body = GroupRequest, responses((status = 200, body = Group)))]
 #[put("/groups/{groupId}")]
 pub async fn update_group(
     state: Data<AppState>,

@@ -22,7 +22,7 @@ use crate::{
 };
 
 /// Lists the users who asked to join the caller's group, oldest first.
-#[utoipa::path(params(("groupId" = Uuid, Path), PageQuery), responses((status = 200, body = Page<Person>)))]
+#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/groups/{groupId}/join-requests")]
 pub async fn list_group_join_requests(
     state: Data<AppState>,
@@ -51,7 +51,7 @@ pub async fn list_group_join_requests(
 }
 
 /// Makes the requester a member. Fails with 404 when the request is no longer open.
-#[utoipa::path(params(("groupId" = Uuid, Path), ("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[post("/groups/{groupId}/join-requests/{userId}/approve")]
 pub async fn approve_group_join_request(
     state: Data<AppState>,
@@ -72,7 +72,7 @@ pub async fn approve_group_join_request(
 }
 
 /// Declines a request without notifying the requester.
-#[utoipa::path(params(("groupId" = Uuid, Path), ("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[post("/groups/{groupId}/join-requests/{userId}/decline")]
 pub async fn decline_group_join_request(
     state: Data<AppState>,

@@ -30,7 +30,7 @@ struct TransferGroupRequest {
 }
 
 /// Joins a public group, or asks the owner of a private one. A repeat changes nothing.
-#[utoipa::path(params(("groupId" = Uuid, Path)), responses((status = 200, body = Group)))]
+#[utoipa::path(responses((status = 200, body = Group)))]
 #[put("/groups/{groupId}/membership")]
 pub async fn join_group(
     state: Data<AppState>,
@@ -54,7 +54,7 @@ pub async fn join_group(
 }
 
 /// Leaves a group, or cancels the caller's request to join it.
-#[utoipa::path(params(("groupId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[delete("/groups/{groupId}/membership")]
 pub async fn leave_group(
     state: Data<AppState>,
@@ -70,7 +70,7 @@ pub async fn leave_group(
 }
 
 /// Lists a group's members, longest-standing first. A private group shows them to members only.
-#[utoipa::path(params(("groupId" = Uuid, Path), PageQuery), responses((status = 200, body = Page<Person>)))]
+#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/groups/{groupId}/members")]
 pub async fn list_group_members(
     state: Data<AppState>,
@@ -101,7 +101,7 @@ pub async fn list_group_members(
 }
 
 /// Removes a member from the caller's group.
-#[utoipa::path(params(("groupId" = Uuid, Path), ("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[delete("/groups/{groupId}/members/{userId}")]
 pub async fn remove_group_member(
     state: Data<AppState>,
@@ -117,7 +117,7 @@ pub async fn remove_group_member(
 }
 
 /// Makes another member the owner. The caller stays a member.
-#[utoipa::path(params(("groupId" = Uuid, Path)), request_body = TransferGroupRequest, responses((status = 200, body = Group)))]
+#[utoipa::path(request_body = TransferGroupRequest, responses((status = 200, body = Group)))]
 #[put("/groups/{groupId}/owner")]
 pub async fn transfer_group(
     state: Data<AppState>,

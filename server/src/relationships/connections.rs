@@ -40,7 +40,7 @@ struct ConnectionResponse {
 }
 
 /// Asks a user to connect. If that user has asked the caller already, the two are connected.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 200, body = ConnectionResponse)))]
+#[utoipa::path(responses((status = 200, body = ConnectionResponse)))]
 #[put("/users/{userId}/connection")]
 pub async fn request_connection(
     state: Data<AppState>,
@@ -70,7 +70,7 @@ pub async fn request_connection(
 }
 
 /// Removes a connection, or cancels the caller's request.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 200, body = ConnectionResponse)))]
+#[utoipa::path(responses((status = 200, body = ConnectionResponse)))]
 #[delete("/users/{userId}/connection")]
 pub async fn remove_connection(
     state: Data<AppState>,
@@ -93,7 +93,7 @@ pub async fn remove_connection(
 }
 
 /// Accepts a user's request. Fails with 404 when it was cancelled.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 200, body = ConnectionResponse)))]
+#[utoipa::path(responses((status = 200, body = ConnectionResponse)))]
 #[post("/me/connection-requests/{userId}/accept")]
 pub async fn accept_connection_request(
     state: Data<AppState>,
@@ -111,7 +111,7 @@ pub async fn accept_connection_request(
 }
 
 /// Declines a user's request without telling them.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 200, body = ConnectionResponse)))]
+#[utoipa::path(responses((status = 200, body = ConnectionResponse)))]
 #[post("/me/connection-requests/{userId}/decline")]
 pub async fn decline_connection_request(
     state: Data<AppState>,

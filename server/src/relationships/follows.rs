@@ -15,7 +15,7 @@ use crate::{
 };
 
 /// Follows a user. A repeat changes nothing.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[put("/users/{userId}/follow")]
 pub async fn follow_user(
     state: Data<AppState>,
@@ -49,7 +49,7 @@ pub async fn follow_user(
 }
 
 /// Stops following a user. A repeat changes nothing.
-#[utoipa::path(params(("userId" = Uuid, Path)), responses((status = 204)))]
+#[utoipa::path(responses((status = 204)))]
 #[delete("/users/{userId}/follow")]
 pub async fn unfollow_user(
     state: Data<AppState>,

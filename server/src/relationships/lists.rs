@@ -15,7 +15,7 @@ use crate::{
 };
 
 /// Lists a user's followers.
-#[utoipa::path(params(("userId" = Uuid, Path), PageQuery), responses((status = 200, body = Page<Person>)))]
+#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/users/{userId}/followers")]
 pub async fn list_followers(
     state: Data<AppState>,
@@ -41,7 +41,7 @@ pub async fn list_followers(
 }
 
 /// Lists the users whom a user follows.
-#[utoipa::path(params(("userId" = Uuid, Path), PageQuery), responses((status = 200, body = Page<Person>)))]
+#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/users/{userId}/following")]
 pub async fn list_followed_users(
     state: Data<AppState>,
@@ -67,7 +67,7 @@ pub async fn list_followed_users(
 }
 
 /// Lists a user's connections.
-#[utoipa::path(params(("userId" = Uuid, Path), PageQuery), responses((status = 200, body = Page<Person>)))]
+#[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/users/{userId}/connections")]
 pub async fn list_connections(
     state: Data<AppState>,

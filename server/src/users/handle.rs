@@ -12,6 +12,11 @@ use crate::error::ApiError;
 pub struct Handle(#[garde(length(min = 3, max = 30), custom(validate_characters))] pub String);
 
 impl Handle {
+    /// Returns `None` when `input` cannot be a handle.
+    pub fn parse(input: &str) -> Option<Self> {
+        Some(Self::from(input.to_owned())).filter(|handle| handle.validate().is_ok())
+    }
+
     pub(super) fn create_taken_error(&self) -> ApiError {
         ApiError::conflict(UserErrorCode::HandleTaken, format!("handle {} is taken", self.0))
     }

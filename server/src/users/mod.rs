@@ -1,4 +1,4 @@
-//! Accounts' profiles and people search.
+//! Onboarding, profile editing and people search. A full profile includes a post, so it is in `profiles`.
 
 mod account_routes;
 mod editing;
