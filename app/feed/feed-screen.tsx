@@ -1,9 +1,85 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+
+import { CardList } from '@/components/posts/post-list';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { Wordmark } from '@/components/ui/wordmark';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { flattenPages } from '@/lib/query/pagination';
+
+import { type FeedItem, getFeedItemLayout, getFeedItemPost, renderFeedItem } from './feed-items';
+import { FeedShortcuts } from './feed-shortcuts';
+import { FollowPrompt } from './follow-prompt';
+import { NewPostsPrompt } from './new-posts-prompt';
+import { dropLaterFeedPages, refreshFeed, useFeedQuery } from './use-feed-query';
 
 export function FeedScreen() {
+  const userId = useCurrentUser().id;
+  const feedQuery = useFeedQuery();
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const items = flattenPages(feedQuery.data);
+  const isEmpty = feedQuery.data !== undefined && items.length === 0;
+  const hasOthersPosts = items.some((item) => getFeedItemPost(item)?.author.id !== userId);
+
+  // The prompt outlasts the empty feed, so that the first follow does not take the other suggestions away.
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  if (isEmpty && !isPromptOpen && !feedQuery.isFetching) setIsPromptOpen(true);
+
+  function scrollToTop(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function closePrompt(): void {
+    setIsPromptOpen(false);
+    scrollToTop();
+  }
+
+  function showNewPosts(): void {
+    scrollToTop();
+    void refreshFeed();
+  }
+
+  async function refreshHeader(): Promise<void> {
+    if (hasOthersPosts) setIsPromptOpen(false);
+  }
+
   return (
-    <Screen header="large" title="Feed">
-      {null}
+    <Screen header="large" title={<Wordmark />}>
+      <CardList
+        testID="feed"
+        listRef={listRef}
+        query={{
+          ...feedQuery,
+          refetch() {
+            dropLaterFeedPages();
+            return feedQuery.refetch();
+          },
+        }}
+        getPost={getFeedItemPost}
+        getItemType={getFeedItemLayout}
+        renderItem={renderFeedItem}
+        onRefresh={refreshHeader}
+        emptyState={null}
+        header={
+          <>
+            <FeedShortcuts />
+            {(isEmpty || isPromptOpen) && <FollowPrompt />}
+          </>
+        }
+      />
+      {isPromptOpen && hasOthersPosts && (
+        <Button
+          label="Show my feed"
+          icon="arrow-forward"
+          size="medium"
+          onPress={closePrompt}
+          className="absolute bottom-3 self-center"
+        />
+      )}
+      {feedQuery.data && (
+        <NewPostsPrompt items={items} isHidden={feedQuery.isRefetching || isPromptOpen} onPress={showNewPosts} />
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ import { changeCachedCommentCount } from '@/lib/posts/post-cache';
 import { MAX_COMMENT_LENGTH } from '@/lib/posts/post-rules';
 import { prependCachedItem } from '@/lib/query/prepend-cached-item';
 
+import { useMentionAutocomplete } from './use-mention-autocomplete';
+
 const commentSchema = z.object({
   text: createTextSchema({ min: 1, max: MAX_COMMENT_LENGTH, requiredMessage: 'Write a comment.' }),
 });
@@ -34,18 +36,22 @@ export function CommentInput({ postId, inputRef, onCommented }: CommentInputProp
     confirmsDiscard: false,
     async onSubmit(body) {
       const path = { postId };
+      const sentText = form.getValues('text');
       const { data } = await sendIdempotently(body, (headers) => createComment({ path, body, headers }));
       prependCachedItem(listCommentsInfiniteQueryKey({ path }), data);
       changeCachedCommentCount(postId, 1);
-      form.setValue('text', '');
+      // Keeps whatever was typed while the request was in flight.
+      form.setValue('text', form.getValues('text').replace(sentText, ''));
       onCommented?.();
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const { onSelectionChange, suggestions } = useMentionAutocomplete(field.value, field.onChange);
 
   return (
     <View className="flex-1 gap-2">
       <FormError message={fieldState.error?.message ?? form.submitError} />
+      {suggestions}
       <View className="flex-row items-end gap-2">
         <View className="pb-1">
           <Avatar name={user.displayName} photo={user.avatar} size={36} />
@@ -57,6 +63,7 @@ export function CommentInput({ postId, inputRef, onCommented }: CommentInputProp
           multiline
           value={field.value}
           onChangeText={field.onChange}
+          onSelectionChange={onSelectionChange}
           className="max-h-28 min-h-11 min-w-0 flex-1 rounded-[22px] bg-surface-muted px-4 py-3"
         />
         <IconButton
