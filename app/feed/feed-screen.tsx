@@ -5,7 +5,6 @@ import { CardList } from '@/components/posts/post-list';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
-import { useCurrentUser } from '@/hooks/use-current-user';
 import { flattenPages } from '@/lib/query/pagination';
 
 import { type FeedItem, getFeedItemLayout, getFeedItemPost, renderFeedItem } from './feed-items';
@@ -15,12 +14,10 @@ import { NewPostsPrompt } from './new-posts-prompt';
 import { dropLaterFeedPages, refreshFeed, useFeedQuery } from './use-feed-query';
 
 export function FeedScreen() {
-  const userId = useCurrentUser().id;
   const feedQuery = useFeedQuery();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const items = flattenPages(feedQuery.data);
   const isEmpty = feedQuery.data !== undefined && items.length === 0;
-  const hasOthersPosts = items.some((item) => getFeedItemPost(item)?.author.id !== userId);
 
   // The prompt outlasts the empty feed, so that the first follow does not take the other suggestions away.
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -41,7 +38,7 @@ export function FeedScreen() {
   }
 
   async function refreshHeader(): Promise<void> {
-    if (hasOthersPosts) setIsPromptOpen(false);
+    setIsPromptOpen(false);
   }
 
   return (
@@ -68,7 +65,7 @@ export function FeedScreen() {
           </>
         }
       />
-      {isPromptOpen && hasOthersPosts && (
+      {isPromptOpen && !isEmpty && (
         <Button
           label="Show my feed"
           icon="arrow-forward"

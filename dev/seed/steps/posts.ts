@@ -1,54 +1,48 @@
 import { createComment, createPost, likePost, voteInPoll } from '@/lib/api/generated/sdk.gen';
 
-import { convertToSeconds } from '../../scripts/support/dev-routes';
-import { POSTS, type SeedPost } from '../content/posts';
 import { mapConcurrently, type SeedContext } from '../context';
-import { ESTABLISHED_HANDLES, type Handle } from '../people';
+import { type Handle, PEOPLE } from '../people';
+import { POSTS, type SeedPost } from '../posts';
 
-const POLL_DURATION_HOURS = 48;
-const COMMENT_INTERVAL_SECONDS = 23 * 60;
+const MIN_AUDIENCE_SIZE = 6;
+const AUDIENCE = (Object.keys(PEOPLE) as Handle[]).filter((handle) => handle !== 'sam.rivera');
 
-/** Selects a repeatable group of people, different in size and members for each post. */
-function selectAudience(post: SeedPost): Handle[] {
-  const { length } = post.caption;
-  return ESTABLISHED_HANDLES.filter(
-    (handle, index) => handle !== post.author && (index * 7 + length) % 11 < 3 + (length % 6),
-  );
+/** Returns a different, repeatable part of the community for each `postIndex`. */
+function selectAudience(post: SeedPost, postIndex: number): Handle[] {
+  const others = AUDIENCE.filter((handle) => handle !== post.author);
+  const startIndex = (postIndex * 5 + 1) % others.length;
+  const size = post.comments ? others.length - 2 - (postIndex % 6) : MIN_AUDIENCE_SIZE + (postIndex % 7);
+  return [...others.slice(startIndex), ...others.slice(0, startIndex)].slice(0, size);
 }
 
-async function addReactions(context: SeedContext, post: SeedPost, postId: string): Promise<void> {
+async function addReactions(context: SeedContext, post: SeedPost, postId: string, audience: Handle[]): Promise<void> {
   const path = { postId };
-  await mapConcurrently(selectAudience(post), async (handle) => {
+  await mapConcurrently(audience, async (handle, index) => {
     const { client } = context.getUser(handle);
     await likePost({ client, path });
-    if (!post.pollOptions) return;
-    await voteInPoll({ client, path, body: { optionIndex: handle.length % post.pollOptions.length } });
+    // The first test login keeps its vote, to try the poll with.
+    if (!post.poll || handle === 'meher') return;
+    const optionIndex = index % 3 === 0 ? 0 : Math.floor(index / 2) % post.poll.options.length;
+    await voteInPoll({ client, path, body: { optionIndex } });
   });
-  for (const [index, [author, text]] of (post.comments ?? []).entries()) {
-    await context.setTimeAgo({
-      seconds: convertToSeconds(post.age) - (index + 1) * COMMENT_INTERVAL_SECONDS,
-    });
-    await createComment({ client: context.getUser(author).client, path, body: { text } });
+  for (const [index, [handle, text]] of (post.comments ?? []).entries()) {
+    await context.setTimeAgo({ seconds: Math.round((post.hoursAgo * 3600) / (1.2 + index * 0.6)) });
+    await createComment({ client: context.getUser(handle).client, path, body: { text } });
   }
 }
 
-async function publishPost(context: SeedContext, post: SeedPost, mediaKeys: string[]): Promise<void> {
-  const { author, age, caption, tags, pollOptions } = post;
-  const poll = pollOptions && { options: pollOptions, durationHours: POLL_DURATION_HOURS };
-  await context.setTimeAgo(age);
-  const { data } = await createPost({
-    client: context.getUser(author).client,
-    body: { kind: 'post', caption, tags, mediaKeys, poll, isPortfolio: mediaKeys.length > 0 },
-  });
-  await addReactions(context, post, data.id);
-}
-
-/** Creates text, photo and poll posts with their likes, votes and comments. */
+/** Creates text, photo and poll posts with their likes and comments. */
 export async function seedPosts(context: SeedContext): Promise<void> {
-  const uploads = await mapConcurrently(POSTS, async (post) => ({
-    post,
-    mediaKeys: await Promise.all((post.photos ?? []).map((name) => context.uploadMedia(post.author, name))),
-  }));
-  // Newest first: access tokens stay valid while the clock moves backwards, which saves a sign-in per request.
-  for (const { post, mediaKeys } of uploads) await publishPost(context, post, mediaKeys);
+  const mediaKeysByPost = await mapConcurrently(POSTS, ({ author, photos = [] }) =>
+    Promise.all(photos.map((name) => context.uploadMedia(author, name))),
+  );
+  for (const [postIndex, post] of POSTS.entries()) {
+    const { author, caption, poll, isPortfolio } = post;
+    await context.setTimeAgo({ seconds: Math.round(post.hoursAgo * 3600) });
+    const { data } = await createPost({
+      client: context.getUser(author).client,
+      body: { kind: 'post', caption, poll, isPortfolio, mediaKeys: mediaKeysByPost[postIndex] },
+    });
+    await addReactions(context, post, data.id, selectAudience(post, postIndex));
+  }
 }
