@@ -75,7 +75,11 @@ export function FeedScreen() {
         />
       )}
       {feedQuery.data && (
-        <NewPostsPrompt items={items} isHidden={feedQuery.isRefetching || isPromptOpen} onPress={showNewPosts} />
+        <NewPostsPrompt
+          items={items}
+          isHidden={feedQuery.isRefetching || isPromptOpen}
+          onPress={showNewPosts}
+        />
       )}
     </Screen>
   );

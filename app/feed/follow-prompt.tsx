@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { FollowSuggestions } from '@/components/people/follow-suggestions';
 import { EmptyState } from '@/components/ui/empty-state';
 
 export function FollowPrompt() {
@@ -11,6 +12,7 @@ export function FollowPrompt() {
         message="Their posts, reels and stories will show here."
         className="!pb-4 !pt-2"
       />
+      <FollowSuggestions />
     </View>
   );
 }

@@ -1,7 +1,10 @@
 import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Post } from '@/lib/api/generated';
-import { listFeedInfiniteOptions, listFeedInfiniteQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  listFeedInfiniteOptions,
+  listFeedInfiniteQueryKey,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '@/lib/query/cache-updates';
 import { cursorPagination, keepFirstPage, type Page } from '@/lib/query/pagination';
 import { queryClient } from '@/lib/query/query-client';
@@ -29,7 +32,10 @@ export function useFeedQuery(): UseInfiniteQueryResult<FeedData> {
 
 /** A refetch reloads every cached page, one after another, so a refresh starts with this. */
 export function dropLaterFeedPages(): void {
-  queryClient.setQueryData<InfiniteData<Page<Post>>>(listFeedInfiniteQueryKey(), (data) => data && keepFirstPage(data));
+  queryClient.setQueryData<InfiniteData<Page<Post>>>(
+    listFeedInfiniteQueryKey(),
+    (data) => data && keepFirstPage(data),
+  );
 }
 
 export async function refreshFeed(): Promise<void> {

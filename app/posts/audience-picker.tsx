@@ -26,7 +26,8 @@ type AudiencePickerProps = {
 export function AudiencePicker({ groupId, group, onChange }: AudiencePickerProps) {
   const user = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
-  const groups = useQuery(listGroupsOptions({ query: { scope: 'joined', limit: MAX_GROUP_COUNT } })).data?.items ?? [];
+  const groups =
+    useQuery(listGroupsOptions({ query: { scope: 'joined', limit: MAX_GROUP_COUNT } })).data?.items ?? [];
   const hasChoice = groups.length > 0 || groupId !== null;
   const label = groupId ? (group?.name ?? 'Group') : 'Everyone';
   const options = [
@@ -63,7 +64,13 @@ export function AudiencePicker({ groupId, group, onChange }: AudiencePickerProps
         )}
       </View>
       <Sheet isOpen={isOpen} title="Post to" onClose={() => setIsOpen(false)}>
-        <RadioList label="Post to" isLabelHidden options={options} value={groupId ?? NO_GROUP} onChange={chooseAudience} />
+        <RadioList
+          label="Post to"
+          isLabelHidden
+          options={options}
+          value={groupId ?? NO_GROUP}
+          onChange={chooseAudience}
+        />
       </Sheet>
     </View>
   );

@@ -41,7 +41,9 @@ export function PollField({ value: poll, onChange, error }: PollFieldProps) {
               isLabelHidden
               placeholder={`Option ${index + 1}`}
               value={option}
-              onChangeText={(text) => setOptions(options.map((oldText, optionIndex) => (optionIndex === index ? text : oldText)))}
+              onChangeText={(text) =>
+                setOptions(options.map((oldText, optionIndex) => (optionIndex === index ? text : oldText)))
+              }
               className="flex-1"
             />
             {options.length > MIN_POLL_OPTION_COUNT && (

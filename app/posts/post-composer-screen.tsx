@@ -60,7 +60,10 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   });
   const { control, setValue } = form;
   const [photos, poll, groupId] = useWatch({ control, name: ['mediaKeys', 'poll', 'groupId'] });
-  const group = useQuery({ ...getGroupOptions({ path: { groupId: groupId ?? '' } }), enabled: groupId !== null }).data;
+  const group = useQuery({
+    ...getGroupOptions({ path: { groupId: groupId ?? '' } }),
+    enabled: groupId !== null,
+  }).data;
   const hasPhotos = photos.length > 0;
   const canAddToPortfolio: boolean = hasPhotos && (groupId === null || group?.visibility === 'public');
 
@@ -76,14 +79,23 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   }
 
   function openVideoComposer(): void {
-    navigation.replace('ReelComposer', { kind: 'post', groupId: groupId ?? undefined });
+    const params = { kind: 'post', groupId: groupId ?? undefined } as const;
+    navigation.replace('ReelComposer', params);
   }
 
   return (
-    <Screen header="close" title="New post" footer={<SubmitBar form={form} label="Post" isDisabled={!isOnline} />}>
+    <Screen
+      header="close"
+      title="New post"
+      footer={<SubmitBar form={form} label="Post" isDisabled={!isOnline} />}
+    >
       <OfflineBanner message={OFFLINE_MESSAGE} />
       <FormBody>
-        <AudiencePicker groupId={groupId} group={group} onChange={(id) => setValue('groupId', id, USER_INPUT)} />
+        <AudiencePicker
+          groupId={groupId}
+          group={group}
+          onChange={(id) => setValue('groupId', id, USER_INPUT)}
+        />
         <FormField control={control} name="caption">
           {(field) => (
             <CaptionField

@@ -30,7 +30,11 @@ function CommentsHeader({ post }: { post: Post }) {
     onPress: () => navigation.push('PostLikers', { postId: post.id }),
   };
   return (
-    <SectionHeader title="Comments" action={likeCount > 0 ? likersAction : undefined} className="min-h-14 px-4" />
+    <SectionHeader
+      title="Comments"
+      action={likeCount > 0 ? likersAction : undefined}
+      className="min-h-14 px-4"
+    />
   );
 }
 
@@ -44,7 +48,10 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   const canComment = postQuery.data?.status === 'published' && !hasErrorStatus(postQuery.error, 404);
 
   function scrollToComments(): void {
-    listRef.current?.scrollToOffset({ offset: headerHeightRef.current - COMMENTS_HEADER_HEIGHT, animated: true });
+    listRef.current?.scrollToOffset({
+      offset: headerHeightRef.current - COMMENTS_HEADER_HEIGHT,
+      animated: true,
+    });
   }
 
   function renderPost(post: Post) {
@@ -80,7 +87,11 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
       }
     >
       <OfflineBanner />
-      <QueryView query={postQuery} skeleton={<PostSkeleton count={1} />} notFoundTitle="This post isn't available">
+      <QueryView
+        query={postQuery}
+        skeleton={<PostSkeleton count={1} />}
+        notFoundTitle="This post isn't available"
+      >
         {renderPost}
       </QueryView>
     </Screen>

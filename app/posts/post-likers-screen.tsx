@@ -21,7 +21,11 @@ export function PostLikersScreen({ route }: ScreenProps<'PostLikers'>) {
         renderItem={(user) => <UserRow user={user} />}
         skeleton={<SkeletonRows />}
         emptyState={
-          <EmptyState icon="heart-outline" title="No likes yet" message="People who like this post will show here." />
+          <EmptyState
+            icon="heart-outline"
+            title="No likes yet"
+            message="People who like this post will show here."
+          />
         }
       />
     </Screen>

@@ -11,7 +11,10 @@ import { cursorPagination } from '@/lib/query/pagination';
 export function TagPostsScreen({ route }: ScreenProps<'TagPosts'>) {
   const { tag } = route.params;
   const navigation = useAppNavigation();
-  const postsQuery = useInfiniteQuery({ ...listTagPostsInfiniteOptions({ query: { tag } }), ...cursorPagination });
+  const postsQuery = useInfiniteQuery({
+    ...listTagPostsInfiniteOptions({ query: { tag } }),
+    ...cursorPagination,
+  });
   return (
     <Screen title={`#${tag}`}>
       <PostList

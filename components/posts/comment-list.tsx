@@ -21,7 +21,6 @@ export function CommentList({ postId, ...listProps }: CommentListProps) {
   const commentsQuery = useInfiniteQuery({
     ...listCommentsInfiniteOptions({ path: { postId } }),
     ...cursorPagination,
-    select: undefined,
   });
   return (
     <PaginatedList

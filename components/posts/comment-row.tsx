@@ -9,8 +9,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { UserName } from '@/components/user-name';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCurrentUser } from '@/hooks/use-current-user';
-import { useReportActions } from '@/components/posts/use-report-action';
+import { useSafetyActions } from '@/hooks/use-safety-actions';
 import { type Comment, deleteComment } from '@/lib/api/generated';
 import { formatRelativeTime } from '@/lib/format/dates';
 import { parseMarkup } from '@/lib/posts/markup';
@@ -34,15 +33,14 @@ async function confirmCommentDeletion(comment: Comment): Promise<void> {
 export const CommentRow = memo(function CommentRow({ comment }: { comment: Comment }) {
   const { author } = comment;
   const navigation = useAppNavigation();
-  const isOwnComment = useCurrentUser().id === author.id;
-  const safetyActions = useReportActions({ subjectType: 'comment', subjectId: comment.id });
+  const safetyActions = useSafetyActions({ subjectType: 'comment', subjectId: comment.id, author });
   const deleteAction: SheetAction = {
     label: 'Delete comment',
     icon: 'trash-outline',
     isDestructive: true,
     onPress: () => void confirmCommentDeletion(comment).catch(showErrorToast),
   };
-  const actions = [...(isOwnComment ? [] : safetyActions), ...(comment.canDelete ? [deleteAction] : [])];
+  const actions = comment.canDelete ? [...safetyActions, deleteAction] : safetyActions;
 
   return (
     <View className="flex-row py-1.5 pl-3 pr-1">

@@ -5,7 +5,7 @@ import { updateCachedPost } from '@/lib/posts/post-cache';
 import { invalidateOperations, removeCachedEntity, updateCachedEntity } from '@/lib/query/cache-updates';
 
 function invalidateProfile(): void {
-  void invalidateOperations('listUserPosts');
+  void invalidateOperations('listUserPosts', 'getProfile', 'getProfileByHandle');
 }
 
 export async function togglePortfolio(post: Post): Promise<void> {

@@ -57,7 +57,10 @@ type MentionAutocomplete = {
   suggestions: ReactElement | null;
 };
 
-export function useMentionAutocomplete(text: string, onChangeText: (text: string) => void): MentionAutocomplete {
+export function useMentionAutocomplete(
+  text: string,
+  onChangeText: (text: string) => void,
+): MentionAutocomplete {
   const [cursorIndex, setCursorIndex] = useState(0);
   const partialHandle = getPartialHandle(text, cursorIndex);
 
@@ -69,6 +72,8 @@ export function useMentionAutocomplete(text: string, onChangeText: (text: string
 
   return {
     onSelectionChange: ({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end),
-    suggestions: partialHandle ? <MentionSuggestions partialHandle={partialHandle} onChoose={insertMention} /> : null,
+    suggestions: partialHandle ? (
+      <MentionSuggestions partialHandle={partialHandle} onChoose={insertMention} />
+    ) : null,
   };
 }

@@ -2,17 +2,22 @@ import { showErrorToast } from '@/components/error-toast';
 import { type SheetAction, showActionSheet } from '@/components/ui/dialogs';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { useReportActions } from '@/components/posts/use-report-action';
+import { useSafetyActions } from '@/hooks/use-safety-actions';
 import type { Post } from '@/lib/api/generated';
 import { getPostVideo, isPublicPost } from '@/lib/posts/post-rules';
 
 import { confirmPostDeletion, toggleDemoReel, togglePortfolio } from './post-changes';
 
-/** Returns the function that opens a post's "..." menu. */
+/** Returns the function that opens a post's "..." menu. `onDeleted` also runs when a block hides the post. */
 export function usePostMenu(post: Post, onDeleted?: () => void): () => void {
   const navigation = useAppNavigation();
   const isOwnPost = useCurrentUser().id === post.author.id;
-  const safetyActions = useReportActions({ subjectType: 'post', subjectId: post.id });
+  const safetyActions = useSafetyActions({
+    subjectType: 'post',
+    subjectId: post.id,
+    author: post.author,
+    onBlocked: onDeleted,
+  });
   const canShowcase = isOwnPost && isPublicPost(post);
 
   const actions: (SheetAction | false)[] = [
@@ -38,7 +43,7 @@ export function usePostMenu(post: Post, onDeleted?: () => void): () => void {
       icon: 'trending-up',
       onPress: () => navigation.navigate('Promote', { postId: post.id }),
     },
-    ...(isOwnPost ? [] : safetyActions),
+    ...safetyActions,
     post.canDelete && {
       label: isOwnPost ? 'Delete' : 'Remove from group',
       icon: 'trash-outline',

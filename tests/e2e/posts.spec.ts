@@ -2,7 +2,11 @@ import { createPost, followUser } from '@/lib/api/generated/sdk.gen';
 
 import { chooseFiles, createImageFile, expect, test } from './support';
 
-test('a follower likes and comments on a photo posted from the composer', async ({ createUser, openApp, openPath }) => {
+test('a follower likes and comments on a photo posted from the composer', async ({
+  createUser,
+  openApp,
+  openPath,
+}) => {
   const [author, follower] = [await createUser(), await createUser()];
   await followUser({ client: follower.client, path: { userId: author.id } });
   const authorPage = await openApp(author, '/create/post');

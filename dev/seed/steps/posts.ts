@@ -1,21 +1,25 @@
 import { createComment, createPost, likePost, voteInPoll } from '@/lib/api/generated/sdk.gen';
 
 import { mapConcurrently, type SeedContext } from '../context';
-import { type Handle, PEOPLE } from '../people';
+import { ESTABLISHED_HANDLES, type Handle } from '../people';
 import { POSTS, type SeedPost } from '../posts';
 
 const MIN_AUDIENCE_SIZE = 6;
-const AUDIENCE = (Object.keys(PEOPLE) as Handle[]).filter((handle) => handle !== 'sam.rivera');
 
 /** Returns a different, repeatable part of the community for each `postIndex`. */
 function selectAudience(post: SeedPost, postIndex: number): Handle[] {
-  const others = AUDIENCE.filter((handle) => handle !== post.author);
+  const others = ESTABLISHED_HANDLES.filter((handle) => handle !== post.author);
   const startIndex = (postIndex * 5 + 1) % others.length;
   const size = post.comments ? others.length - 2 - (postIndex % 6) : MIN_AUDIENCE_SIZE + (postIndex % 7);
   return [...others.slice(startIndex), ...others.slice(0, startIndex)].slice(0, size);
 }
 
-async function addReactions(context: SeedContext, post: SeedPost, postId: string, audience: Handle[]): Promise<void> {
+async function addReactions(
+  context: SeedContext,
+  post: SeedPost,
+  postId: string,
+  audience: Handle[],
+): Promise<void> {
   const path = { postId };
   await mapConcurrently(audience, async (handle, index) => {
     const { client } = context.getUser(handle);

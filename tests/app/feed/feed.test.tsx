@@ -35,7 +35,9 @@ test('the feed is painted with one request', async () => {
 });
 
 test('a failed feed can be retried', async () => {
-  const { user } = await renderScreen('Feed', { api: new FakeApi().on('GET /feed', timeoutError, buildPage([oldPost])) });
+  const { user } = await renderScreen('Feed', {
+    api: new FakeApi().on('GET /feed', timeoutError, buildPage([oldPost])),
+  });
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
@@ -74,7 +76,14 @@ test('a newer post joins the list only when "New posts" is pressed', async () =>
 
 describe('an empty feed', () => {
   async function followSuggestion() {
-    const person = { ...buildUser(), isFollowing: false, disciplines: [], skills: [], ageMin: null, ageMax: null };
+    const person = {
+      ...buildUser(),
+      isFollowing: false,
+      disciplines: [],
+      skills: [],
+      ageMin: null,
+      ageMax: null,
+    };
     const api = createApi().on('GET /me/follow-suggestions', buildPage([person]), buildPage([]));
     const { user } = await renderScreen('Feed', { api });
     const followButton = await screen.findByRole('button', { name: /^Follow Lena/ });

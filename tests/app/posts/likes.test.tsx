@@ -43,7 +43,9 @@ test('a like shows before the server answers', async () => {
 });
 
 test('a failed like is taken back', async () => {
-  const { user } = await renderScreen('Feed', { api: createFeedApi().on(LIKE, apiError(500, 'internal_error')) });
+  const { user } = await renderScreen('Feed', {
+    api: createFeedApi().on(LIKE, apiError(500, 'internal_error')),
+  });
 
   await user.press(await screen.findByLabelText('Like, 4 likes'));
 
@@ -54,7 +56,8 @@ test('a failed like is taken back', async () => {
 test('rapid toggles reach the server one at a time, in order', async () => {
   const firstReply = Promise.withResolvers();
   const api = createFeedApi().on(LIKE, () => firstReply.promise, null);
-  const listMethods = () => api.requests.filter(({ path }) => path.endsWith('/like')).map(({ method }) => method);
+  const listMethods = () =>
+    api.requests.filter(({ path }) => path.endsWith('/like')).map(({ method }) => method);
   const { user } = await renderScreen('Feed', { api });
 
   await user.press(await screen.findByLabelText('Like, 4 likes'));

@@ -15,13 +15,23 @@ const ownPost = { author: buildCurrentUser(), canDelete: true };
 
 async function listMenuActions(user) {
   await user.press(await screen.findByLabelText('Post options'));
-  const labels = ['Edit caption', 'Add to portfolio', 'Use as demo reel', 'Promote', 'Delete', 'Remove from group'];
+  const labels = [
+    'Edit caption',
+    'Add to portfolio',
+    'Use as demo reel',
+    'Promote',
+    'Delete',
+    'Remove from group',
+  ];
   await screen.findByLabelText('Close');
   return labels.filter((label) => screen.queryByText(label));
 }
 
 test('a hashtag opens its posts', async () => {
-  const { user } = await renderCard({ caption: 'Haze #BTS' }, new FakeApi().on('GET /tagged-posts', buildPage([])));
+  const { user } = await renderCard(
+    { caption: 'Haze #BTS' },
+    new FakeApi().on('GET /tagged-posts', buildPage([])),
+  );
 
   await user.press(await screen.findByRole('link', { name: '#BTS' }));
 
@@ -69,13 +79,21 @@ test('a closed poll shows its results to someone who did not vote', async () => 
 });
 
 test('a failed video names the cause', async () => {
-  await renderCard({ ...ownPost, status: 'failed', media: [{ ...video, failureCode: 'processing_timed_out' }] });
+  await renderCard({
+    ...ownPost,
+    status: 'failed',
+    media: [{ ...video, failureCode: 'processing_timed_out' }],
+  });
 
   expect(await screen.findByText(/^It took too long to process/)).toBeOnTheScreen();
 });
 
 test.each([
-  ['an own video', { ...ownPost, media: [video] }, ['Edit caption', 'Add to portfolio', 'Use as demo reel', 'Promote', 'Delete']],
+  [
+    'an own video',
+    { ...ownPost, media: [video] },
+    ['Edit caption', 'Add to portfolio', 'Use as demo reel', 'Promote', 'Delete'],
+  ],
   ['an own text post', ownPost, ['Edit caption', 'Promote', 'Delete']],
   [
     'an own video in a private group',

@@ -126,7 +126,9 @@ test('a retry after a timeout repeats the idempotency key', async () => {
 
   await publishPost();
 
-  const [firstKey, secondKey] = api.getRequests('POST /posts').map(({ headers }) => headers['Idempotency-Key']);
+  const [firstKey, secondKey] = api
+    .getRequests('POST /posts')
+    .map(({ headers }) => headers['Idempotency-Key']);
   expect(secondKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
 });

@@ -85,7 +85,11 @@ test('a vote shows the results', async () => {
 
 test('a vote in a poll that has since closed shows the final results', async () => {
   const api = createApi()
-    .on('GET /posts/{postId}', buildPost({ poll: buildPoll() }), buildPost({ poll: buildPoll({ isClosed: true }) }))
+    .on(
+      'GET /posts/{postId}',
+      buildPost({ poll: buildPoll() }),
+      buildPost({ poll: buildPoll({ isClosed: true }) }),
+    )
     .on('PUT /posts/{postId}/vote', apiError(409, 'poll_closed'));
   const { user } = await renderDetail(api);
 
@@ -131,7 +135,9 @@ test('deleting a post returns to a feed without it', async () => {
 
 test('a video that is being processed appears when it is ready', async () => {
   const readyPost = { ...ownPost, media: [buildMedia({ kind: 'video', durationMs: 9000 })] };
-  const api = createApi().on('GET /feed', buildPage([])).on('GET /posts/{postId}', { ...readyPost, status: 'uploading' });
+  const api = createApi()
+    .on('GET /feed', buildPage([]))
+    .on('GET /posts/{postId}', { ...readyPost, status: 'uploading' });
   await renderDetail(api);
   await screen.findByText('Processing your video');
 
