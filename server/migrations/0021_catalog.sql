@@ -96,6 +96,7 @@ SELECT item.id,
 FROM catalog_items item JOIN users ON users.id = item.owner_id;
 
 -- The live items that match query by their words, by a part of their title, or by a title with a typo.
+-- Call it in begin_search_transaction, which sets the tolerance for typos.
 CREATE FUNCTION match_catalog_items(query text) RETURNS TABLE (id uuid, relevance bigint)
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT id, (1000000 * (
@@ -105,7 +106,6 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
     FROM catalog_items
     WHERE status = 'live' AND (
         search_vector @@ plainto_tsquery('english', normalize_search_text(query))
-        OR search_title LIKE '%' || escape_like_pattern(normalize_search_text(query)) || '%'
-        OR normalize_search_text(query) <% search_title
+        OR matches_search_name(search_title, query)
     )
 $$;

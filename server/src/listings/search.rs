@@ -13,6 +13,7 @@ use crate::{
     error::{ApiError, ApiResult},
     http::{Page, PageQuery},
     state::AppState,
+    users::{begin_search_transaction, prepare_search_query},
 };
 
 const KM_PER_LATITUDE_DEGREE: f64 = 111.0;
@@ -103,8 +104,9 @@ pub async fn search_listings(
          ORDER BY sort_value {direction}, id {direction}"
     ));
 
-    // An unnamed statement is planned for its values. The best index depends on them.
-    let rows: Vec<SearchRow> = sql.build_query_as().persistent(false).fetch_all(&state.pool).await?;
+    let mut transaction = begin_search_transaction(&state.pool).await?;
+    let rows: Vec<SearchRow> = sql.build_query_as().fetch_all(&mut *transaction).await?;
+    transaction.commit().await?;
     let signer = state.create_media_signer();
     Ok(page.build_page(
         rows,
@@ -117,8 +119,8 @@ pub async fn search_listings(
 }
 
 impl ListingFilters {
-    fn get_text(&self) -> Option<&str> {
-        self.query.as_deref().map(str::trim).filter(|text| !text.is_empty())
+    fn get_text(&self) -> Option<String> {
+        prepare_search_query(self.query.as_deref())
     }
 
     fn check_origin(&self) -> ApiResult<()> {
@@ -157,7 +159,7 @@ impl SortOrder {
 fn push_sources(sql: &mut QueryBuilder<Postgres>, viewer_id: Uuid, filters: &ListingFilters) {
     sql.push(" FROM visible_listings(").push_bind(viewer_id).push(") item JOIN listings USING (id)");
     if let Some(text) = filters.get_text() {
-        sql.push(" JOIN match_catalog_items(").push_bind(text.to_owned()).push(") text_match USING (id)");
+        sql.push(" JOIN match_catalog_items(").push_bind(text).push(") text_match USING (id)");
     }
     sql.push(", LATERAL (SELECT ");
     if let Some((latitude, longitude)) = filters.latitude.zip(filters.longitude) {

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ChipRow } from '@/components/ui/chip';
+import type { EmptyStateProps } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { ListingGrid } from './listing-grid';
+import { CATEGORIES } from './listing-labels';
+import { useListingFilters } from './use-listing-filters';
+
+/** The Market tab's pane for gear and services. */
+export function ListingBrowser() {
+  const navigation = useAppNavigation();
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim()) || undefined;
+  const filters = useListingFilters(['sale', 'rent', 'service'], CATEGORIES);
+
+  const emptyState: EmptyStateProps = query
+    ? {
+        artwork: 'search',
+        title: `Nothing for “${query}”`,
+        message: 'Check the spelling, or try fewer words.',
+        action: { label: 'Clear search', onPress: () => setText('') },
+      }
+    : {
+        artwork: 'market',
+        title: 'Nothing listed yet',
+        message: 'Be the first to sell, rent out or offer something.',
+        action: { label: 'Create a listing', onPress: () => navigation.navigate('ListingEditor') },
+      };
+
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-center gap-2 px-4">
+        <SearchField
+          label="Search gear and services"
+          placeholder="Cameras, lights, editors…"
+          value={text}
+          onChangeText={setText}
+          maxLength={200}
+          className="flex-1"
+        />
+        <IconButton
+          icon="options-outline"
+          accessibilityLabel="Filters"
+          badgeCount={filters.filterCount}
+          onPress={filters.openSheet}
+        />
+      </View>
+      <ChipRow className="py-1.5">{filters.categoryChips}</ChipRow>
+      <ListingGrid
+        search={{ ...filters.search, query }}
+        dates={filters.dates}
+        emptyState={filters.filteredEmptyState ?? emptyState}
+      />
+      {filters.sheet}
+    </View>
+  );
+}

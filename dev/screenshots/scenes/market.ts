@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { listListings, listOwnListings } from '@/lib/api/generated/sdk.gen';
+
+import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+
+async function getListingPath(context: SceneContext, query: string): Promise<string> {
+  const { data } = await listListings({ client: context.getUser('meher').client, query: { query } });
+  return `/listings/${data.items[0]!.id}`;
+}
+
+async function getRejectedListingId(context: SceneContext): Promise<string> {
+  const { data } = await listOwnListings({
+    client: context.getUser('tobi').client,
+    query: { status: 'rejected' },
+  });
+  return data.items[0]!.id;
+}
+
+async function getDatedRentalPath(context: SceneContext): Promise<string> {
+  const path = await getListingPath(context, 'LED softbox pair');
+  return `${path}?startDate=${context.getDateFromToday(15)}&endDate=${context.getDateFromToday(17)}`;
+}
+
+function createPressAction(name: string): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('button', { name }).first().click();
+}
+
+const market = { user: 'meher', path: '/market' } as const;
+const rental = {
+  user: 'meher',
+  path: (context: SceneContext) => getListingPath(context, 'Cinema camera kit'),
+} as const;
+const editor = { user: 'meher', path: '/listing-editor' } as const;
+
+const scenes: Scene[] = [
+  ...createListScenes({ name: 'browse', ...market }, '/listings'),
+  { name: 'filters', ...market, actions: createPressAction('Filters') },
+  { name: 'detail-rental', ...rental },
+  { name: 'detail-loading', ...rental, loadingEndpoint: /^\/listings\/./ },
+  { name: 'detail-dates', user: 'meher', path: getDatedRentalPath, actions: (page) => scrollDown(page, 560) },
+  { name: 'detail-sale', user: 'meher', path: (context) => getListingPath(context, '50 mm prime lens') },
+  {
+    name: 'detail-service',
+    user: 'meher',
+    path: (context) => getListingPath(context, 'Edit and colour grade'),
+  },
+  {
+    name: 'detail-rejected',
+    user: 'tobi',
+    path: async (context) => `/listings/${await getRejectedListingId(context)}`,
+  },
+  { name: 'editor', ...editor },
+  {
+    name: 'editor-errors',
+    ...editor,
+    async actions(page) {
+      await createPressAction('Submit for review')(page);
+      await scrollDown(page, 900);
+    },
+  },
+  {
+    name: 'editor-rejected',
+    user: 'tobi',
+    path: async (context) => `/listing-editor/${await getRejectedListingId(context)}`,
+  },
+  ...createListScenes({ name: 'my-listings', user: 'tobi', path: '/my-listings' }, '/me/listings'),
+];
+
+export default scenes;
