@@ -18,6 +18,7 @@ export type ModerationParamList = {
   };
   Verification: undefined;
   AdminQueue: undefined;
+  UserHistory: { userId: string };
   BlockedUsers: undefined;
 };
 
