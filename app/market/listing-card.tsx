@@ -31,6 +31,7 @@ function describePlace({ isRemote, city, distanceKm }: ListingSummary): string {
 
 export function ListingCard({ listing, dates, className }: ListingCardProps) {
   const navigation = useAppNavigation();
+  const place = describePlace(listing);
   return (
     <Pressable
       onPress={() => navigation.push('ListingDetail', { listingId: listing.id, ...dates })}
@@ -44,12 +45,14 @@ export function ListingCard({ listing, dates, className }: ListingCardProps) {
           {listing.title}
         </Text>
         <ItemPrice item={listing} />
-        <Rating
-          variant="caption"
-          average={listing.ratingAvg}
-          count={listing.ratingCount}
-          detail={describePlace(listing)}
-        />
+        {/* Rating shows "New" without reviews, which here would read as the item's condition. */}
+        {listing.ratingCount > 0 ? (
+          <Rating variant="caption" average={listing.ratingAvg} count={listing.ratingCount} detail={place} />
+        ) : (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {place}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

@@ -6,7 +6,7 @@ import { PaginatedList } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonCards } from '@/components/ui/skeleton';
+import { SkeletonRows } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { CatalogStatus, ListingSummary } from '@/lib/api/generated';
 import { listOwnListingsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -51,7 +51,7 @@ export function MyListingsScreen() {
         gutter={16}
         gap={12}
         renderItem={(listing) => <OwnedListingRow listing={listing} />}
-        skeleton={<SkeletonCards />}
+        skeleton={<SkeletonRows />}
         emptyState={
           status ? (
             <EmptyState

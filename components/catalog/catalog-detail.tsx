@@ -7,6 +7,7 @@ import { QueryView } from '@/components/query-view';
 import { showActionSheet } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { PhotoCarousel } from '@/components/ui/photo-carousel';
+import { PhotoScrim } from '@/components/ui/photo-scrim';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { BackButton, useGoBack } from '@/components/ui/screen-header';
 import { SkeletonDetail } from '@/components/ui/skeleton';
@@ -56,10 +57,10 @@ function GalleryHeader({ item, ownerControls, isOverPhoto }: GalleryHeaderProps)
       className={clsx('absolute inset-x-0 top-0', !isOverPhoto && 'border-b border-border bg-surface')}
     >
       {isOverPhoto && <LightStatusBar />}
-      <View style={{ height: top }} className={clsx(isOverPhoto && 'bg-scrim/30')} />
+      {isOverPhoto && <PhotoScrim edge="top" className="h-full" />}
       <View
         pointerEvents="box-none"
-        style={{ height: HEADER_HEIGHT }}
+        style={{ height: HEADER_HEIGHT, marginTop: top }}
         className="flex-row items-center gap-2 px-4"
       >
         <BackButton variant="outlined" />
