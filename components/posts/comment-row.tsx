@@ -64,7 +64,7 @@ export const CommentRow = memo(function CommentRow({ comment }: { comment: Comme
       </View>
       <Pressable
         aria-label={`Options for ${author.displayName}'s comment`}
-        onPress={() => showActionSheet({ actions })}
+        onPress={() => showActionSheet({ title: `Comment by ${author.displayName}`, actions })}
         className="h-11 w-11 items-center justify-center"
       >
         <Icon name="ellipsis-horizontal" size={16} tone="muted" />

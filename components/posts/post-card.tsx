@@ -11,7 +11,7 @@ import { PostMedia } from './post-media';
 import { PostPoll } from './post-poll';
 
 const COLLAPSED_CAPTION_LENGTH = 140;
-const COLLAPSED_TEXT_POST_LENGTH = 400;
+const COLLAPSED_TEXT_POST_LENGTH = 500;
 
 type PostCardProps = {
   post: Post;

@@ -1,10 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { showErrorToast } from '@/components/error-toast';
+import { Button } from '@/components/ui/button';
 import { Photo } from '@/components/ui/photo';
 import { Spinner } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import type { Media, MediaFailureCode, Post } from '@/lib/api/generated';
+import { retryPostMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { updateCachedPost } from '@/lib/posts/post-cache';
 
 import { usePostQuery } from './use-post-query';
 
@@ -28,12 +32,29 @@ function Notice({ title, message }: { title: string; message: string }) {
   );
 }
 
-function ProcessingNotice({ postId }: { postId: string }) {
-  usePostQuery(postId);
+function FailureNotice({
+  postId,
+  failureCode = 'internal_error',
+}: {
+  postId: string;
+  failureCode?: MediaFailureCode;
+}) {
+  const retryMutation = useMutation({
+    ...retryPostMutation(),
+    onSuccess: updateCachedPost,
+    onError: showErrorToast,
+  });
   return (
     <>
-      <Spinner accessibilityLabel="Processing" tone="onPhoto" />
-      <Notice title="Processing your video" message="Only you can see it until it's ready." />
+      <Notice title="This video wasn't published" message={FAILURE_MESSAGES[failureCode]} />
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant="onPhoto"
+        size="medium"
+        isLoading={retryMutation.isPending}
+        onPress={() => retryMutation.mutate({ path: { postId } })}
+      />
     </>
   );
 }
@@ -42,18 +63,16 @@ type UnpublishedMediaProps = { post: Post; cover: Media; aspectRatio: number };
 
 /** What the author sees in place of a video that is being processed or has failed. */
 export function UnpublishedMedia({ post, cover, aspectRatio }: UnpublishedMediaProps) {
+  const { status, failureCode } = usePostQuery(post.id).data ?? post;
   return (
     <Photo photo={cover} aspectRatio={aspectRatio}>
       <View className="flex-1 items-center justify-center gap-2 bg-scrim/70 px-8">
-        {post.status === 'uploading' ? (
-          <ProcessingNotice postId={post.id} />
+        {status === 'failed' ? (
+          <FailureNotice postId={post.id} failureCode={failureCode} />
         ) : (
           <>
-            <Icon name="alert-circle" size={32} tone="onPhoto" />
-            <Notice
-              title="This video wasn't published"
-              message={`${FAILURE_MESSAGES[cover.failureCode ?? 'internal_error']} Delete it and post it again.`}
-            />
+            <Spinner accessibilityLabel="Processing" tone="onPhoto" />
+            <Notice title="Processing your video" message="Only you can see it until it's ready." />
           </>
         )}
       </View>

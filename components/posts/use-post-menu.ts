@@ -52,5 +52,9 @@ export function usePostMenu(post: Post, onDeleted?: () => void): () => void {
     },
   ];
 
-  return () => showActionSheet({ actions: actions.filter((action) => action !== false) });
+  return () =>
+    showActionSheet({
+      title: isOwnPost ? 'Your post' : `Post by ${post.author.displayName}`,
+      actions: actions.filter((action) => action !== false),
+    });
 }

@@ -17,7 +17,7 @@ export function usePostQuery(postId: string): UseQueryResult<Post> {
     refetchInterval: ({ state }) =>
       state.data?.status === 'uploading' && !state.error ? PROCESSING_POLL_INTERVAL_MS : false,
   });
-  const fetchedPost = postQuery.isFetchedAfterMount ? postQuery.data : undefined;
+  const fetchedPost = postQuery.isSuccess && postQuery.isFetchedAfterMount ? postQuery.data : undefined;
 
   useEffect(() => {
     if (fetchedPost) updateCachedEntity<Post>(fetchedPost.id, fetchedPost);

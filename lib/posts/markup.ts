@@ -49,7 +49,7 @@ export function truncateSegments(segments: TextSegment[], maxLength: number): Te
         fittingText += character;
         continue;
       }
-      const text = segment.kind === 'plain' ? fittingText.replace(/\s+\S{0,20}$/, '') : '';
+      const text = segment.kind === 'plain' ? fittingText.replace(/[\s.,]*\s\S{0,20}$/, '') : '';
       return [...segments.slice(0, segmentIndex), { kind: 'plain', text }];
     }
   }

@@ -4,11 +4,21 @@ const feed: Scene = { name: 'feed', user: 'meher', path: '/feed' };
 
 const scenes: Scene[] = [
   ...createListScenes(feed, '/feed'),
-  { ...feed, name: 'poll', actions: (page) => scrollDown(page, 620) },
-  { ...feed, name: 'scrolled', actions: (page) => scrollDown(page, 1250) },
-  { ...feed, name: 'text-post', actions: (page) => scrollDown(page, 2100) },
+  { ...feed, name: 'poll', actions: (page) => scrollDown(page, 480) },
+  { ...feed, name: 'text-post', actions: (page) => scrollDown(page, 1250) },
   { ...feed, name: 'post-menu', actions: (page) => page.getByLabel('Post options').first().click() },
-  { name: 'new-user', user: 'sam.rivera', path: '/feed' },
+  {
+    name: 'first-follow',
+    user: 'sam.rivera',
+    path: '/feed',
+    async actions(page) {
+      await page
+        .getByRole('button', { name: /^Follow / })
+        .first()
+        .click();
+      await page.getByText('Show my feed').waitFor();
+    },
+  },
 ];
 
 export default scenes;

@@ -31,9 +31,9 @@ const scenes: Scene[] = [
     ...detail,
     name: 'comments',
     async actions(page) {
-      await scrollDown(page, 500);
       await page.getByLabel('Add a comment').pressSequentially('Look at this @ken');
       await page.getByLabel(/^Mention Kenji/).waitFor();
+      await scrollDown(page, 500);
     },
   },
   { ...detail, name: 'poll-results', path: findPostPath('priya.talks', 'Which department') },
