@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { ChatSocket, ChatSocketOptions } from './chat/socket';
+
 export type Tokens = { accessToken: string; refreshToken: string };
 
 export type TokenStore = {
@@ -70,6 +72,7 @@ export type Connectivity = {
 export type Services = {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  createChatSocket: (options: ChatSocketOptions) => ChatSocket;
   connectivity: Connectivity;
   tokenStore: TokenStore;
   mediaPicker: MediaPicker;

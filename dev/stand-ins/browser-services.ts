@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 
+import { createSocketIoSocket } from '@/lib/chat/socket';
 import { PermissionDeniedError } from '@/lib/device/errors';
 import type { DeviceLocation, Services, Tokens, TokenStore } from '@/lib/services';
 
@@ -52,6 +53,7 @@ export function createBrowserServices(): Services {
   return {
     apiUrl: resolveApiUrl(),
     httpAdapter: getAdapter('xhr'),
+    createChatSocket: createSocketIoSocket,
     connectivity,
     tokenStore,
     mediaPicker: browserMediaPicker,

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import * as Location from 'expo-location';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
+import { createSocketIoSocket } from '@/lib/chat/socket';
 import type { Connectivity, DeviceLocation, Services, VideoThumbnails } from '@/lib/services';
 
 import { getApiUrl } from './api-url';
@@ -39,6 +40,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: getApiUrl(),
     httpAdapter: getAdapter('xhr'),
+    createChatSocket: createSocketIoSocket,
     connectivity,
     tokenStore: secureTokenStore,
     mediaPicker: deviceMediaPicker,

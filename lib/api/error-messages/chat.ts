@@ -1,3 +1,5 @@
 import type { ErrorMessages } from './types';
 
-export const chatErrorMessages: ErrorMessages = {};
+export const chatErrorMessages: ErrorMessages = {
+  recipient_unavailable: "This account can't receive your messages.",
+};

@@ -1,7 +1,9 @@
 import { AdjustableConnectivity } from '@/dev/stand-ins/adjustable-connectivity';
+import { InMemoryChatServer } from '@/dev/stand-ins/in-memory-chat-server';
 import { InMemoryTokenStore } from '@/dev/stand-ins/in-memory-token-store';
 import type { Services, Tokens } from '@/lib/services';
 
+import { CURRENT_USER_ID } from './builders';
 import type { FakeApi } from './fake-api';
 
 export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
@@ -11,6 +13,7 @@ export function createTestServices(api: FakeApi, tokens: Tokens | null = TEST_TO
   return {
     apiUrl: 'http://api.test',
     httpAdapter: api.adapter,
+    createChatSocket: new InMemoryChatServer(CURRENT_USER_ID).createSocket,
     connectivity: new AdjustableConnectivity(),
     tokenStore: new InMemoryTokenStore(tokens),
     mediaPicker: { pickMedia: jest.fn(async () => []) },

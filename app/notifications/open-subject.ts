@@ -1,0 +1,42 @@
+import type { useAppNavigation } from '@/hooks/use-app-navigation';
+import type { Notification } from '@/lib/api/generated';
+
+/** Does nothing for a subject that has no screen, such as a removed comment. */
+export function openSubject(
+  navigation: ReturnType<typeof useAppNavigation>,
+  notification: Notification,
+): void {
+  const { subjectType, subjectId } = notification;
+  switch (subjectType) {
+    case 'user':
+      return navigation.push('Profile', { userId: subjectId });
+    case 'post':
+      return navigation.push('PostDetail', { postId: subjectId });
+    case 'group':
+      return navigation.push('GroupDetail', { groupId: subjectId });
+    case 'listing':
+      return navigation.push('ListingDetail', { listingId: subjectId });
+    case 'location':
+      return navigation.push('LocationDetail', { locationId: subjectId });
+    case 'casting_call':
+      return navigation.push('CastingCallDetail', { castingCallId: subjectId });
+    case 'application':
+      return navigation.push('Auditions', { tab: 'applied' });
+    case 'order':
+      return navigation.push('OrderDetail', { orderId: subjectId });
+    case 'dispute':
+    case 'review':
+      return navigation.push('Orders');
+    case 'top_up':
+    case 'withdrawal':
+      return navigation.push('Wallet');
+    case 'verification_request':
+      return navigation.push('Verification');
+    case 'promotion':
+      return navigation.push('Promotions');
+    case 'project':
+      return navigation.push('ProjectDetail', { projectId: subjectId });
+    case 'credit':
+      return navigation.push('Projects');
+  }
+}
