@@ -1,1 +1,5 @@
-
+mod editing;
+pub mod fixtures;
+mod lists;
+mod membership;
+mod privacy;

@@ -1,1 +1,3 @@
-
+mod connections;
+pub mod fixtures;
+mod follows;

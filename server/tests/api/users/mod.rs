@@ -1,1 +1,5 @@
+mod editing;
+pub mod fixtures;
 mod onboarding;
+mod profiles;
+mod search;
