@@ -2,7 +2,7 @@ import { showErrorToast } from '@/components/error-toast';
 import { confirmAction, type SheetAction } from '@/components/ui/dialogs';
 import { showToast } from '@/components/ui/toast';
 import { blockUser, type UserSummary } from '@/lib/api/generated';
-import { queryClient } from '@/lib/query/query-client';
+import { discardCachedContent } from '@/lib/query/visibility-change';
 
 import { useAppNavigation } from './use-app-navigation';
 import { useCurrentUser } from './use-current-user';
@@ -28,9 +28,7 @@ async function confirmAndBlock(author: Author, onBlocked?: () => void): Promise<
   await blockUser({ path: { userId: author.id } });
   showToast(`${author.displayName} is blocked.`);
   onBlocked?.();
-  // A block changes any list or count. Unused queries are dropped, so that they cannot show the user offline.
-  queryClient.removeQueries({ type: 'inactive' });
-  await queryClient.invalidateQueries();
+  await discardCachedContent();
 }
 
 /** Returns the Report and Block actions of a "..." menu. The user's own content has none. */

@@ -1,3 +1,5 @@
 import type { ErrorMessages } from './types';
 
-export const profileErrorMessages: ErrorMessages = {};
+export const profileErrorMessages: ErrorMessages = {
+  self_relationship: "That's your own profile.",
+};

@@ -30,7 +30,10 @@ async fn blocked_user_can_neither_follow_nor_connect() {
     let (_server, blocker, blocked) = spawn_server_with_block().await;
 
     for action in ["follow", "connection"] {
-        blocked.put(&format!("/users/{}/{action}", blocker.id), json!({})).await.assert_error(404, "not_found");
+        blocked
+            .put(&format!("/users/{}/{action}", blocker.id), json!({}))
+            .await
+            .assert_error(404, "not_found");
     }
 }
 
@@ -81,7 +84,10 @@ async fn blocked_user_is_absent_from_a_third_users_lists_and_counts() {
     let profile = get_profile(&meher, &lena).await;
     assert_eq!(["followerCount", "followingCount", "connectionCount"].map(|name| &profile[name]), [0, 0, 0]);
     for list_name in ["followers", "following", "connections"] {
-        assert!(list_handles(&meher, &format!("/users/{}/{list_name}", lena.id)).await.is_empty(), "{list_name}");
+        assert!(
+            list_handles(&meher, &format!("/users/{}/{list_name}", lena.id)).await.is_empty(),
+            "{list_name}"
+        );
     }
 }
 
@@ -105,7 +111,10 @@ async fn blocked_user_is_absent_from_a_shared_group_and_the_inbox() {
     block_user(&meher, &blocked).await;
 
     let group = get_group(&meher, &group_id).await;
-    assert_eq!([group["memberCount"].as_u64().unwrap() as usize, group["newestMembers"].as_array().unwrap().len()], [1, 1]);
+    assert_eq!(
+        [group["memberCount"].as_u64().unwrap() as usize, group["newestMembers"].as_array().unwrap().len()],
+        [1, 1]
+    );
     assert_eq!(list_handles(&meher, &format!("/groups/{group_id}/members")).await, ["meher"]);
     assert!(list_inbox_texts(&meher).await.is_empty());
 }

@@ -13,7 +13,10 @@ async fn creator_is_the_owner_and_only_member() {
 
     let group = meher.post("/groups", build_group_request("Camera Crew", "public")).await.expect_success();
 
-    assert_eq!(json!([group["membership"], group["memberCount"], group["owner"]["handle"]]), json!(["owner", 1, "meher"]));
+    assert_eq!(
+        json!([group["membership"], group["memberCount"], group["owner"]["handle"]]),
+        json!(["owner", 1, "meher"])
+    );
 }
 
 #[tokio::test]
@@ -22,7 +25,10 @@ async fn repeated_creation_makes_one_group() {
     let meher = server.create_test_user("meher").await;
 
     for _ in 0..2 {
-        meher.post_with_key("/groups", build_group_request("Camera Crew", "public"), "key").await.expect_success();
+        meher
+            .post_with_key("/groups", build_group_request("Camera Crew", "public"), "key")
+            .await
+            .expect_success();
     }
 
     assert_eq!(pluck(&meher.get("/groups").await.expect_success(), "/name"), ["Camera Crew"]);
@@ -42,7 +48,8 @@ async fn owner_changes_the_name_cover_and_visibility() {
 
 #[tokio::test]
 async fn member_cannot_manage_the_group() {
-    let TestGroup { server: _server, path, owner, member, outsider, .. } = spawn_server_with_group("private").await;
+    let TestGroup { server: _server, path, owner, member, outsider, .. } =
+        spawn_server_with_group("private").await;
 
     let responses = [
         member.put(&path, build_group_request("Gaffers", "private")).await,

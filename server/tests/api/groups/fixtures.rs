@@ -50,6 +50,7 @@ pub async fn add_member(owner: &TestUser, group_id: &str, user: &TestUser) {
 
 pub async fn create_group_photo_post(author: &TestUser, group_id: &str) -> Value {
     let media_keys = [author.upload_test_image().await];
-    let request = json!({ "kind": "post", "groupId": group_id, "caption": "Budget #plan", "mediaKeys": media_keys });
+    let request =
+        json!({ "kind": "post", "groupId": group_id, "caption": "Budget #plan", "mediaKeys": media_keys });
     author.post("/posts", request).await.expect_success()
 }

@@ -23,7 +23,10 @@ async fn search_ranks_a_name_before_a_description() {
     let TestGroup { server: _server, outsider, .. } = spawn_server_with_group("public").await;
     create_group(&outsider, "Lighting Nerds", "public").await;
 
-    assert_eq!(pluck_all_pages(&outsider, "/groups?query=lighting", "/name").await, ["Lighting Nerds", "Camera Crew"]);
+    assert_eq!(
+        pluck_all_pages(&outsider, "/groups?query=lighting", "/name").await,
+        ["Lighting Nerds", "Camera Crew"]
+    );
 }
 
 #[tokio::test]

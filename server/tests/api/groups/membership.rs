@@ -15,7 +15,8 @@ async fn joining_a_public_group_twice_counts_and_notifies_once() {
 
 #[tokio::test]
 async fn joining_a_private_group_asks_the_owner() {
-    let TestGroup { server: _server, id, path, owner, outsider, .. } = spawn_server_with_group("private").await;
+    let TestGroup { server: _server, id, path, owner, outsider, .. } =
+        spawn_server_with_group("private").await;
 
     let group = join_group(&outsider, &id).await;
 
@@ -34,7 +35,8 @@ async fn approval_makes_a_member_and_notifies_them() {
 
 #[tokio::test]
 async fn declined_user_is_not_a_member() {
-    let TestGroup { server: _server, id, path, owner, outsider, .. } = spawn_server_with_group("private").await;
+    let TestGroup { server: _server, id, path, owner, outsider, .. } =
+        spawn_server_with_group("private").await;
     join_group(&outsider, &id).await;
 
     owner.post(&format!("{path}/join-requests/{}/decline", outsider.id), json!({})).await.expect_success();
@@ -44,7 +46,8 @@ async fn declined_user_is_not_a_member() {
 
 #[tokio::test]
 async fn cancelled_request_cannot_be_approved() {
-    let TestGroup { server: _server, id, path, owner, outsider, .. } = spawn_server_with_group("private").await;
+    let TestGroup { server: _server, id, path, owner, outsider, .. } =
+        spawn_server_with_group("private").await;
     join_group(&outsider, &id).await;
     outsider.delete(&format!("{path}/membership")).await.expect_success();
 
@@ -74,9 +77,13 @@ async fn former_owner_can_leave_after_a_transfer() {
 
 #[tokio::test]
 async fn transfer_to_a_non_member_changes_nothing() {
-    let TestGroup { server: _server, id, path, owner, outsider, .. } = spawn_server_with_group("public").await;
+    let TestGroup { server: _server, id, path, owner, outsider, .. } =
+        spawn_server_with_group("public").await;
 
-    owner.put(&format!("{path}/owner"), json!({ "userId": outsider.id })).await.assert_error(404, "not_found");
+    owner
+        .put(&format!("{path}/owner"), json!({ "userId": outsider.id }))
+        .await
+        .assert_error(404, "not_found");
 
     assert_eq!(get_group(&owner, &id).await["membership"], "owner");
 }

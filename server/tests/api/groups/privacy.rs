@@ -17,7 +17,8 @@ async fn private_group_shows_a_requester_its_name_but_no_members() {
 
 #[tokio::test]
 async fn only_the_owner_sees_the_request_count() {
-    let TestGroup { server: _server, id, owner, member, outsider, .. } = spawn_server_with_group("private").await;
+    let TestGroup { server: _server, id, owner, member, outsider, .. } =
+        spawn_server_with_group("private").await;
     join_group(&outsider, &id).await;
 
     let groups = [get_group(&owner, &id).await, get_group(&member, &id).await];

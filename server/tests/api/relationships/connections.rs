@@ -24,7 +24,8 @@ async fn remove_connection(caller: &TestUser, other: &TestUser) {
 
 /// Returns each user's view of the connection.
 async fn get_states(first: &TestUser, second: &TestUser) -> [Value; 2] {
-    [get_profile(first, second).await, get_profile(second, first).await].map(|profile| profile["connectionState"].clone())
+    [get_profile(first, second).await, get_profile(second, first).await]
+        .map(|profile| profile["connectionState"].clone())
 }
 
 #[tokio::test]

@@ -5,8 +5,8 @@ use super::fixtures::follow_user;
 use crate::{
     support::{MUMBAI, spawn_test_server},
     users::fixtures::{
-        create_test_users, create_user_with_profile, get_profile, list_handles, list_inbox_texts, pluck_all_pages,
-        set_user_status,
+        create_test_users, create_user_with_profile, get_profile, list_handles, list_inbox_texts,
+        pluck_all_pages, set_user_status,
     },
 };
 
@@ -62,7 +62,8 @@ async fn following_list_tells_whom_the_viewer_follows() {
     follow_user(&lena, &tobi).await;
     follow_user(&meher, &kenji).await;
 
-    let states = pluck_all_pages(&meher, &format!("/users/{}/following?limit=20", lena.id), "/isFollowing").await;
+    let states =
+        pluck_all_pages(&meher, &format!("/users/{}/following?limit=20", lena.id), "/isFollowing").await;
 
     assert_eq!(states, [false, true]);
 }
@@ -76,7 +77,10 @@ async fn suggestions_rank_second_degree_follows_before_the_city_and_strangers() 
     follow_user(&meher, &followed).await;
     follow_user(&followed, &second_degree).await;
 
-    assert_eq!(list_handles(&meher, "/me/follow-suggestions").await, ["second.degree", "same.city", "stranger"]);
+    assert_eq!(
+        list_handles(&meher, "/me/follow-suggestions").await,
+        ["second.degree", "same.city", "stranger"]
+    );
 }
 
 #[tokio::test]
@@ -99,7 +103,11 @@ async fn export_lists_handles() {
     let [meher, lena] = create_test_users(&server, ["meher", "lena"]).await;
     follow_user(&meher, &lena).await;
 
-    let data = relationships::export_user_data(&mut server.pool.acquire().await.unwrap(), meher.id).await.unwrap();
+    let data =
+        relationships::export_user_data(&mut server.pool.acquire().await.unwrap(), meher.id).await.unwrap();
 
-    assert_eq!(data, json!({ "following": ["lena"], "followers": [], "connections": [], "sentConnectionRequests": [] }));
+    assert_eq!(
+        data,
+        json!({ "following": ["lena"], "followers": [], "connections": [], "sentConnectionRequests": [] })
+    );
 }

@@ -26,7 +26,10 @@ pub async fn create_user_with_profile(server: &TestServer, handle: &str, overrid
     user
 }
 
-pub async fn create_test_users<const COUNT: usize>(server: &TestServer, handles: [&str; COUNT]) -> [TestUser; COUNT] {
+pub async fn create_test_users<const COUNT: usize>(
+    server: &TestServer,
+    handles: [&str; COUNT],
+) -> [TestUser; COUNT] {
     let mut users = Vec::new();
     for handle in handles {
         users.push(server.create_test_user(handle).await);

@@ -17,7 +17,14 @@ async fn profile_has_its_counts_and_the_viewers_state() {
 
     let profile = get_profile(&lena, &meher).await;
 
-    let names = ["followerCount", "followingCount", "connectionCount", "isFollowing", "isFollower", "connectionState"];
+    let names = [
+        "followerCount",
+        "followingCount",
+        "connectionCount",
+        "isFollowing",
+        "isFollower",
+        "connectionState",
+    ];
     assert_eq!(json!(names.map(|name| &profile[name])), json!([2, 1, 1, true, false, "connected"]));
 }
 
