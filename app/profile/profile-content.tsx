@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { SellerListings } from '@/app/market/seller-listings';
 import { PostGrid, PostList } from '@/components/posts/post-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
@@ -70,12 +71,15 @@ export function ProfileContent({ profile, onRefresh }: ProfileContentProps) {
   const isOwn = useCurrentUser().id === profile.id;
   const [segment, setSegment] = useState<Segment>('portfolio');
   const header = (
-    <View className="gap-3 px-4 pb-3 pt-1">
-      <ProfileSummary profile={profile} />
-      {isOwn ? <OwnProfileButtons profile={profile} /> : <OtherProfileButtons profile={profile} />}
-      {profile.demoReel && <DemoReelCard post={profile.demoReel} />}
-      {!profile.demoReel && isOwn && profile.role !== 'Vendor' && <DemoReelPrompt />}
-      <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+    <View className="gap-3 pb-3 pt-1">
+      <View className="gap-3 px-4">
+        <ProfileSummary profile={profile} />
+        {isOwn ? <OwnProfileButtons profile={profile} /> : <OtherProfileButtons profile={profile} />}
+        {profile.demoReel && <DemoReelCard post={profile.demoReel} />}
+        {!profile.demoReel && isOwn && profile.role !== 'Vendor' && <DemoReelPrompt />}
+      </View>
+      <SellerListings sellerId={profile.id} />
+      <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} className="mx-4" />
     </View>
   );
   const segmentProps = { profile, isOwn, header, onRefresh };

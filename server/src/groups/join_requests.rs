@@ -16,7 +16,6 @@ use crate::{
     accounts::AuthenticatedUser,
     error::{ApiError, ApiResult},
     http::{Page, PageQuery, TimeCursor},
-    notifications::{NotificationKind, retract_notifications},
     state::AppState,
     users::{Person, PersonRecord, PersonRow, build_people_page, get_visible_user},
 };
@@ -107,19 +106,22 @@ pub async fn insert_join_request(
     Ok(result.rows_affected() > 0)
 }
 
-/// Also withdraws the owner's notifications about this user. Returns whether a request existed.
+/// Also withdraws the request's notification. Returns whether a request existed.
 pub async fn delete_join_request(
     transaction: &mut PgConnection,
     group: &LockedGroup,
     user_id: Uuid,
 ) -> ApiResult<bool> {
-    retract_notifications(transaction, NotificationKind::Group, user_id, group.id, group.owner_id).await?;
     let result = sqlx::query!(
         "DELETE FROM group_join_requests WHERE group_id = $1 AND user_id = $2",
         group.id,
         user_id
     )
-    .execute(transaction)
+    .execute(&mut *transaction)
     .await?;
-    Ok(result.rows_affected() > 0)
+    let has_deleted = result.rows_affected() > 0;
+    if has_deleted {
+        group.retract_owner_notifications(transaction, user_id).await?;
+    }
+    Ok(has_deleted)
 }

@@ -47,6 +47,8 @@ pub async fn join_group(
         }
     };
     if is_new {
+        // Leaving and joining again replaces the earlier notification instead of adding to it.
+        group.retract_owner_notifications(&mut transaction, user.id).await?;
         group.notify_user(&mut transaction, user.id, group.owner_id, action_text, now).await?;
     }
     transaction.commit().await?;

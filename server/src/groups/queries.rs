@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::{Group, GroupErrorCode, GroupRecord, GroupVisibility};
 use crate::{
     error::{ApiError, ApiResult},
-    notifications::{NewNotification, NotificationKind, notify_users},
+    notifications::{NewNotification, NotificationKind, notify_users, retract_notifications},
     state::AppState,
     subject::SubjectType,
 };
@@ -107,5 +107,13 @@ impl LockedGroup {
             text: &format!("{action_text} {}.", self.name),
         };
         notify_users(transaction, &[recipient_id], notification, now).await
+    }
+
+    pub async fn retract_owner_notifications(
+        &self,
+        transaction: &mut PgConnection,
+        actor_id: Uuid,
+    ) -> ApiResult<()> {
+        retract_notifications(transaction, NotificationKind::Group, actor_id, self.id, self.owner_id).await
     }
 }

@@ -47,6 +47,7 @@ async fn former_member_receives_nothing_of_a_private_post() {
         format!("{path}/posts"),
         format!("/users/{}/posts", owner.id),
         "/feed".to_owned(),
+        "/tagged-posts?tag=plan".to_owned(),
     ];
     for read_path in &read_paths {
         assert!(member.get(read_path).await.body.to_string().contains("Budget"), "{read_path} as a member");

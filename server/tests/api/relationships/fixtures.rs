@@ -1,22 +1,24 @@
 use serde_json::{Value, json};
 
-use crate::support::TestUser;
+use crate::support::{ApiClient, TestUser};
 
-pub async fn follow_user(follower: &TestUser, followee: &TestUser) {
-    follower.put(&format!("/users/{}/follow", followee.id), json!({})).await.expect_success();
-}
+impl ApiClient {
+    pub async fn follow_user(&self, user: &TestUser) {
+        self.put(&format!("/users/{}/follow", user.id), json!({})).await.expect_success();
+    }
 
-/// Returns the requester's connection state.
-pub async fn request_connection(requester: &TestUser, addressee: &TestUser) -> Value {
-    let response = requester.put(&format!("/users/{}/connection", addressee.id), json!({})).await;
-    response.expect_success()["connectionState"].clone()
+    pub async fn block_user(&self, user: &TestUser) {
+        self.put(&format!("/users/{}/block", user.id), json!({})).await.expect_success();
+    }
+
+    /// Returns the caller's connection state.
+    pub async fn request_connection(&self, user: &TestUser) -> Value {
+        let response = self.put(&format!("/users/{}/connection", user.id), json!({})).await;
+        response.expect_success()["connectionState"].clone()
+    }
 }
 
 pub async fn connect_users(first: &TestUser, second: &TestUser) {
-    request_connection(first, second).await;
-    request_connection(second, first).await;
-}
-
-pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
-    blocker.put(&format!("/users/{}/block", blocked.id), json!({})).await.expect_success();
+    first.request_connection(second).await;
+    second.request_connection(first).await;
 }
