@@ -119,6 +119,7 @@ pub async fn start_server(
     // A connection opened on an Actix thread dies with that thread, so the workers have their own pool.
     let worker_pool = database::connect_pool(database_url, WORKER_POOL_SIZE).await?;
     database::run_migrations(&worker_pool).await?;
+    crate::wallet::check_stored_currency(&worker_pool, config.currency).await?;
     let state = AppState {
         pool: database::connect_pool(database_url, config.database.database_pool_size).await?,
         config: Arc::new(config),

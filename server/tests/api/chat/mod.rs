@@ -1,1 +1,5 @@
-
+mod access;
+mod attachments;
+pub mod fixtures;
+mod sending;
+mod threads;

@@ -1,1 +1,3 @@
-
+mod emails;
+mod fixtures;
+mod inbox;
