@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
+import { MessagesButton } from '@/app/chat/messages-button';
+import { NotificationsButton } from '@/app/notifications/notifications-button';
 import { CardList } from '@/components/posts/post-list';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -42,7 +44,16 @@ export function FeedScreen() {
   }
 
   return (
-    <Screen header="large" title={<Wordmark />}>
+    <Screen
+      header="large"
+      title={<Wordmark />}
+      actions={
+        <>
+          <NotificationsButton />
+          <MessagesButton />
+        </>
+      }
+    >
       <CardList
         testID="feed"
         listRef={listRef}
