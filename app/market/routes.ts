@@ -6,7 +6,7 @@ import { MarketScreen } from './market-screen';
 import { MyListingsScreen } from './my-listings-screen';
 
 export type MarketParamList = {
-  Market: { pane?: 'listings' | 'locations' } | undefined;
+  Market: undefined;
   ListingDetail: { listingId: string; startDate?: string; endDate?: string };
   ListingEditor: { listingId?: string } | undefined;
   MyListings: undefined;

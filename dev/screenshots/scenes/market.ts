@@ -36,6 +36,16 @@ const editor = { user: 'meher', path: '/listing-editor' } as const;
 const scenes: Scene[] = [
   ...createListScenes({ name: 'browse', ...market }, '/listings'),
   { name: 'filters', ...market, actions: createPressAction('Filters') },
+  {
+    name: 'filters-city',
+    ...market,
+    async actions(page) {
+      await createPressAction('Filters')(page);
+      await createPressAction('Where')(page);
+      await page.getByRole('searchbox', { name: 'Search cities' }).fill('Pasadena');
+      await createPressAction('California')(page);
+    },
+  },
   { name: 'detail-rental', ...rental },
   { name: 'detail-loading', ...rental, loadingEndpoint: /^\/listings\/./ },
   { name: 'detail-dates', user: 'meher', path: getDatedRentalPath, actions: (page) => scrollDown(page, 560) },
@@ -56,6 +66,14 @@ const scenes: Scene[] = [
     ...editor,
     async actions(page) {
       await createPressAction('Submit for review')(page);
+      await scrollDown(page, 900);
+    },
+  },
+  {
+    name: 'editor-service',
+    ...editor,
+    async actions(page) {
+      await page.getByRole('tab', { name: 'Service' }).click();
       await scrollDown(page, 900);
     },
   },
