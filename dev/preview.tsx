@@ -6,6 +6,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 import { createApp } from '@/app/create-app';
 
 import { createBrowserServices } from './stand-ins/browser-services';
+import { ignoreInterruptedPlayback } from './stand-ins/browser-playback';
 import { adaptHistoryToMetro } from './stand-ins/metro-history';
 import { TestLoginBar } from './stand-ins/test-login-bar';
 
@@ -22,6 +23,7 @@ function PhoneSafeArea({ children }: { children: ReactNode }) {
 
 const services = createBrowserServices();
 adaptHistoryToMetro();
+ignoreInterruptedPlayback();
 const App = createApp(services, PhoneSafeArea);
 
 function Preview() {

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'react-native';
+
+import { ApiError } from '@/lib/api/api-error';
+import { getServices, type PickedMedia } from '@/lib/services';
+
+const MAX_SOURCE_BYTES = 1024 ** 3;
+const MAX_SOURCE_DURATION_MS = 20 * 60_000;
+const FRAME_CACHE_TIME_MS = 60_000;
+
+/** Refuses a video as the server would, before minutes of copying and uploading. */
+function assertWithinLimits({ sizeBytes, durationMs }: PickedMedia): void {
+  if ((sizeBytes ?? 0) > MAX_SOURCE_BYTES) {
+    throw new ApiError('file_too_large', `sizeBytes (${sizeBytes}) exceeds ${MAX_SOURCE_BYTES}`);
+  }
+  if ((durationMs ?? 0) > MAX_SOURCE_DURATION_MS) {
+    throw new ApiError(
+      'source_video_too_long',
+      `durationMs (${durationMs}) exceeds ${MAX_SOURCE_DURATION_MS}`,
+    );
+  }
+}
+
+/** The picker can swap a rotated video's sides, and a decoded frame cannot. The server may read what the device cannot. */
+async function measureVideo(video: PickedMedia): Promise<PickedMedia> {
+  try {
+    const frameUri = await getServices().videoThumbnails.createThumbnail(video.uri, 0);
+    const { width, height } = await new Promise<{ width: number; height: number }>((resolve, reject) =>
+      Image.getSize(frameUri, (width, height) => resolve({ width, height }), reject),
+    );
+    return { ...video, width, height };
+  } catch {
+    return video;
+  }
+}
+
+/** Copies a picked file, so that its draft survives a restart. */
+export async function prepareSourceFile(file: PickedMedia): Promise<PickedMedia> {
+  assertWithinLimits(file);
+  return getServices().fileStore.keepFile(file.kind === 'video' ? await measureVideo(file) : file);
+}
+
+export function getFileAspectRatio(file: PickedMedia | undefined): number {
+  return file?.width && file.height ? file.width / file.height : 9 / 16;
+}
+
+/** Returns the image of a photo, or of a video at `timeMs`. It is undefined until the frame is decoded. */
+export function useFrameUri(file: PickedMedia | undefined, timeMs: number): string | undefined {
+  const videoUri = file?.kind === 'video' ? file.uri : '';
+  const frameQuery = useQuery({
+    queryKey: ['videoFrame', videoUri, timeMs],
+    queryFn: () => getServices().videoThumbnails.createThumbnail(videoUri, timeMs),
+    enabled: videoUri !== '',
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: FRAME_CACHE_TIME_MS,
+  });
+  return videoUri ? frameQuery.data : file?.uri;
+}
