@@ -1,7 +1,6 @@
 //! Builds the FFmpeg filters that turn any source's frames into 8-bit limited-range BT.709.
 
-use super::dimensions::Dimensions;
-use super::probe::Stream;
+use super::{dimensions::Dimensions, probe::Stream};
 
 const HLG_TRANSFER: &str = "arib-std-b67";
 const PQ_TRANSFER: &str = "smpte2084";
@@ -64,13 +63,15 @@ pub fn is_standard_color(stream: &Stream) -> bool {
 pub fn build_scale_and_color_filters(stream: &Stream, dimensions: Dimensions) -> String {
     let Dimensions { width, height } = dimensions;
     let [primaries, transfer, matrix] = resolve_color_tags(stream);
-    let luma_filters = match get_tone_curve(stream) {
-        Some(curve) => format!("format=yuv420p10le,{}", curve.build_filter()),
-        None => "format=yuv420p".to_owned(),
+    let (range, luma_filters) = match get_tone_curve(stream) {
+        Some(curve) => ("tv", format!("format=yuv420p10le,{}", curve.build_filter())),
+        // `zscale` converts full range several times faster than `scale` does.
+        None if stream.pix_fmt == "yuvj420p" => ("pc", "format=yuvj420p".to_owned()),
+        None => ("tv", "format=yuv420p".to_owned()),
     };
     format!(
-        "scale={width}:{height}:out_range=tv,setsar=1,{luma_filters},\
-         setparams=range=tv:color_primaries={primaries}:color_trc={transfer}:colorspace={matrix},\
+        "scale={width}:{height}:out_range={range},setsar=1,{luma_filters},\
+         setparams=range={range}:color_primaries={primaries}:color_trc={transfer}:colorspace={matrix},\
          zscale=range=tv:primaries=bt709:transfer=bt709:matrix=bt709:npl={WHITE_LUMINANCE_NITS},format=yuv420p"
     )
 }

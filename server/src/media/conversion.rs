@@ -1,20 +1,21 @@
 //! Identifies an upload by its content, checks its limits and prepares the files that are served.
 
-use std::path::Path;
-use std::time::Duration;
+use std::{path::Path, time::Duration};
 
 use actix_web::http::StatusCode;
 use tokio::sync::Semaphore;
 use uuid::Uuid;
 
-use super::dimensions::Dimensions;
-use super::ffmpeg::write_poster;
-use super::image::convert_image;
-use super::probe::{VideoProbe, probe_video};
-use super::process::ProcessingError;
-use super::storage::SOURCE_FILE_NAME;
-use super::vips::Vips;
-use super::{MediaErrorCode, MediaKind, MediaRecord};
+use super::{
+    MediaErrorCode, MediaKind, MediaRecord,
+    dimensions::Dimensions,
+    ffmpeg::write_poster,
+    image::convert_image,
+    probe::{VideoProbe, probe_video},
+    process::ProcessingError,
+    storage::SOURCE_FILE_NAME,
+    vips::Vips,
+};
 use crate::error::{ApiError, ApiResult, CommonErrorCode};
 
 const MAX_IMAGE_BYTES: u64 = 30 * 1024 * 1024;

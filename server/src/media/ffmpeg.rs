@@ -1,14 +1,15 @@
 //! The FFmpeg command line, and poster frames.
 
-use std::path::Path;
-use std::time::Duration;
+use std::{path::Path, time::Duration};
 
 use tokio::process::Command;
 
-use super::color::build_scale_and_color_filters;
-use super::image::{calculate_thumbhash, write_thumbnail};
-use super::probe::{INPUT_RESTRICTIONS, VideoProbe};
-use super::process::{Priority, ProcessingError, ProcessingResult, build_command, run_command};
+use super::{
+    color::build_scale_and_color_filters,
+    image::{calculate_thumbhash, write_thumbnail},
+    probe::{INPUT_RESTRICTIONS, VideoProbe},
+    process::{Priority, ProcessingError, ProcessingResult, build_command, run_command},
+};
 
 const POSTER_MAX_SIDE: i32 = 1280;
 const POSTER_TIMEOUT: Duration = Duration::from_secs(60);

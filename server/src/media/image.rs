@@ -2,13 +2,14 @@
 
 use std::path::Path;
 
-use base64::Engine;
-use base64::engine::general_purpose::STANDARD;
+use base64::{Engine, engine::general_purpose::STANDARD};
 
-use super::dimensions::Dimensions;
-use super::process::ProcessingResult;
-use super::storage::{DISPLAY_FILE_NAME, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME};
-use super::vips::{ImageHeader, Vips};
+use super::{
+    dimensions::Dimensions,
+    process::ProcessingResult,
+    storage::{DISPLAY_FILE_NAME, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME},
+    vips::{ImageHeader, Vips},
+};
 
 const DISPLAY_MAX_SIDE: i32 = 2048;
 const THUMBNAIL_MAX_SIDE: i32 = 720;

@@ -1,13 +1,14 @@
 //! Reads the properties of a video file with ffprobe.
 
-use std::path::Path;
-use std::time::Duration;
+use std::{path::Path, time::Duration};
 
 use anyhow::Context;
 use serde::Deserialize;
 
-use super::dimensions::Dimensions;
-use super::process::{Priority, ProcessingError, ProcessingResult, build_command, run_command};
+use super::{
+    dimensions::Dimensions,
+    process::{Priority, ProcessingError, ProcessingResult, build_command, run_command},
+};
 
 const PROBE_TIMEOUT: Duration = Duration::from_secs(30);
 

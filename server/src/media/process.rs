@@ -1,10 +1,6 @@
 //! Runs libvips and FFmpeg as child processes, so a decoder crash cannot take the server down.
 
-use std::io;
-use std::os::unix::process::ExitStatusExt;
-use std::path::Path;
-use std::process::Stdio;
-use std::time::Duration;
+use std::{io, os::unix::process::ExitStatusExt, path::Path, process::Stdio, time::Duration};
 
 use anyhow::anyhow;
 use tokio::process::Command;
@@ -47,7 +43,7 @@ pub enum Priority {
 pub fn build_command(program: &str, working_directory: &Path, priority: Priority) -> Command {
     let niceness = match priority {
         Priority::Request => "5",
-        Priority::Background => "19",
+        Priority::Background => "10",
     };
     let mut command = Command::new("nice");
     command.args(["-n", niceness, program]).current_dir(working_directory);

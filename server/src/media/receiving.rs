@@ -1,16 +1,16 @@
 //! Streams the `file` field of a multipart request to disk.
 
-use std::path::Path;
-use std::time::Duration;
+use std::{path::Path, time::Duration};
 
 use actix_multipart::{Multipart, MultipartError};
 use actix_web::http::StatusCode;
 use futures_util::{Stream, TryStreamExt};
-use tokio::fs::File;
-use tokio::io::{AsyncWriteExt, BufWriter};
+use tokio::{
+    fs::File,
+    io::{AsyncWriteExt, BufWriter},
+};
 
-use super::MediaErrorCode;
-use super::process::ProcessingError;
+use super::{MediaErrorCode, process::ProcessingError};
 use crate::error::{ApiError, ApiResult, CommonErrorCode};
 
 const FIELD_NAME: &str = "file";

@@ -1,23 +1,29 @@
 use actix_files::NamedFile;
 use actix_multipart::Multipart;
-use actix_web::http::header::{CacheControl, CacheDirective, ContentLength};
-use actix_web::web::{Data, Header, Json, Path};
-use actix_web::{HttpRequest, Responder, get, post};
+use actix_web::{
+    HttpRequest, Responder, get,
+    http::header::{CacheControl, CacheDirective, ContentLength},
+    post,
+    web::{Data, Header, Json, Path},
+};
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::conversion::convert_upload;
-use super::models::{MediaVariant, UploadForm, UrlSignature};
-use super::process::ProcessingError;
-use super::receiving::{check_content_length, receive_file};
-use super::storage::{
-    DISPLAY_FILE_NAME, MediaStorage, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME, VIDEO_FILE_NAME,
+use super::{
+    Media, MediaErrorCode, MediaKind,
+    conversion::convert_upload,
+    models::{MediaVariant, UploadForm, UrlSignature},
+    process::ProcessingError,
+    queries,
+    receiving::{check_content_length, receive_file},
+    storage::{DISPLAY_FILE_NAME, MediaStorage, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME, VIDEO_FILE_NAME},
 };
-use super::{Media, MediaErrorCode, MediaKind, queries};
-use crate::accounts::AuthenticatedAccount;
-use crate::error::{ApiError, ApiResult};
-use crate::http::{ClientAddress, RateLimit, ValidQuery};
-use crate::state::AppState;
+use crate::{
+    accounts::AuthenticatedAccount,
+    error::{ApiError, ApiResult},
+    http::{ClientAddress, RateLimit, ValidQuery},
+    state::AppState,
+};
 
 const ACCOUNT_UPLOAD_LIMIT: RateLimit =
     RateLimit { name: "upload_account", max_request_count: 300, window: TimeDelta::hours(1) };

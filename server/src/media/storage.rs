@@ -1,9 +1,11 @@
 //! The layout of `MEDIA_DIRECTORY`: a directory for each key, and `tmp/` for work in progress.
 //! A key's files are prepared in `tmp/` and renamed into position, so none is ever seen half-written.
 
-use std::io::{self, ErrorKind};
-use std::path::{Path, PathBuf};
-use std::time::Duration;
+use std::{
+    io::{self, ErrorKind},
+    path::{Path, PathBuf},
+    time::Duration,
+};
 
 use tempfile::TempDir;
 use tokio::fs;

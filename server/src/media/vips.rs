@@ -1,13 +1,14 @@
 //! The libvips command line.
 
-use std::path::Path;
-use std::time::Duration;
+use std::{path::Path, time::Duration};
 
 use anyhow::Context;
 use tokio::process::Command;
 
-use super::dimensions::Dimensions;
-use super::process::{Priority, ProcessingResult, build_command, run_command};
+use super::{
+    dimensions::Dimensions,
+    process::{Priority, ProcessingResult, build_command, run_command},
+};
 
 const VIPS_TIMEOUT: Duration = Duration::from_secs(60);
 

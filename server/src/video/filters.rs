@@ -1,9 +1,7 @@
 //! FFmpeg filter graphs. Each source graph ends in the `[footage]` pad.
 
 use super::templates::{ReelTemplate, TitleCardStyle};
-use crate::media::color::build_scale_and_color_filters;
-use crate::media::dimensions::Dimensions;
-use crate::media::probe::VideoProbe;
+use crate::media::{color::build_scale_and_color_filters, dimensions::Dimensions, probe::VideoProbe};
 
 pub const SLIDE_DURATION_MS: i32 = 3000;
 pub const SLIDE_FADE_MS: i32 = 400;

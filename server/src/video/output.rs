@@ -3,11 +3,15 @@
 use tempfile::TempDir;
 use uuid::Uuid;
 
-use super::models::VideoEdit;
-use super::render::{RenderSource, Renderer};
-use crate::media::process::{ProcessingError, ProcessingResult};
-use crate::media::storage::MediaStorage;
-use crate::media::{MediaFailureCode, MediaKind, MediaRecord};
+use super::{
+    models::VideoEdit,
+    render::{RenderSource, Renderer},
+};
+use crate::media::{
+    MediaFailureCode, MediaKind, MediaRecord,
+    process::{ProcessingError, ProcessingResult},
+    storage::MediaStorage,
+};
 
 /// Only a shutdown or a database outage fails an attempt; with backoff, these span over an hour.
 pub const VIDEO_JOB_MAX_ATTEMPTS: usize = 25;

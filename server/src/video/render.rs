@@ -1,22 +1,28 @@
 //! Turns a clip or photos and an edit into an H.264/AAC MP4 with a cover.
 
-use std::path::{Path, PathBuf};
-use std::time::Duration;
+use std::{
+    path::{Path, PathBuf},
+    time::Duration,
+};
 
 use tokio::process::Command;
 
-use super::filters::{
-    SLIDE_DURATION_MS, build_clip_graph, build_slideshow_graph, build_title_card_graph, calculate_frame,
+use super::{
+    filters::{
+        SLIDE_DURATION_MS, build_clip_graph, build_slideshow_graph, build_title_card_graph, calculate_frame,
+    },
+    models::{TrimRange, VideoEdit},
+    title_card::render_title_card,
 };
-use super::models::{TrimRange, VideoEdit};
-use super::title_card::render_title_card;
-use crate::media::color::is_standard_color;
-use crate::media::dimensions::Dimensions;
-use crate::media::ffmpeg::{build_ffmpeg_command, format_milliseconds, write_poster};
-use crate::media::probe::{INPUT_RESTRICTIONS, VideoProbe, probe_video};
-use crate::media::process::{Priority, ProcessingError, ProcessingResult, run_command};
-use crate::media::storage::{DISPLAY_FILE_NAME, SOURCE_FILE_NAME, VIDEO_FILE_NAME};
-use crate::media::vips::Vips;
+use crate::media::{
+    color::is_standard_color,
+    dimensions::Dimensions,
+    ffmpeg::{build_ffmpeg_command, format_milliseconds, write_poster},
+    probe::{INPUT_RESTRICTIONS, VideoProbe, probe_video},
+    process::{Priority, ProcessingError, ProcessingResult, run_command},
+    storage::{DISPLAY_FILE_NAME, SOURCE_FILE_NAME, VIDEO_FILE_NAME},
+    vips::Vips,
+};
 
 const BASE_TIMEOUT: Duration = Duration::from_secs(120);
 const TIMEOUT_PER_OUTPUT_DURATION: u32 = 10;

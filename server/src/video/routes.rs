@@ -1,9 +1,10 @@
-use actix_web::get;
-use actix_web::web::Json;
+use actix_web::{get, web::Json};
 
-use super::filters::{SLIDE_DURATION_MS, SLIDE_FADE_MS};
-use super::models::ReelTemplateCatalog;
-use super::templates::REEL_TEMPLATES;
+use super::{
+    filters::{SLIDE_DURATION_MS, SLIDE_FADE_MS},
+    models::ReelTemplateCatalog,
+    templates::REEL_TEMPLATES,
+};
 use crate::accounts::AuthenticatedUser;
 
 /// Lists the templates that `templateId` of a new post can name.

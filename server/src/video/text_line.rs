@@ -4,8 +4,10 @@
 use std::path::Path;
 
 use super::templates::{TitleCardFontWeight, TitleCardLine};
-use crate::media::process::{ProcessingError, ProcessingResult};
-use crate::media::vips::Vips;
+use crate::media::{
+    process::{ProcessingError, ProcessingResult},
+    vips::Vips,
+};
 
 const PANGO_UNITS_PER_PIXEL: f64 = 1024.0;
 

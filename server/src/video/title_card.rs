@@ -2,12 +2,12 @@
 
 use std::path::{Path, PathBuf};
 
-use super::models::TitleCardText;
-use super::templates::{TitleCardAlignment, TitleCardEdge, TitleCardStyle};
-use super::text_line::{LineRenderer, RenderedLine};
-use crate::media::dimensions::Dimensions;
-use crate::media::process::ProcessingResult;
-use crate::media::vips::Vips;
+use super::{
+    models::TitleCardText,
+    templates::{TitleCardAlignment, TitleCardEdge, TitleCardStyle},
+    text_line::{LineRenderer, RenderedLine},
+};
+use crate::media::{dimensions::Dimensions, process::ProcessingResult, vips::Vips};
 
 const CARD_FILE_NAME: &str = "card.png";
 const BACKGROUND_FILE_NAME: &str = "background.svg";

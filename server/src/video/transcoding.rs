@@ -4,16 +4,17 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::VideoEdit;
-use super::output::{
-    RenderOutput, VIDEO_JOB_CONCURRENCY, VIDEO_JOB_MAX_ATTEMPTS, classify_failure, render_media,
+use super::{
+    models::VideoEdit,
+    output::{RenderOutput, VIDEO_JOB_CONCURRENCY, VIDEO_JOB_MAX_ATTEMPTS, classify_failure, render_media},
+    validation::validate_edit,
 };
-use super::validation::validate_edit;
-use crate::error::ApiResult;
-use crate::jobs::{Job, enqueue_job};
-use crate::media::storage::MediaStorage;
-use crate::media::{MediaFailureCode, MediaKind, attach_media, list_media};
-use crate::state::AppState;
+use crate::{
+    error::ApiResult,
+    jobs::{Job, enqueue_job},
+    media::{MediaFailureCode, MediaKind, attach_media, list_media, storage::MediaStorage},
+    state::AppState,
+};
 
 /// Attaches an uploaded video and queues its transcoding. Its `Media` then gains a `url` or a `failureCode`.
 pub async fn attach_video(

@@ -1,8 +1,12 @@
-use super::VideoErrorCode;
-use super::models::{TrimRange, VideoEdit};
-use super::render::calculate_slideshow_duration_ms;
-use crate::error::{ApiError, ApiResult};
-use crate::media::{MediaKind, MediaRecord};
+use super::{
+    VideoErrorCode,
+    models::{TrimRange, VideoEdit},
+    render::calculate_slideshow_duration_ms,
+};
+use crate::{
+    error::{ApiError, ApiResult},
+    media::{MediaKind, MediaRecord},
+};
 
 /// A shorter range could hold no frame.
 const MIN_TRIM_DURATION_MS: i32 = 100;
