@@ -24,11 +24,13 @@ const SKELETON_BUBBLE_CLASSES = ['w-52', 'w-36', 'w-56 self-end', 'w-44', 'w-32 
 
 export function MessageListSkeleton() {
   return (
-    <SkeletonGroup className="flex-1 justify-end gap-2 p-4">
-      {SKELETON_BUBBLE_CLASSES.map((className) => (
-        <Skeleton key={className} shape="block" className={clsx('h-11', className)} />
-      ))}
-    </SkeletonGroup>
+    <View className="flex-1 justify-end">
+      <SkeletonGroup className="gap-2 p-4">
+        {SKELETON_BUBBLE_CLASSES.map((className) => (
+          <Skeleton key={className} shape="block" className={clsx('h-11', className)} />
+        ))}
+      </SkeletonGroup>
+    </View>
   );
 }
 

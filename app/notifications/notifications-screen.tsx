@@ -16,7 +16,9 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { refetchNotifications } from '@/lib/chat/connection';
 import { formatDaySeparator } from '@/lib/format/dates';
+import { invalidateOperations } from '@/lib/query/cache-updates';
 import { cursorPagination, flattenPages } from '@/lib/query/pagination';
+import { queryClient } from '@/lib/query/query-client';
 
 import { NotificationRow } from './notification-row';
 import { openSubject } from './open-subject';
@@ -38,6 +40,9 @@ export function NotificationsScreen() {
 
   function openNotification(notification: Notification): void {
     if (!notification.isRead) markRead.mutate({ path: { notificationId: notification.id } });
+    // The notification reports a change that the subject's cached queries do not have yet.
+    void queryClient.invalidateQueries({ refetchType: 'none' });
+    if (notification.kind === 'verification') void invalidateOperations('getAccount');
     openSubject(navigation, notification);
   }
 
@@ -85,7 +90,7 @@ export function NotificationsScreen() {
           <EmptyState
             artwork="notifications"
             title="No notifications yet"
-            message="Share your work and follow people. Likes, comments, auditions and orders will show up here."
+            message="Share your work and follow people to hear about likes, comments and auditions."
           />
         }
       />
