@@ -1,6 +1,7 @@
 //! The Setfolk server. `docs/server.md` describes its layout and conventions.
 
 pub mod accounts;
+pub mod admin_queue;
 pub mod ads;
 pub mod blocks;
 pub mod casting;
@@ -41,6 +42,7 @@ pub mod signature;
 pub mod state;
 pub mod stories;
 pub mod subject;
+pub mod suspensions;
 pub mod system;
 pub mod text;
 pub mod timers;

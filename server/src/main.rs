@@ -1,15 +1,18 @@
 use std::{path::PathBuf, sync::Arc};
 
+use anyhow::ensure;
 use clap::{Args, Parser};
 use setfolk::{
     clock::SystemClock,
     config::{Config, DatabaseConfig},
+    database::connect_pool,
     gazetteer::{import_address_file, prepare_gazetteer},
     logging::initialize_logging,
     mail::SmtpMailer,
     openapi::build_openapi_document,
     screenplay::parse_standard_input,
     server::{Dependencies, Listeners, start_server},
+    users::set_moderator_role,
     wallet::BankTransferProvider,
 };
 
@@ -29,6 +32,19 @@ enum Command {
         #[command(flatten)]
         database: DatabaseConfig,
     },
+    /// Gives the moderator role to an account that has a profile.
+    GrantModerator(RoleArguments),
+    /// Takes the moderator role away, from the account's next request.
+    RevokeModerator(RoleArguments),
+}
+
+#[derive(Args)]
+struct RoleArguments {
+    /// The account's email address.
+    email: String,
+
+    #[command(flatten)]
+    database: DatabaseConfig,
 }
 
 #[derive(Args)]
@@ -51,6 +67,8 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(arguments) => serve(*arguments).await,
         Command::ImportAddresses { csv_path, database } => import_address_file(&database, &csv_path).await,
+        Command::GrantModerator(arguments) => change_moderator_role(arguments, true).await,
+        Command::RevokeModerator(arguments) => change_moderator_role(arguments, false).await,
         Command::ParseScreenplay => parse_standard_input(),
         Command::PrintOpenapi => {
             println!("{:#}", build_openapi_document()?);
@@ -72,4 +90,16 @@ async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
     config.validate()?;
     prepare_gazetteer(&config.database).await?;
     start_server(config, listeners, dependencies).await?.run_until_signal().await
+}
+
+async fn change_moderator_role(arguments: RoleArguments, is_moderator: bool) -> anyhow::Result<()> {
+    let RoleArguments { email, database } = arguments;
+    let pool = connect_pool(&database.database_url, database.database_pool_size).await?;
+    let has_profile = set_moderator_role(&pool, &email, is_moderator).await?;
+    ensure!(
+        has_profile,
+        "no account with a profile has the email {email}; sign up and finish onboarding first"
+    );
+    println!("{email} is {}", if is_moderator { "a moderator" } else { "not a moderator" });
+    Ok(())
 }

@@ -22,6 +22,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::moderation::configure_routes)
         .configure(crate::verification::configure_routes)
         .configure(crate::reports::configure_routes)
+        .configure(crate::suspensions::configure_routes)
+        .configure(crate::admin_queue::configure_routes)
         .configure(crate::wallet::configure_routes)
         .configure(crate::listings::configure_routes)
         .configure(crate::locations::configure_routes)

@@ -1,4 +1,5 @@
 use chrono::{DateTime, Utc};
+use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -8,8 +9,11 @@ use super::ModerationErrorCode;
 use crate::{
     accounts::Moderator,
     error::{ApiError, ApiResult},
+    notifications::{NewNotification, NotificationKind, notify_users},
     subject::SubjectType,
 };
+
+pub const MAX_NOTE_LENGTH: usize = 1000;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -39,6 +43,21 @@ pub struct NewDecision<'a> {
     pub note: &'a str,
 }
 
+impl<'a> NewDecision<'a> {
+    /// A decision whose subject is the account of `user_id`.
+    pub fn for_user(action: ModerationAction, user_id: &'a Uuid, note: &'a str) -> Self {
+        let affected_user_ids = std::slice::from_ref(user_id);
+        Self { action, subject_type: SubjectType::User, subject_id: *user_id, affected_user_ids, note }
+    }
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct RequiredNote {
+    /// Shown to the affected user.
+    #[garde(length(chars, min = 1, max = MAX_NOTE_LENGTH))]
+    pub note: String,
+}
+
 /// Writes the audit log. It fails when the moderator is affected, which rolls the decision back.
 pub async fn record_decision(
     transaction: &mut PgConnection,
@@ -66,6 +85,23 @@ pub async fn record_decision(
     .execute(transaction)
     .await?;
     Ok(())
+}
+
+/// Tells a user of a decision. The subject is their account, because removed content cannot be opened.
+pub async fn notify_of_decision(
+    transaction: &mut PgConnection,
+    user_id: Uuid,
+    text: &str,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let notification = NewNotification {
+        kind: NotificationKind::Moderation,
+        actor_id: None,
+        subject_type: SubjectType::User,
+        subject_id: user_id,
+        text,
+    };
+    notify_users(transaction, &[user_id], notification, now).await
 }
 
 pub fn create_already_decided_error(subject_id: Uuid) -> ApiError {

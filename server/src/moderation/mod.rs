@@ -1,11 +1,21 @@
 //! Moderator decisions and their audit log.
 
+mod audit_log;
 mod decisions;
 mod errors;
+mod history;
+mod personal_data;
 
-pub use decisions::{ModerationAction, NewDecision, create_already_decided_error, record_decision};
+pub use decisions::{
+    MAX_NOTE_LENGTH, ModerationAction, NewDecision, RequiredNote, create_already_decided_error,
+    notify_of_decision, record_decision,
+};
 pub use errors::ModerationErrorCode;
+pub use history::UserHistory;
+pub use personal_data::export_user_data;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(audit_log::list_audit_log);
+}

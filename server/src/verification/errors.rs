@@ -6,6 +6,7 @@ use crate::error::ErrorCode;
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum VerificationErrorCode {
+    AlreadyVerified,
     VerificationPending,
 }
 

@@ -1,0 +1,37 @@
+use actix_web::{
+    get,
+    web::{Data, Json},
+};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::{accounts::Moderator, error::ApiResult, state::AppState};
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct QueueCounts {
+    reports: i64,
+    verifications: i64,
+    listings: i64,
+    locations: i64,
+}
+
+/// Counts the cases of each tab that the caller can decide.
+#[utoipa::path(responses((status = 200, body = QueueCounts)))]
+#[get("/admin/queue-counts")]
+pub async fn get_queue_counts(state: Data<AppState>, moderator: Moderator) -> ApiResult<Json<QueueCounts>> {
+    let query = sqlx::query_as!(
+        QueueCounts,
+        r#"WITH pending_items AS (
+               SELECT item_type FROM catalog_items item
+               JOIN users ON users.id = item.owner_id AND users.status = 'active'
+               WHERE item.status = 'pending_review' AND item.owner_id <> $1
+           )
+           SELECT (SELECT count(*) FROM open_report_cases($1)) AS "reports!",
+                  (SELECT count(*) FROM pending_verification_requests($1)) AS "verifications!",
+                  (SELECT count(*) FROM pending_items WHERE item_type = 'listing') AS "listings!",
+                  (SELECT count(*) FROM pending_items WHERE item_type = 'location') AS "locations!""#,
+        moderator.id,
+    );
+    Ok(Json(query.fetch_one(&state.pool).await?))
+}
