@@ -3,9 +3,12 @@ import { useRef, useState } from 'react';
 
 import { MessagesButton } from '@/app/chat/messages-button';
 import { NotificationsButton } from '@/app/notifications/notifications-button';
+import { UploadBanner } from '@/app/reels/uploads/upload-banner';
+import { StoriesStrip } from '@/app/stories/stories-strip';
+import { refreshStories } from '@/app/stories/story-queries';
 import { CardList } from '@/components/posts/post-list';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
+import { ActionBar, Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
 import { flattenPages } from '@/lib/query/pagination';
 
@@ -32,6 +35,7 @@ export function FeedScreen() {
   function closePrompt(): void {
     setIsPromptOpen(false);
     scrollToTop();
+    void refreshStories();
   }
 
   function showNewPosts(): void {
@@ -39,14 +43,29 @@ export function FeedScreen() {
     void refreshFeed();
   }
 
-  async function refreshHeader(): Promise<void> {
+  function refreshHeader(): Promise<void> {
     setIsPromptOpen(false);
+    return refreshStories();
   }
 
   return (
     <Screen
       header="large"
       title={<Wordmark />}
+      footer={
+        isPromptOpen &&
+        !isEmpty && (
+          <ActionBar>
+            <Button
+              label="Show my feed"
+              variant="accent"
+              size="medium"
+              onPress={closePrompt}
+              className="flex-1"
+            />
+          </ActionBar>
+        )
+      }
       actions={
         <>
           <NotificationsButton />
@@ -71,20 +90,13 @@ export function FeedScreen() {
         emptyState={null}
         header={
           <>
+            <StoriesStrip />
             <FeedShortcuts />
+            <UploadBanner />
             {(isEmpty || isPromptOpen) && <FollowPrompt />}
           </>
         }
       />
-      {isPromptOpen && !isEmpty && (
-        <Button
-          label="Show my feed"
-          icon="arrow-forward"
-          size="medium"
-          onPress={closePrompt}
-          className="absolute bottom-3 self-center"
-        />
-      )}
       {feedQuery.data && (
         <NewPostsPrompt
           items={items}

@@ -79,8 +79,7 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   }
 
   function openVideoComposer(): void {
-    const params = { kind: 'post', groupId: groupId ?? undefined } as const;
-    navigation.replace('ReelComposer', params);
+    navigation.replace('ReelComposer', { kind: 'post', groupId: groupId ?? undefined });
   }
 
   return (

@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 
-import { OverlayBadge } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
-import { getAspectRatio, Photo } from '@/components/ui/photo';
+import { getAspectRatio } from '@/components/ui/photo';
 import { PhotoCarousel } from '@/components/ui/photo-carousel';
 import { PhotoViewer } from '@/components/ui/photo-viewer';
+import { InlineVideo } from '@/components/video/inline-video';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Media, Post } from '@/lib/api/generated';
-import { formatDuration } from '@/lib/format/durations';
 
+import { useIsActiveVideo } from './active-video';
 import { UnpublishedMedia } from './unpublished-media';
 import { useDoubleTapLike } from './use-double-tap-like';
 
@@ -40,20 +38,16 @@ function PostPhotos({ post, aspectRatio, variant }: MediaProps & { variant: Phot
 function PostVideo({ post, video, aspectRatio }: MediaProps & { video: Media }) {
   const navigation = useAppNavigation();
   const { handleTap, heartOverlay } = useDoubleTapLike(post);
+  const isActive = useIsActiveVideo(post.id);
   return (
-    <Pressable
-      role="button"
-      aria-label="Play video"
+    <InlineVideo
+      video={video}
+      aspectRatio={aspectRatio}
+      isActive={isActive}
       onPress={() => handleTap(() => navigation.navigate('ReelViewer', { postId: post.id }))}
     >
-      <Photo photo={video} aspectRatio={aspectRatio} className="items-center justify-center">
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-scrim/60 pl-1">
-          <Icon name="play" size={30} tone="onPhoto" />
-        </View>
-        <OverlayBadge label={formatDuration(video.durationMs ?? 0)} className="absolute right-3 top-3" />
-        {heartOverlay}
-      </Photo>
-    </Pressable>
+      {heartOverlay}
+    </InlineVideo>
   );
 }
 

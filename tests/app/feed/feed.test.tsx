@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { listFeedQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/query/query-client';
 
 import { buildPost } from '../posts/builders';
 import { simulateRestart } from '../support/app-state';
-import { buildPage, buildUser } from '../support/builders';
+import { buildMedia, buildPage, buildUser } from '../support/builders';
 import { FakeApi, timeoutError } from '../support/fake-api';
 import { renderScreen } from '../support/render';
 
@@ -72,6 +72,15 @@ test('a newer post joins the list only when "New posts" is pressed', async () =>
 
   expect(await screen.findByText('Just wrapped.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('New posts')).toBeNull();
+});
+
+test('only the first video on screen plays', async () => {
+  const buildVideoPost = (id) =>
+    buildPost({ id, media: [buildMedia({ key: id, kind: 'video', durationMs: 9000 })] });
+  await renderScreen('Feed', { api: createApi(buildVideoPost('a'), buildVideoPost('b')) });
+
+  expect(await within(await screen.findByTestId('post-a')).findByLabelText(/^Turn sound/)).toBeOnTheScreen();
+  expect(within(screen.getByTestId('post-b')).queryByLabelText(/^Turn sound/)).toBeNull();
 });
 
 describe('an empty feed', () => {

@@ -150,3 +150,11 @@ test('publishing is blocked offline', async () => {
   expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });
+
+test('Video hands over to the video composer with the group', async () => {
+  const { pressButton } = await renderComposer({ params: { groupId: 'group-1' } });
+
+  await pressButton('Video');
+
+  expect(getCurrentRoute()).toEqual({ name: 'ReelComposer', params: { kind: 'post', groupId: 'group-1' } });
+});
