@@ -1,1 +1,3 @@
-
+mod paging;
+mod scale;
+mod sources;

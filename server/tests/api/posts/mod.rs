@@ -1,1 +1,7 @@
-
+mod comments;
+mod creation;
+mod editing;
+pub mod fixtures;
+mod likes;
+mod polls;
+mod visibility;
