@@ -19,7 +19,7 @@ export function GroupRequestsScreen({ route }: ScreenProps<'GroupRequests'>) {
     staleTime: 0,
   });
   return (
-    <Screen title="Requests to join" subtitle="Members can read every post in the group, past ones too.">
+    <Screen title="Requests to join" subtitle="New members can read past posts too.">
       <PersonList
         query={requestsQuery}
         renderTrailing={({ id: userId, displayName }) => (

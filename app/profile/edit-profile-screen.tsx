@@ -1,19 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { FormProvider } from 'react-hook-form';
 
-import { AvatarPicker } from '@/components/form/avatar-picker';
-import { CityField, cityIdSchema } from '@/components/form/city-field';
 import { FormField, FormTextField } from '@/components/form/form-field';
-import { HandleField } from '@/components/form/handle-field';
+import { IdentityFields, identitySchema } from '@/components/form/identity-fields';
 import { SubmitBar } from '@/components/form/submit-bar';
 import { QueryView } from '@/components/query-view';
 import { AgeRangeField } from '@/components/ui/age-range-field';
-import { ChipSelect } from '@/components/ui/chip';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { useGoBack } from '@/components/ui/screen-header';
 import { SkeletonDetail } from '@/components/ui/skeleton';
-import { SegmentedControl } from '@/components/ui/tabs';
 import { TagField } from '@/components/ui/tag-field';
 import { showToast } from '@/components/ui/toast';
 import { DISCIPLINE_SUGGESTIONS, LANGUAGE_SUGGESTIONS, SKILL_SUGGESTIONS } from '@/constants/profile-labels';
@@ -23,15 +18,8 @@ import { type Profile, updateProfile } from '@/lib/api/generated';
 import { getAccountQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { optionalAgeRangeSchema } from '@/lib/forms/age-range-rules';
 import { labelsSchema, MAX_SKILL_COUNT } from '@/lib/forms/label-rules';
-import {
-  ACCOUNT_TYPE_OPTIONS,
-  displayNameSchema,
-  handleSchema,
-  ROLE_OPTIONS,
-  roleSchema,
-} from '@/lib/forms/profile-rules';
 import { createTextSchema } from '@/lib/forms/text-rules';
-import { optionalPhotoSchema, toPhotoItem } from '@/lib/media/photo-items';
+import { toPhotoItem } from '@/lib/media/photo-items';
 import { updateCachedEntity } from '@/lib/query/cache-updates';
 
 import { invalidateProfiles, useProfileQuery } from './profile-queries';
@@ -45,14 +33,8 @@ const LABEL_FIELDS = [
   { name: 'languages', label: 'Languages', suggestions: LANGUAGE_SUGGESTIONS, maxTagCount: 10 },
 ] as const;
 
-const profileSchema = z.object({
-  avatarKey: optionalPhotoSchema,
-  accountType: z.enum(['person', 'company']),
-  displayName: displayNameSchema,
-  handle: handleSchema,
+const profileSchema = identitySchema.extend({
   bio: createTextSchema({ max: MAX_BIO_CHARACTERS }),
-  role: roleSchema,
-  cityId: cityIdSchema,
   disciplines: labelsSchema,
   skills: labelsSchema,
   languages: labelsSchema,
@@ -83,36 +65,13 @@ function EditProfileForm({ profile }: { profile: Profile }) {
       goBack();
     },
   });
-  const isCompany = useWatch({ control: form.control, name: 'accountType' }) === 'company';
 
   return (
     <Screen header="close" title={TITLE} footer={<SubmitBar form={form} label="Save" />}>
       <FormBody>
-        <FormField control={form.control} name="avatarKey">
-          {(field) => <AvatarPicker {...field} />}
-        </FormField>
-        <FormField control={form.control} name="accountType">
-          {({ value, onChange }) => (
-            <SegmentedControl options={ACCOUNT_TYPE_OPTIONS} value={value} onChange={onChange} />
-          )}
-        </FormField>
-        <FormTextField
-          control={form.control}
-          name="displayName"
-          label={isCompany ? 'Company name' : 'Name'}
-          autoComplete={isCompany ? 'organization' : 'name'}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormField control={form.control} name="handle">
-          {(field) => <HandleField {...field} />}
-        </FormField>
-        <FormField control={form.control} name="role">
-          {(field) => <ChipSelect label="Role" options={ROLE_OPTIONS} {...field} />}
-        </FormField>
-        <FormField control={form.control} name="cityId">
-          {(field) => <CityField label="City" {...field} />}
-        </FormField>
+        <FormProvider {...form}>
+          <IdentityFields />
+        </FormProvider>
         <FormTextField
           control={form.control}
           name="bio"

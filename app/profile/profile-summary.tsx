@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { describePerson, listPersonLabels } from '@/components/people/person-description';
+import { describePerson, describePlayingAge, listPersonLabels } from '@/components/people/person-description';
 import { Avatar } from '@/components/ui/avatar';
 import { StatusPill, TagList } from '@/components/ui/badge';
 import { Note } from '@/components/ui/banner';
@@ -71,7 +71,7 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
         <View className="flex-1">
           <UserName user={profile} variant="header" weight="extrabold" numberOfLines={2} badgeSize={18} />
           <Text variant="label" weight="regular" tone="muted">
-            {describePerson(profile)}
+            {[describePerson(profile), describePlayingAge(profile.ageMin, profile.ageMax)].filter(Boolean).join(' · ')}
           </Text>
           <ProfileCounts profile={profile} />
         </View>

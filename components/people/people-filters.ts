@@ -1,7 +1,7 @@
 import type { AgeRange } from '@/components/ui/age-range-field';
 import type { AccountType, City, SearchPeopleData, UserRole } from '@/lib/api/generated';
 
-import { formatAgeRange } from './person-description';
+import { describePlayingAge } from './person-description';
 
 export type PeopleFilters = {
   role: UserRole | null;
@@ -60,9 +60,8 @@ export function listActiveFilters(filters: PeopleFilters): ActiveFilter[] {
       activeFilters.push({ key: `${field}:${label}`, label, removal });
     }
   }
-  if (ageRange.min !== null || ageRange.max !== null) {
-    addFilter('ageRange', `Plays ${formatAgeRange(ageRange.min, ageRange.max)}`);
-  }
+  const playingAge = describePlayingAge(ageRange.min, ageRange.max);
+  if (playingAge) addFilter('ageRange', playingAge);
   if (city) addFilter('city', city.name);
   if (accountType) addFilter('accountType', accountType === 'company' ? 'Company' : 'Person');
   if (isVerified) addFilter('isVerified', 'Verified');

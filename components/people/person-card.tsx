@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { TagList } from '@/components/ui/badge';
+import { StatusPill, TagList } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { UserRow } from '@/components/user-row';
 import type { Person } from '@/lib/api/generated';
 
 import { FollowButton } from './follow-button';
-import { describePerson, listPersonLabels } from './person-description';
+import { describePerson, describePlayingAge, listPersonLabels } from './person-description';
 
-const MAX_LABEL_COUNT = 4;
+const MAX_LABEL_COUNT = 3;
 
 type PersonCardProps = {
   person: Person;
@@ -18,6 +18,7 @@ type PersonCardProps = {
 
 export function PersonCard({ person, actions }: PersonCardProps) {
   const labels = listPersonLabels(person).slice(0, MAX_LABEL_COUNT);
+  const playingAge = describePlayingAge(person.ageMin, person.ageMax);
   return (
     <Card className="gap-2.5">
       <UserRow
@@ -27,7 +28,7 @@ export function PersonCard({ person, actions }: PersonCardProps) {
         className=""
         trailing={actions ? undefined : <FollowButton key={person.id} user={person} className="" />}
       />
-      {labels.length > 0 && <TagList labels={labels} />}
+      {(labels.length > 0 || playingAge !== null) && <TagList labels={labels}>{playingAge !== null && <StatusPill label={playingAge} tone="accent" />}</TagList>}
       {actions}
     </Card>
   );

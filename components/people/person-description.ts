@@ -7,10 +7,14 @@ export function formatAgeRange(min: number | null, max: number | null): string {
   return min === max ? String(min) : `${min}–${max}`;
 }
 
-/** "Artist · Mumbai · Plays 22–30", or "Company · Vendor · Mumbai". */
-export function describePerson({ accountType, role, city, ageMin, ageMax }: Person): string {
-  const playingAge = ageMin !== null && `Plays ${formatAgeRange(ageMin, ageMax)}`;
-  return [accountType === 'company' && 'Company', role, city, playingAge].filter(Boolean).join(' · ');
+/** "Artist · Mumbai", or "Company · Vendor · Mumbai". */
+export function describePerson({ accountType, role, city }: Person): string {
+  return [accountType === 'company' && 'Company', role, city].filter(Boolean).join(' · ');
+}
+
+/** "Plays 22–30", or null without a range. */
+export function describePlayingAge(min: number | null, max: number | null): string | null {
+  return min === null && max === null ? null : `Plays ${formatAgeRange(min, max)}`;
 }
 
 export function listPersonLabels({ disciplines, skills }: Person): string[] {

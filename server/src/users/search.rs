@@ -82,19 +82,19 @@ pub async fn find_people(
     let rows = sqlx::query!(
         r#"SELECT person AS "person!: PersonRecord", rank AS "rank!"
            FROM (
-               SELECT users.id, users.verified,
-                      rank_search_match(search_name, keywords, $2) + (users.handle = lower($2) IS TRUE)::int::real AS rank
-               FROM users JOIN visible_users($1) visible_user ON visible_user.id = users.id
+               SELECT id, verified,
+                      rank_search_match(search_name, keywords, $2) + (handle = lower($2) IS TRUE)::int::real AS rank
+               FROM users
                WHERE ($2::text IS NULL OR matches_search_name(search_name, $2) OR keywords @@ build_keyword_query($2))
-                 AND ($3::user_role IS NULL OR users.role = $3)
-                 AND ($4::account_type IS NULL OR users.account_type = $4)
+                 AND ($3::user_role IS NULL OR role = $3)
+                 AND ($4::account_type IS NULL OR account_type = $4)
                  AND (cardinality($5::text[]) = 0 OR search_disciplines @> normalize_labels($5))
                  AND (cardinality($6::text[]) = 0 OR search_skills @> normalize_labels($6))
                  AND (cardinality($7::text[]) = 0 OR search_languages @> normalize_labels($7))
                  AND ($8::integer IS NULL OR age_max >= $8)
                  AND ($9::integer IS NULL OR age_min <= $9)
                  AND ($10::integer IS NULL OR city_id = $10)
-                 AND ($11::boolean IS NULL OR users.verified = $11)
+                 AND ($11::boolean IS NULL OR verified = $11)
            ) matches
            JOIN visible_people($1) person ON person.id = matches.id
            WHERE (rank, verified, matches.id) < ($12, $13, $14)
