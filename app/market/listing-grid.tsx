@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { PaginatedList } from '@/components/paginated-list';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import { SkeletonGrid } from '@/components/ui/skeleton';
@@ -6,9 +8,15 @@ import type { DateRange } from '@/lib/format/dates';
 import { CARD_ASPECT_RATIO, ListingCard } from './listing-card';
 import { type ListingSearch, useListingsQuery } from './listing-queries';
 
-type ListingGridProps = { search: ListingSearch; dates?: DateRange | null; emptyState: EmptyStateProps };
+type ListingGridProps = {
+  search: ListingSearch;
+  dates?: DateRange | null;
+  emptyState: EmptyStateProps;
+  header?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+};
 
-export function ListingGrid({ search, dates, emptyState }: ListingGridProps) {
+export function ListingGrid({ search, dates, emptyState, ...listProps }: ListingGridProps) {
   const listingsQuery = useListingsQuery(search);
   return (
     <PaginatedList
@@ -21,6 +29,7 @@ export function ListingGrid({ search, dates, emptyState }: ListingGridProps) {
       renderItem={(listing) => <ListingCard listing={listing} dates={dates} />}
       skeleton={<SkeletonGrid columnCount={2} aspectRatio={CARD_ASPECT_RATIO} hasCaptions />}
       emptyState={<EmptyState {...emptyState} />}
+      {...listProps}
     />
   );
 }

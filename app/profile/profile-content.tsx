@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { SellerListings } from '@/app/market/seller-listings';
+import { ListingGrid } from '@/app/market/listing-grid';
 import { PostGrid, PostList } from '@/components/posts/post-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
@@ -14,11 +14,12 @@ import { OtherProfileButtons, OwnProfileButtons } from './profile-buttons';
 import { useUserPostsQuery } from './profile-queries';
 import { ProfileSummary } from './profile-summary';
 
-type Segment = 'portfolio' | 'posts';
+type Segment = 'portfolio' | 'posts' | 'listings';
 
 const SEGMENTS: TabOption<Segment>[] = [
   { value: 'portfolio', label: 'Portfolio' },
   { value: 'posts', label: 'Posts' },
+  { value: 'listings', label: 'Listings' },
 ];
 
 type ProfileContentProps = { profile: Profile; onRefresh: () => Promise<unknown> };
@@ -69,17 +70,18 @@ function PostsSegment({ profile, isOwn, ...listProps }: SegmentProps) {
 
 export function ProfileContent({ profile, onRefresh }: ProfileContentProps) {
   const isOwn = useCurrentUser().id === profile.id;
-  const [segment, setSegment] = useState<Segment>('portfolio');
+  const isVendor = profile.role === 'Vendor';
+  const [segment, setSegment] = useState<Segment>(isVendor && profile.hasListings ? 'listings' : 'portfolio');
+  const segments = SEGMENTS.filter(
+    ({ value }) => value !== 'listings' || profile.hasListings || value === segment,
+  );
   const header = (
-    <View className="gap-3 pb-3 pt-1">
-      <View className="gap-3 px-4">
-        <ProfileSummary profile={profile} />
-        {isOwn ? <OwnProfileButtons profile={profile} /> : <OtherProfileButtons profile={profile} />}
-        {profile.demoReel && <DemoReelCard post={profile.demoReel} />}
-        {!profile.demoReel && isOwn && profile.role !== 'Vendor' && <DemoReelPrompt />}
-      </View>
-      <SellerListings sellerId={profile.id} />
-      <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} className="mx-4" />
+    <View className="gap-3 px-4 pb-3 pt-1">
+      <ProfileSummary profile={profile} />
+      {isOwn ? <OwnProfileButtons profile={profile} /> : <OtherProfileButtons profile={profile} />}
+      {profile.demoReel && <DemoReelCard post={profile.demoReel} />}
+      {!profile.demoReel && isOwn && !isVendor && <DemoReelPrompt />}
+      <SegmentedControl options={segments} value={segment} onChange={setSegment} />
     </View>
   );
   const segmentProps = { profile, isOwn, header, onRefresh };
@@ -89,5 +91,14 @@ export function ProfileContent({ profile, onRefresh }: ProfileContentProps) {
       return <PortfolioSegment {...segmentProps} onShowPosts={() => setSegment('posts')} />;
     case 'posts':
       return <PostsSegment {...segmentProps} />;
+    case 'listings':
+      return (
+        <ListingGrid
+          search={{ sellerId: profile.id }}
+          header={header}
+          onRefresh={onRefresh}
+          emptyState={{ icon: 'pricetags-outline', title: 'Nothing listed right now' }}
+        />
+      );
   }
 }

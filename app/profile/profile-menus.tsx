@@ -41,7 +41,10 @@ export function OwnProfileActions({ profile }: { profile: Profile | undefined })
       },
       { label: 'Settings', icon: 'settings-outline', onPress: () => navigate('Settings') },
     ];
-    showActionSheet({ actions: actions.filter((action) => action !== false) });
+    showActionSheet({
+      title: account.profile.displayName,
+      actions: actions.filter((action) => action !== false),
+    });
   }
 
   return (

@@ -7,6 +7,7 @@ import { StatusPill, TagList } from '@/components/ui/badge';
 import { Note } from '@/components/ui/banner';
 import { PhotoViewer } from '@/components/ui/photo-viewer';
 import { Pressable } from '@/components/ui/pressable';
+import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
 import { UserName } from '@/components/user-name';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -71,11 +72,16 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
         <View className="flex-1">
           <UserName user={profile} variant="header" weight="extrabold" numberOfLines={2} badgeSize={18} />
           <Text variant="label" weight="regular" tone="muted">
-            {[describePerson(profile), describePlayingAge(profile.ageMin, profile.ageMax)].filter(Boolean).join(' · ')}
+            {[describePerson(profile), describePlayingAge(profile.ageMin, profile.ageMax)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           <ProfileCounts profile={profile} />
         </View>
       </View>
+      {profile.ratingCount > 0 && (
+        <Rating average={profile.ratingAvg} count={profile.ratingCount} isVerbose />
+      )}
       {profile.bio !== '' && <Text selectable>{profile.bio}</Text>}
       {(labels.length > 0 || profile.isFollower) && (
         <TagList labels={labels}>

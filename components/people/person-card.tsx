@@ -28,7 +28,11 @@ export function PersonCard({ person, actions }: PersonCardProps) {
         className=""
         trailing={actions ? undefined : <FollowButton key={person.id} user={person} className="" />}
       />
-      {(labels.length > 0 || playingAge !== null) && <TagList labels={labels}>{playingAge !== null && <StatusPill label={playingAge} tone="accent" />}</TagList>}
+      {(labels.length > 0 || playingAge !== null) && (
+        <TagList labels={labels}>
+          {playingAge !== null && <StatusPill label={playingAge} tone="accent" />}
+        </TagList>
+      )}
       {actions}
     </Card>
   );

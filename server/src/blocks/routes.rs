@@ -8,12 +8,13 @@ use crate::{
     accounts::AuthenticatedUser,
     error::{ApiError, ApiResult, ConstraintResultExt},
     http::{Page, PageQuery, TimeCursor},
+    orders::cancel_unpaid_orders_between,
     relationships::{delete_relationships_between, lock_user_pair},
     state::AppState,
     users::{UserRecord, UserSummary},
 };
 
-/// Hides two users from each other, and removes their follows and connection. A repeat changes nothing.
+/// Hides two users from each other, and ends their follows, connection and unpaid orders. A repeat changes nothing.
 #[utoipa::path(responses((status = 204)))]
 #[put("/users/{userId}/block")]
 pub async fn block_user(
@@ -34,6 +35,7 @@ pub async fn block_user(
     .await
     .map_constraint("blocks_blocked_id_fkey", || ApiError::not_found("user", blocked_id))?;
     delete_relationships_between(&mut transaction, user.id, blocked_id).await?;
+    cancel_unpaid_orders_between(&mut transaction, user.id, blocked_id, now).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }

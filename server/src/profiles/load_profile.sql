@@ -6,6 +6,9 @@ SELECT
     languages,
     demo_reel_post_id,
     created_at,
+    rating_sum,
+    rating_count,
+    EXISTS (SELECT FROM visible_listings($1) WHERE owner_id = $2 AND status = 'live') AS "has_listings!",
     coalesce((SELECT follower_count FROM follower_counts WHERE user_id = $2), 0) - (
         SELECT count(*) FROM follows WHERE followee_id = $2 AND follower_id = ANY (list_active_blocked_ids($1))
     ) AS "follower_count!",

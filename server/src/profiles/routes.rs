@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use crate::{
     accounts::AuthenticatedUser,
+    catalog::calculate_rating_average,
     error::{ApiError, ApiResult},
     posts::{Post, load_posts},
     relationships::ConnectionState,
@@ -34,6 +35,11 @@ struct Profile {
     connection_state: ConnectionState,
     #[schema(required)]
     demo_reel: Option<Post>,
+    /// Null without reviews.
+    #[schema(required)]
+    rating_avg: Option<f64>,
+    rating_count: i32,
+    has_listings: bool,
     created_at: DateTime<Utc>,
 }
 
@@ -84,6 +90,9 @@ async fn load_profile(state: &AppState, viewer_id: Uuid, user_id: Uuid) -> ApiRe
         is_follower: row.is_follower,
         connection_state: row.connection_state,
         demo_reel,
+        rating_avg: calculate_rating_average(row.rating_sum, row.rating_count),
+        rating_count: row.rating_count,
+        has_listings: row.has_listings,
         created_at: row.created_at,
     }))
 }

@@ -26,6 +26,9 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     isFollower: false,
     connectionState: 'none',
     demoReel: null,
+    ratingAvg: null,
+    ratingCount: 0,
+    hasListings: false,
     createdAt: '2027-01-04T12:00:00Z',
     ...overrides,
   };

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildListing } from '../market/builders';
 import { buildPost } from '../posts/builders';
 import { buildAccount, buildCurrentUser, buildMedia, buildPage } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
@@ -10,8 +11,7 @@ import { buildProfile } from './builders';
 function createApi(...profileReplies) {
   return new FakeApi()
     .on('GET /users/{userId}', ...profileReplies)
-    .on('GET /users/{userId}/posts', buildPage([]))
-    .on('GET /listings', buildPage([]));
+    .on('GET /users/{userId}/posts', buildPage([]));
 }
 
 function renderOtherProfile(api) {
@@ -38,6 +38,16 @@ test('the Posts segment lists posts that are not portfolio work', async () => {
   await user.press(await screen.findByRole('tab', { name: 'Posts' }));
 
   expect(await screen.findByText('Night three')).toBeOnTheScreen();
+});
+
+test("a vendor's profile opens on their listings", async () => {
+  const api = createApi(buildProfile({ role: 'Vendor', hasListings: true }));
+  api.on('GET /listings', buildPage([buildListing({ title: 'Aputure 600d' })]));
+
+  await renderOtherProfile(api);
+
+  expect(await screen.findByText('Aputure 600d')).toBeOnTheScreen();
+  expect(api.getLastRequest('GET /listings').query).toEqual({ sellerId: 'user-lena' });
 });
 
 test('a hidden profile says that it is not available', async () => {
