@@ -19,7 +19,7 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_recipient ON notifications (recipient_id, created_at DESC, id DESC);
 CREATE INDEX notifications_subject_id ON notifications (subject_id, actor_id);
 CREATE INDEX notifications_unread ON notifications (recipient_id) WHERE read_at IS NULL;
-CREATE INDEX notifications_likes ON notifications (subject_id, created_at, id) WHERE kind = 'like';
+CREATE INDEX notifications_likes ON notifications (recipient_id, subject_id, created_at, id) WHERE kind = 'like';
 CREATE INDEX notifications_actor_id ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE INDEX notifications_created_at ON notifications (created_at);
 

@@ -1,5 +1,6 @@
 -- Checks and stores a batch of messages, and returns one row for each, in the batch's order.
 -- The checks are scalar subqueries, because the planner may answer EXISTS by hashing a whole table.
+-- It also underestimates the batch and joins it in quadratic time, which FULL JOIN and the jsonb lookup rule out.
 WITH batch AS (
     SELECT *, least(sender_id, recipient_id) AS first_user_id, greatest(sender_id, recipient_id) AS second_user_id
     FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[], $5::uuid[], $6::shared_subject_type[], $7::uuid[], $8::boolean[])
@@ -43,7 +44,7 @@ advanced AS (
 ),
 numbered AS (
     SELECT *, (last_sequence - later_count)::integer AS sequence
-    FROM accepted JOIN advanced USING (first_user_id, second_user_id)
+    FROM accepted FULL JOIN advanced USING (first_user_id, second_user_id)
 ),
 inserted AS (
     INSERT INTO messages (id, thread_id, sequence, sender_id, recipient_id, text, image_key, shared_type, shared_id, created_at)
@@ -67,8 +68,9 @@ SELECT coalesce(checked.refusal, CASE WHEN sequence IS NULL THEN 'image_unavaila
            (SELECT record FROM media_records record WHERE record.key = numbered.image_key),
            numbered.shared_type, numbered.shared_id, false, $9
        )::message_records END AS "record: MessageRecord",
-       coalesce(members.unread_count, 0) AS "recipient_unread_count!"
-FROM checked
-LEFT JOIN numbered USING (batch_index)
-LEFT JOIN members ON members.user_id = numbered.recipient_id AND members.other_user_id = numbered.sender_id
+       coalesce((
+           (SELECT jsonb_object_agg(concat(user_id, other_user_id), unread_count) FROM members)
+           ->> concat(numbered.recipient_id, numbered.sender_id)
+       )::integer, 0) AS "recipient_unread_count!"
+FROM checked FULL JOIN numbered USING (batch_index)
 ORDER BY batch_index
