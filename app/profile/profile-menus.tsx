@@ -56,13 +56,21 @@ export function OwnProfileActions({ profile }: { profile: Profile | undefined })
 }
 
 export function OtherProfileMenu({ profile }: { profile: Profile }) {
+  const { navigate } = useAppNavigation();
+  const { isModerator } = useCurrentAccount();
   const goBack = useGoBack();
-  const actions = useSafetyActions({
+  const safetyActions = useSafetyActions({
     subjectType: 'user',
     subjectId: profile.id,
     author: profile,
     onBlocked: goBack,
   });
+  const historyAction: SheetAction = {
+    label: 'Moderation history',
+    icon: 'shield-outline',
+    onPress: () => navigate('UserHistory', { userId: profile.id }),
+  };
+  const actions = isModerator ? [historyAction, ...safetyActions] : safetyActions;
   return (
     <IconButton
       icon="ellipsis-horizontal"

@@ -114,7 +114,7 @@ async fn lock_avatar_key(transaction: &mut PgConnection, user_id: Uuid) -> ApiRe
         .ok_or_else(|| ApiError::not_found("user", user_id))
 }
 
-fn validate_age_range(age_min: Option<i32>, age_max: Option<i32>) -> ApiResult<()> {
+pub fn validate_age_range(age_min: Option<i32>, age_max: Option<i32>) -> ApiResult<()> {
     match (age_min, age_max) {
         (Some(_), None) => Err(ApiError::invalid_field("ageMax", "is required with ageMin")),
         (None, Some(_)) => Err(ApiError::invalid_field("ageMin", "is required with ageMax")),
@@ -126,7 +126,7 @@ fn validate_age_range(age_min: Option<i32>, age_max: Option<i32>) -> ApiResult<(
 }
 
 /// Keeps the first of the labels that differ only in case.
-fn deduplicate_labels(mut labels: Vec<String>) -> Vec<String> {
+pub fn deduplicate_labels(mut labels: Vec<String>) -> Vec<String> {
     let mut seen_labels = HashSet::new();
     labels.retain(|label| seen_labels.insert(label.to_lowercase()));
     labels

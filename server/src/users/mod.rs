@@ -10,7 +10,7 @@ mod personal_data;
 mod search;
 mod summary;
 
-pub use editing::remove_user;
+pub use editing::{deduplicate_labels, remove_user, validate_age_range};
 pub use errors::UserErrorCode;
 pub use handle::Handle;
 pub use moderator_role::set_moderator_role;
