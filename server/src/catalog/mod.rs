@@ -11,6 +11,7 @@ mod pricing;
 mod queries;
 mod ratings;
 mod routes;
+pub(crate) mod search;
 
 pub use approval::{list_pending_items, remove_item};
 pub use availability::{
@@ -21,11 +22,13 @@ pub use editing::{ItemContent, insert_item, update_item};
 pub use errors::CatalogErrorCode;
 pub use models::{
     CatalogItem, CatalogItemRecord, CatalogItemType, CatalogStatus, CatalogSummary, CatalogSummaryRecord,
+    OwnedItemsQuery,
 };
 pub use personal_data::{erase_owned_items, export_owned_items};
 pub use pricing::{MAX_AMOUNT_MINOR, Quote, calculate_fee, calculate_quote, quote_order};
 pub use queries::{OrderableItem, get_visible_item, lock_item, lock_orderable_item};
 pub use ratings::{add_item_rating, add_user_rating, calculate_rating_average};
+pub use search::CatalogSort;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -1,6 +1,7 @@
 use chrono::{DateTime, Utc};
+use garde::Validate;
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::{Quote, calculate_quote, calculate_rating_average};
@@ -36,6 +37,14 @@ pub enum CatalogStatus {
     Rejected,
     Archived,
     Removed,
+}
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[garde(allow_unvalidated)]
+pub struct OwnedItemsQuery {
+    #[param(inline)]
+    pub status: Option<CatalogStatus>,
 }
 
 /// A row of `catalog_summary_records`.

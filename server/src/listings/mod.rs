@@ -13,7 +13,7 @@ pub use errors::ListingErrorCode;
 pub use models::{ListingCategory, ListingCondition, ListingMode, ListingSummary, ListingTerms};
 pub use personal_data::{erase_user_data, export_user_data};
 pub use queries::get_listing_terms;
-pub use search::{ListingFilters, ListingSort, search_listings};
+pub use search::{ListingFilters, search_listings};
 pub use stock::{decrement_quantity, increment_quantity};
 
 pub use crate::catalog::remove_item as remove_listing;

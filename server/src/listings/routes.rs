@@ -2,9 +2,6 @@ use actix_web::{
     get, post, put,
     web::{Data, Json, Path},
 };
-use garde::Validate;
-use serde::Deserialize;
-use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::{
@@ -18,20 +15,12 @@ use super::{
 };
 use crate::{
     accounts::{AuthenticatedUser, Moderator},
-    catalog::{CatalogItemType, CatalogStatus, insert_item, list_pending_items, lock_item, update_item},
+    catalog::{CatalogItemType, OwnedItemsQuery, insert_item, list_pending_items, lock_item, update_item},
     error::ApiResult,
     gazetteer::get_city,
     http::{IdempotentJson, OptionalIdempotencyKeyHeader, Page, PageQuery, ValidJson, ValidQuery},
     state::AppState,
 };
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-#[garde(allow_unvalidated)]
-struct OwnListingsQuery {
-    #[param(inline)]
-    status: Option<CatalogStatus>,
-}
 
 /// Searches the live listings that are in stock.
 #[utoipa::path(params(ListingFilters, PageQuery), responses((status = 200, body = Page<ListingSummary>)))]
@@ -105,12 +94,12 @@ pub async fn update_listing(
 }
 
 /// Lists the caller's listings, newest first.
-#[utoipa::path(params(OwnListingsQuery, PageQuery), responses((status = 200, body = Page<ListingSummary>)))]
+#[utoipa::path(params(OwnedItemsQuery, PageQuery), responses((status = 200, body = Page<ListingSummary>)))]
 #[get("/me/listings")]
 pub async fn list_own_listings(
     state: Data<AppState>,
     user: AuthenticatedUser,
-    ValidQuery(query): ValidQuery<OwnListingsQuery>,
+    ValidQuery(query): ValidQuery<OwnedItemsQuery>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<ListingSummary>>> {
     Ok(Json(list_owned_listings(&state, user.id, query.status, &page).await?))

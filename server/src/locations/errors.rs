@@ -6,7 +6,7 @@ use crate::error::ErrorCode;
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum LocationErrorCode {
-    LocationUnavailable,
+    CrewTooLarge,
 }
 
 impl ErrorCode for LocationErrorCode {}

@@ -25,6 +25,7 @@ use crate::{
     catalog::{CatalogItemType, DateRange},
     error::{ApiError, ApiResult, ConstraintResultExt},
     http::{IdempotencyKeyHeader, IdempotentJson},
+    locations::check_crew_capacity,
     state::AppState,
 };
 
@@ -105,6 +106,9 @@ async fn insert_order(
     let delivery_address = request.delivery_address.as_deref().filter(|address| !address.is_empty());
     let is_delivery = fulfillment == Some(OrderFulfillment::Delivery);
     let is_booking = terms.kind == OrderKind::Booking;
+    if let Some(crew_size) = request.crew_size.filter(|_| is_booking) {
+        check_crew_capacity(&mut *transaction, item.id, crew_size).await?;
+    }
     sqlx::query!(
         "INSERT INTO orders (
              id, buyer_id, seller_id, target_type, target_id, kind, title, currency, unit_price_minor, amount_minor,
