@@ -1,0 +1,171 @@
+//! Applies seeded random operations, and checks the ledger after each. A feature that moves money adds a
+//! variant to `Operation`, its weight to `OPERATIONS` and its arm to `apply_operation`.
+
+use std::collections::BTreeSet;
+
+use chrono::{Days, TimeDelta};
+use rand::{prelude::*, rngs::StdRng};
+use serde_json::{Value, json};
+
+use super::fixtures::spawn_bank_transfer_market;
+use crate::{
+    listings::fixtures::TestMarket,
+    support::{ApiResponse, TestUser},
+};
+
+const OPERATION_COUNT: usize = 400;
+
+#[derive(Clone, Copy, Debug)]
+enum Operation {
+    TopUp,
+    Withdraw,
+    DecideTransfer,
+    PlaceOrder,
+    TakeOfferedAction,
+    TryAnyAction,
+    DecideDispute,
+    AdvanceClock,
+    AdvanceClockWithoutTimers,
+}
+
+const OPERATIONS: [(Operation, u32); 9] = [
+    (Operation::TopUp, 3),
+    (Operation::Withdraw, 2),
+    (Operation::DecideTransfer, 5),
+    (Operation::PlaceOrder, 7),
+    (Operation::TakeOfferedAction, 14),
+    (Operation::TryAnyAction, 3),
+    (Operation::DecideDispute, 2),
+    (Operation::AdvanceClock, 1),
+    (Operation::AdvanceClockWithoutTimers, 1),
+];
+const ACTIONS: [&str; 7] = ["accept", "decline", "pay", "dispatch", "confirm_receipt", "cancel", "open_dispute"];
+
+struct Simulation {
+    market: TestMarket,
+    users: Vec<TestUser>,
+    listings: Vec<Value>,
+    random: StdRng,
+}
+
+impl Simulation {
+    async fn start(seed: u64) -> Self {
+        let market = spawn_bank_transfer_market().await;
+        let users = vec![market.seller.clone(), market.buyer.clone(), market.server.create_test_user("third").await];
+        let mut listings = Vec::new();
+        for user in &users[..2] {
+            for terms in [
+                json!({ "mode": "sale", "priceMinor": 1010, "quantity": 8 }),
+                json!({ "mode": "rent", "ratePerDayMinor": 333 }),
+                json!({ "mode": "service", "priceMinor": 9, "ratePerDayMinor": null, "deliveryDays": 2 }),
+            ] {
+                let listing = user.post_listing(terms).await.expect_success();
+                market.moderator.decide_item(&listing, true, "").await.expect_success();
+                listings.push(listing);
+            }
+        }
+        Self { market, users, listings, random: StdRng::seed_from_u64(seed) }
+    }
+
+    /// Returns `None` when the operation sends no request that may fail.
+    async fn apply_operation(&mut self, operation: Operation) -> Option<ApiResponse> {
+        let user = self.users.choose(&mut self.random)?.clone();
+        let moderator = self.market.moderator.clone();
+        let amount_minor = self.random.random_range(1..6000);
+        let duration = TimeDelta::hours(self.random.random_range(1..60));
+        match operation {
+            Operation::TopUp => Some(user.post_top_up(amount_minor).await),
+            Operation::Withdraw => Some(user.post_withdrawal(amount_minor).await),
+            Operation::DecideTransfer => {
+                let transfer = self.choose_item(&moderator, "/admin/transfers").await?;
+                Some(moderator.decide_transfer(&transfer, self.random.random_bool(0.8)).await)
+            }
+            Operation::PlaceOrder => self.place_order(&user).await,
+            Operation::TakeOfferedAction => {
+                let order = self.choose_item(&user, "/orders?limit=5").await?;
+                // The first action leads towards completion.
+                let offered_count = if self.random.random_bool(0.5) { 1 } else { ACTIONS.len() };
+                let is_offered = |action: &&str| order["actions"].as_array().unwrap().contains(&json!(action));
+                let actions: Vec<&str> = ACTIONS.into_iter().filter(is_offered).take(offered_count).collect();
+                let response = send_action(&user, &order, actions.choose(&mut self.random)?).await;
+                assert_ne!(response.body["code"], "order_action_unavailable", "{order}");
+                Some(response)
+            }
+            Operation::TryAnyAction => {
+                let order = self.choose_item(&user, "/orders").await?;
+                Some(send_action(&user, &order, ACTIONS.choose(&mut self.random)?).await)
+            }
+            Operation::DecideDispute => {
+                let dispute = self.choose_item(&moderator, "/admin/disputes").await?;
+                Some(moderator.decide_dispute(&dispute, ["buyer", "seller"].choose(&mut self.random)?).await)
+            }
+            Operation::AdvanceClock => {
+                self.market.server.advance_clock(duration).await;
+                None
+            }
+            Operation::AdvanceClockWithoutTimers => {
+                self.market.server.clock.advance(duration);
+                None
+            }
+        }
+    }
+
+    async fn choose_item(&mut self, user: &TestUser, list_path: &str) -> Option<Value> {
+        user.get(list_path).await.expect_success()["items"].as_array()?.choose(&mut self.random).cloned()
+    }
+
+    async fn place_order(&mut self, buyer: &TestUser) -> Option<ApiResponse> {
+        let listing = self.listings.choose(&mut self.random)?;
+        let mut fields = json!({ "totalMinor": listing["unitQuote"]["totalMinor"] });
+        if listing["mode"] == "rent" {
+            let date = self.market.server.state.clock.now().date_naive() + Days::new(self.random.random_range(0..4));
+            (fields["startDate"], fields["endDate"]) = (json!(date), json!(date));
+        }
+        Some(buyer.post_order(listing, fields).await)
+    }
+
+    async fn check_invariants(&self, context: &str) {
+        let server = &self.market.server;
+        assert_eq!(server.list_ledger_problems().await, [""; 0], "{context}");
+        let ledger_sum = sqlx::query_scalar("SELECT coalesce(sum(amount_minor), 0)::bigint FROM ledger_entries");
+        let ledger_sum: i64 = ledger_sum.fetch_one(&server.pool).await.unwrap();
+        assert_eq!(ledger_sum, 0, "{context}");
+        for user in &self.users {
+            let available_minor = setfolk::wallet::get_available_balance(&server.pool, user.id, server.state.clock.now());
+            assert!(available_minor.await.unwrap() >= 0, "{context}");
+        }
+    }
+}
+
+async fn send_action(user: &TestUser, order: &Value, action: &str) -> ApiResponse {
+    match action {
+        "pay" => user.pay_order(order).await,
+        "open_dispute" => user.open_dispute(order).await,
+        _ => user.post_order_action(order, action).await,
+    }
+}
+
+/// Returns the transaction types that occurred.
+async fn run_simulation(seed: u64) -> Vec<String> {
+    let mut simulation = Simulation::start(seed).await;
+    for index in 0..OPERATION_COUNT {
+        let (operation, _) = *OPERATIONS.choose_weighted(&mut simulation.random, |(_, weight)| *weight).unwrap();
+        let context = format!("seed {seed}, operation {index}: {operation:?}");
+        if let Some(response) = simulation.apply_operation(operation).await {
+            assert!(matches!(response.status, 200 | 204 | 403 | 409), "{context}: {response:?}");
+        }
+        simulation.check_invariants(&context).await;
+    }
+    let txn_types = sqlx::query_scalar("SELECT DISTINCT txn_type::text FROM ledger_entries");
+    txn_types.fetch_all(&simulation.market.server.pool).await.unwrap()
+}
+
+#[actix_web::test]
+async fn random_operations_keep_the_ledger_sound() {
+    let txn_types = futures_util::future::join_all([1, 2, 3].map(run_simulation)).await.concat();
+
+    assert_eq!(
+        Vec::from_iter(BTreeSet::from_iter(txn_types)),
+        ["payment", "payout_hold", "refund", "release", "topup", "withdraw"]
+    );
+}
