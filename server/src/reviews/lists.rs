@@ -35,11 +35,19 @@ struct Review {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct ReviewPage {
-    #[serde(flatten)]
-    page: Page<Review>,
+    items: Vec<Review>,
+    #[schema(required)]
+    next_cursor: Option<String>,
     #[schema(required)]
     rating_avg: Option<f64>,
     rating_count: i32,
+}
+
+impl ReviewPage {
+    fn new(page: Page<Review>, rating_sum: i32, rating_count: i32) -> Self {
+        let rating_avg = calculate_rating_average(rating_sum, rating_count);
+        Self { items: page.items, next_cursor: page.next_cursor, rating_avg, rating_count }
+    }
 }
 
 /// Lists the buyers' reviews of a listing or location, newest first.
@@ -52,11 +60,8 @@ pub async fn list_item_reviews(
     page: PageQuery,
 ) -> ApiResult<Json<ReviewPage>> {
     let item = get_visible_item(&state.pool, user, *path).await?.summary;
-    Ok(Json(ReviewPage {
-        page: list_reviews(&state, user.id, item.id, &page).await?,
-        rating_avg: calculate_rating_average(item.rating_sum, item.rating_count),
-        rating_count: item.rating_count,
-    }))
+    let reviews = list_reviews(&state, user.id, item.id, &page).await?;
+    Ok(Json(ReviewPage::new(reviews, item.rating_sum, item.rating_count)))
 }
 
 /// Lists the reviews that a user received as a seller or a buyer, newest first.
@@ -76,11 +81,8 @@ pub async fn list_user_reviews(
     .fetch_optional(&state.pool)
     .await?
     .ok_or_else(|| ApiError::not_found("user", *path))?;
-    Ok(Json(ReviewPage {
-        page: list_reviews(&state, user.id, *path, &page).await?,
-        rating_avg: calculate_rating_average(subject.rating_sum, subject.rating_count),
-        rating_count: subject.rating_count,
-    }))
+    let reviews = list_reviews(&state, user.id, *path, &page).await?;
+    Ok(Json(ReviewPage::new(reviews, subject.rating_sum, subject.rating_count)))
 }
 
 async fn list_reviews(

@@ -12,7 +12,8 @@ async fn pay_orders(market: &TestMarket, orders: &[Value], total_minor: i64) -> 
     let buyer = AuthenticatedUser { id: market.buyer.id, is_moderator: false };
     let order_ids: Vec<_> = orders.iter().map(parse_id).collect();
     let mut transaction = market.server.pool.begin().await?;
-    pay_accepted_orders(&mut transaction, buyer, &order_ids, total_minor, market.server.state.clock.now()).await?;
+    pay_accepted_orders(&mut transaction, buyer, &order_ids, total_minor, market.server.state.clock.now())
+        .await?;
     Ok(transaction.commit().await?)
 }
 
@@ -35,7 +36,8 @@ async fn checkout_shows_the_total_and_the_shortfall() {
     let market = spawn_test_market().await;
     let listing = market.create_sale_listing(1).await;
 
-    let checkout = market.buyer.get(&format!("/checkout?targetId={}", get_id(&listing))).await.expect_success();
+    let checkout =
+        market.buyer.get(&format!("/checkout?targetId={}", get_id(&listing))).await.expect_success();
 
     assert_eq!([&checkout["quote"]["totalMinor"], &checkout["shortfallMinor"]], [10500, 10500]);
     assert_eq!(checkout["fulfillmentOptions"], json!(["pickup"]));
@@ -48,7 +50,10 @@ async fn sale_is_paid_at_once_and_takes_one_unit() {
     assert_eq!(order["status"], "paid");
     assert_eq!(market.buyer.get_balance().await, 0);
     assert_eq!(market.get_ordered_listing(&order).await["quantity"], 0);
-    assert_eq!(market.server.describe_ledger_transfers(&order).await, ["payment: wallet -10500, escrow 10500"]);
+    assert_eq!(
+        market.server.describe_ledger_transfers(&order).await,
+        ["payment: wallet -10500, escrow 10500"]
+    );
 }
 
 #[actix_web::test]

@@ -91,9 +91,11 @@ async fn accepted_order_is_paid_once_with_different_keys() {
 async fn one_of_two_overlapping_requests_is_accepted() {
     let (market, first_order) = spawn_order(TestMarket::create_requested_rental).await;
     let listing = market.get_ordered_listing(&first_order).await;
-    let second_order = market.moderator.request_dates(&listing, "2027-01-22", "2027-01-24").await.expect_success();
+    let second_order =
+        market.moderator.request_dates(&listing, "2027-01-22", "2027-01-24").await.expect_success();
 
-    let acceptances = [&first_order, &second_order].map(|order| market.seller.post_order_action(order, "accept"));
+    let acceptances =
+        [&first_order, &second_order].map(|order| market.seller.post_order_action(order, "accept"));
 
     assert_eq!(sort_statuses(&join_all(acceptances).await), [200, 409]);
 }
@@ -102,8 +104,10 @@ async fn one_of_two_overlapping_requests_is_accepted() {
 async fn dispute_and_confirmation_of_a_sale_exclude_each_other() {
     let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
 
-    let (dispute, confirmation) =
-        tokio::join!(market.seller.open_dispute(&order), market.buyer.post_order_action(&order, "confirm_receipt"));
+    let (dispute, confirmation) = tokio::join!(
+        market.seller.open_dispute(&order),
+        market.buyer.post_order_action(&order, "confirm_receipt")
+    );
 
     assert_eq!(market.seller.get_balance().await, if dispute.status == 200 { 0 } else { 10000 });
     assert_eq!(sort_statuses(&[dispute, confirmation]), [200, 409]);
@@ -182,7 +186,8 @@ async fn uncommitted_payment_does_not_block_another_buyer() {
     let mut transaction = market.server.pool.begin().await.unwrap();
     fund_escrow(&mut transaction, &escrow, market.server.state.clock.now()).await.unwrap();
 
-    let response = tokio::time::timeout(Duration::from_secs(30), market.buyer.post_sale_order(&listing)).await;
+    let response =
+        tokio::time::timeout(Duration::from_secs(30), market.buyer.post_sale_order(&listing)).await;
 
     assert_eq!(response.unwrap().body["status"], "paid");
 }

@@ -53,7 +53,11 @@ async fn only_the_seller_cancels_within_72_hours_of_the_start() {
 async fn order_cannot_be_confirmed_or_dispatched_before_its_start() {
     let (market, order) = spawn_order(TestMarket::create_paid_rental).await;
 
-    market.buyer.post_order_action(&order, "confirm_receipt").await.assert_error(409, "order_action_unavailable");
+    market
+        .buyer
+        .post_order_action(&order, "confirm_receipt")
+        .await
+        .assert_error(409, "order_action_unavailable");
     market.seller.post_order_action(&order, "dispatch").await.assert_error(409, "order_action_unavailable");
 }
 

@@ -76,7 +76,10 @@ async fn decision_for_the_buyer_refunds_the_total_and_frees_the_dates() {
     market.moderator.decide_dispute(&order["dispute"], "buyer").await.expect_success();
 
     let decided_order = market.buyer.get_order(&order).await;
-    assert_eq!([&decided_order["status"], &decided_order["dispute"]["status"]], ["refunded", "resolved_buyer"]);
+    assert_eq!(
+        [&decided_order["status"], &decided_order["dispute"]["status"]],
+        ["refunded", "resolved_buyer"]
+    );
     assert_eq!(market.buyer.get_balance().await, 6300);
     assert_eq!(market.count_booked_dates(&order).await, 0);
 }
@@ -116,15 +119,23 @@ async fn only_the_other_party_responds_and_only_once() {
 async fn queue_shows_the_evidence_of_both_parties() {
     let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
     let path = format!("/orders/{}/dispute", get_id(&order));
-    let (buyer_key, seller_key) = (market.buyer.upload_test_image().await, market.seller.upload_test_image().await);
-    market.buyer.post(&path, json!({ "reason": "Cracked.", "photoKeys": [buyer_key] })).await.expect_success();
+    let (buyer_key, seller_key) =
+        (market.buyer.upload_test_image().await, market.seller.upload_test_image().await);
+    market
+        .buyer
+        .post(&path, json!({ "reason": "Cracked.", "photoKeys": [buyer_key] }))
+        .await
+        .expect_success();
     let response = json!({ "response": "Intact.", "photoKeys": [seller_key] });
     market.seller.post(&format!("{path}/response"), response).await.expect_success();
 
     let case = &market.moderator.get("/admin/disputes").await.body["items"][0];
 
     assert_eq!([&case["reason"], &case["response"]], ["Cracked.", "Intact."]);
-    assert_eq!(json!([case["photos"][0]["key"], case["responsePhotos"][0]["key"]]), json!([buyer_key, seller_key]));
+    assert_eq!(
+        json!([case["photos"][0]["key"], case["responsePhotos"][0]["key"]]),
+        json!([buyer_key, seller_key])
+    );
 }
 
 #[actix_web::test]

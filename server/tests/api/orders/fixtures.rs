@@ -44,11 +44,13 @@ impl TestUser {
     }
 
     pub async fn pay_order(&self, order: &Value) -> ApiResponse {
-        self.post(&format!("/orders/{}/payment", get_id(order)), json!({ "totalMinor": order["totalMinor"] })).await
+        self.post(&format!("/orders/{}/payment", get_id(order)), json!({ "totalMinor": order["totalMinor"] }))
+            .await
     }
 
     pub async fn open_dispute(&self, order: &Value) -> ApiResponse {
-        self.post(&format!("/orders/{}/dispute", get_id(order)), json!({ "reason": "One panel is broken." })).await
+        self.post(&format!("/orders/{}/dispute", get_id(order)), json!({ "reason": "One panel is broken." }))
+            .await
     }
 
     pub async fn decide_dispute(&self, dispute: &Value, in_favor_of: &str) -> ApiResponse {
@@ -57,7 +59,8 @@ impl TestUser {
     }
 
     pub async fn post_review(&self, order: &Value, stars: i32) -> ApiResponse {
-        self.post(&format!("/orders/{}/review", get_id(order)), json!({ "stars": stars, "text": "Smooth." })).await
+        self.post(&format!("/orders/{}/review", get_id(order)), json!({ "stars": stars, "text": "Smooth." }))
+            .await
     }
 
     pub async fn get_order(&self, order: &Value) -> Value {

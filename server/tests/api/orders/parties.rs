@@ -8,6 +8,7 @@ use super::{
 use crate::{
     listings::fixtures::TestMarket,
     support::{get_id, pluck},
+    users::fixtures::set_user_status,
 };
 
 async fn block_buyer(market: &TestMarket) {
@@ -55,7 +56,9 @@ async fn cancelling_a_users_orders_leaves_the_paid_ones() {
     let request = market.create_requested_rental().await;
     let mut transaction = market.server.pool.begin().await.unwrap();
 
-    cancel_unpaid_orders_of_user(&mut transaction, market.seller.id, market.server.state.clock.now()).await.unwrap();
+    cancel_unpaid_orders_of_user(&mut transaction, market.seller.id, market.server.state.clock.now())
+        .await
+        .unwrap();
     transaction.commit().await.unwrap();
 
     assert_eq!(market.read_order_status(&request).await, "cancelled");
@@ -67,7 +70,7 @@ async fn suspended_seller_only_finishes_paid_orders() {
     let (market, paid_order) = spawn_order(TestMarket::create_paid_sale).await;
     let request = market.create_requested_rental().await;
 
-    market.server.set_user_status(&market.seller, "suspended").await;
+    set_user_status(&market.server, &market.seller, "suspended").await;
 
     assert_eq!(market.seller.perform_order_action(&paid_order, "dispatch").await["status"], "in_progress");
     market.seller.post_order_action(&request, "accept").await.assert_error(403, "account_restricted");
@@ -78,7 +81,7 @@ async fn suspended_seller_cannot_be_paid_for_a_new_order() {
     let (market, order) = spawn_order(TestMarket::create_accepted_rental).await;
     market.buyer.top_up(6300).await;
 
-    market.server.set_user_status(&market.seller, "suspended").await;
+    set_user_status(&market.server, &market.seller, "suspended").await;
 
     market.buyer.pay_order(&order).await.assert_error(409, "order_action_unavailable");
 }

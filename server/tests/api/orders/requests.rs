@@ -29,7 +29,11 @@ async fn identical_open_request_is_refused() {
     let (market, order) = spawn_order(TestMarket::create_requested_rental).await;
     let listing = market.get_ordered_listing(&order).await;
 
-    market.buyer.request_dates(&listing, "2027-01-20", "2027-01-22").await.assert_error(409, "already_requested");
+    market
+        .buyer
+        .request_dates(&listing, "2027-01-20", "2027-01-22")
+        .await
+        .assert_error(409, "already_requested");
 }
 
 #[actix_web::test]
@@ -37,7 +41,11 @@ async fn request_over_a_blocked_date_is_refused() {
     let market = spawn_test_market().await;
     let listing = market.create_live_listing(json!({ "blockedDates": ["2027-06-10"] })).await;
 
-    market.buyer.request_dates(&listing, "2027-06-09", "2027-06-11").await.assert_error(409, "dates_unavailable");
+    market
+        .buyer
+        .request_dates(&listing, "2027-06-09", "2027-06-11")
+        .await
+        .assert_error(409, "dates_unavailable");
 }
 
 #[actix_web::test]
@@ -83,7 +91,8 @@ async fn buyer_cancels_a_request() {
 #[actix_web::test]
 async fn unanswered_and_unpaid_orders_expire_after_48_hours() {
     let market = spawn_test_market().await;
-    let (requested, accepted) = (market.create_requested_rental().await, market.create_accepted_rental().await);
+    let (requested, accepted) =
+        (market.create_requested_rental().await, market.create_accepted_rental().await);
     market.server.advance_clock(TimeDelta::minutes(47 * 60 + 55)).await;
     assert_eq!(market.read_order_status(&requested).await, "requested");
     assert_eq!(market.read_order_status(&accepted).await, "accepted");
@@ -112,7 +121,8 @@ async fn unanswered_and_unpaid_orders_expire_when_the_start_date_ends() {
 #[actix_web::test]
 async fn handlers_enforce_deadlines_when_the_timer_is_late() {
     let market = spawn_test_market().await;
-    let (requested, accepted) = (market.create_requested_rental().await, market.create_accepted_rental().await);
+    let (requested, accepted) =
+        (market.create_requested_rental().await, market.create_accepted_rental().await);
     market.buyer.top_up(6300).await;
 
     market.server.clock.advance(TimeDelta::hours(48));

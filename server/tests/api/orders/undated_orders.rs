@@ -8,7 +8,9 @@ use crate::listings::fixtures::{TestMarket, spawn_test_market};
 async fn create_paid_service(market: &TestMarket) -> Value {
     let terms = json!({ "mode": "service", "priceMinor": 9, "ratePerDayMinor": null, "deliveryDays": 7 });
     let listing = market.create_live_listing(terms).await;
-    market.accept_and_pay(&market.buyer.post_order(&listing, json!({ "totalMinor": 9 })).await.expect_success()).await
+    market
+        .accept_and_pay(&market.buyer.post_order(&listing, json!({ "totalMinor": 9 })).await.expect_success())
+        .await
 }
 
 /// Asserts that the order has `statuses[0]` an hour before `day_count` days pass, and then `statuses[1]`.
@@ -57,7 +59,11 @@ async fn confirmation_makes_the_amount_available_to_the_seller() {
 async fn seller_cannot_confirm_receipt() {
     let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
 
-    market.seller.post_order_action(&order, "confirm_receipt").await.assert_error(409, "order_action_unavailable");
+    market
+        .seller
+        .post_order_action(&order, "confirm_receipt")
+        .await
+        .assert_error(409, "order_action_unavailable");
 }
 
 #[actix_web::test]

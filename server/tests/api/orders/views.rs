@@ -24,7 +24,8 @@ async fn each_party_is_offered_only_its_own_actions() {
     ];
 
     for (order, expected_actions) in cases {
-        let (buyer_view, seller_view) = (market.buyer.get_order(&order).await, market.seller.get_order(&order).await);
+        let (buyer_view, seller_view) =
+            (market.buyer.get_order(&order).await, market.seller.get_order(&order).await);
         assert_eq!(json!([buyer_view["actions"], seller_view["actions"]]), expected_actions);
     }
 }
@@ -50,7 +51,10 @@ async fn each_transition_notifies_the_other_party() {
 
     let start_text = "The booking of “LED softbox pair” has started.";
     assert_eq!(buyer_texts, [start_text, "accepted your request for “LED softbox pair”. Pay to confirm it."]);
-    assert_eq!(seller_texts[..3], [start_text, "paid for “LED softbox pair”.", "asked to rent “LED softbox pair”."]);
+    assert_eq!(
+        seller_texts[..3],
+        [start_text, "paid for “LED softbox pair”.", "asked to rent “LED softbox pair”."]
+    );
 }
 
 #[actix_web::test]
@@ -59,7 +63,10 @@ async fn wallet_history_links_to_the_order() {
 
     let txn = &market.buyer.get("/wallet/transactions").await.body["items"][0];
 
-    assert_eq!([&txn["type"], &txn["title"], &txn["orderId"]], ["payment", "LED softbox pair", get_id(&order)]);
+    assert_eq!(
+        [&txn["type"], &txn["title"], &txn["orderId"]],
+        ["payment", "LED softbox pair", get_id(&order)]
+    );
 }
 
 #[actix_web::test]
@@ -78,7 +85,10 @@ async fn list_applies_its_filters() {
     ];
 
     for (filter, expected_statuses) in cases {
-        assert_eq!(list_order_statuses(&market.seller, &format!("/orders?{filter}")).await, expected_statuses);
+        assert_eq!(
+            list_order_statuses(&market.seller, &format!("/orders?{filter}")).await,
+            expected_statuses
+        );
     }
     assert_eq!(market.buyer.get("/orders/counts").await.body["needsActionCount"], 1);
 }

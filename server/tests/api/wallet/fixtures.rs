@@ -47,7 +47,8 @@ impl TestUser {
             "accountNumber": "87654321",
             "routingCode": "",
         });
-        self.post("/wallet/withdrawals", json!({ "amountMinor": amount_minor, "bankDetails": bank_details })).await
+        self.post("/wallet/withdrawals", json!({ "amountMinor": amount_minor, "bankDetails": bank_details }))
+            .await
     }
 
     pub async fn get_transfer(&self, transfer: &Value) -> ApiResponse {
@@ -82,11 +83,6 @@ impl TestServer {
 
     pub async fn list_ledger_problems(&self) -> Vec<String> {
         [audit_ledger(&self.pool).await.unwrap(), audit_escrow(&self.pool).await.unwrap()].concat()
-    }
-
-    pub async fn set_user_status(&self, user: &TestUser, status: &str) {
-        let statement = sqlx::query("UPDATE users SET status = $2::user_status WHERE id = $1");
-        statement.bind(user.id).bind(status).execute(&self.pool).await.unwrap();
     }
 }
 

@@ -75,7 +75,8 @@ async fn database_refuses_to_change_entries_and_balances() {
 #[actix_web::test]
 async fn audit_reports_a_balance_that_differs_from_its_entries() {
     let (server, user) = spawn_funded_user().await;
-    let corruption = "ALTER TABLE wallets DISABLE TRIGGER wallets_changed; UPDATE wallets SET balance_minor = 7";
+    let corruption =
+        "ALTER TABLE wallets DISABLE TRIGGER wallets_changed; UPDATE wallets SET balance_minor = 7";
     sqlx::raw_sql(corruption).execute(&server.pool).await.unwrap();
 
     let problems = server.list_ledger_problems().await;
@@ -115,7 +116,10 @@ async fn promotion_pays_the_platform_what_it_spent_and_refunds_the_rest() {
 
     assert_eq!(
         server.describe_ledger_transfers(&json!({ "id": budget.promotion_id })).await,
-        ["promotion: wallet -800, promotion_budgets 800", "refund: promotion_budgets -800, wallet 500, platform 300"]
+        [
+            "promotion: wallet -800, promotion_budgets 800",
+            "refund: promotion_budgets -800, wallet 500, platform 300"
+        ]
     );
 }
 
@@ -139,7 +143,8 @@ async fn history_pages_newest_first() {
 
     let first_page = user.get("/wallet/transactions?limit=2").await.expect_success();
     let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = user.get(&format!("/wallet/transactions?limit=2&cursor={cursor}")).await.expect_success();
+    let second_page =
+        user.get(&format!("/wallet/transactions?limit=2&cursor={cursor}")).await.expect_success();
 
     assert_eq!(pluck(&first_page, "/amountMinor"), [-30, 200]);
     assert_eq!(pluck(&second_page, "/amountMinor"), [1000]);

@@ -15,7 +15,10 @@ async fn instant_top_up_moves_money_from_external_to_the_wallet() {
     let top_up = market.buyer.top_up(10500).await;
 
     assert_eq!(top_up["status"], "confirmed");
-    assert_eq!(market.server.describe_ledger_transfers(&top_up).await, ["topup: external -10500, wallet 10500"]);
+    assert_eq!(
+        market.server.describe_ledger_transfers(&top_up).await,
+        ["topup: external -10500, wallet 10500"]
+    );
 }
 
 #[actix_web::test]

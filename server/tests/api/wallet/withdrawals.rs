@@ -4,6 +4,7 @@ use setfolk::wallet::{erase_user_data, export_user_data, has_wallet_funds};
 use crate::{
     listings::fixtures::{TestMarket, spawn_test_market},
     support::pluck,
+    users::fixtures::set_user_status,
 };
 
 /// The buyer tops up 10.00 and withdraws all of it.
@@ -22,7 +23,10 @@ async fn paid_withdrawal_leaves_the_platform() {
 
     assert_eq!(
         market.server.describe_ledger_transfers(&withdrawal).await,
-        ["withdraw: wallet -1000, pending_withdrawals 1000", "withdraw: pending_withdrawals -1000, external 1000"]
+        [
+            "withdraw: wallet -1000, pending_withdrawals 1000",
+            "withdraw: pending_withdrawals -1000, external 1000"
+        ]
     );
 }
 
@@ -71,7 +75,7 @@ async fn suspended_user_can_withdraw_but_not_top_up() {
     let market = spawn_test_market().await;
     market.buyer.top_up(1000).await;
 
-    market.server.set_user_status(&market.buyer, "suspended").await;
+    set_user_status(&market.server, &market.buyer, "suspended").await;
 
     assert_eq!(market.buyer.post_withdrawal(1000).await.body["status"], "pending");
     market.buyer.post_top_up(1000).await.assert_error(403, "account_restricted");
