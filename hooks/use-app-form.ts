@@ -10,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { ApiError, type ApiErrorCode } from '@/lib/api/api-error';
+import { ApiError, type ApiErrorCode, hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage, getFieldErrorMessages } from '@/lib/api/error-messages';
 import { deleteDraft, loadDraft, saveDraft } from '@/lib/storage/drafts';
 
@@ -80,6 +80,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   });
 
   function showSubmitError(error: unknown): void {
+    if (hasErrorCode(error, 'cancelled')) return;
     const fieldErrors = getFieldErrorMessages(error);
     const mappedField = error instanceof ApiError ? errorFields?.[error.code] : undefined;
     if (mappedField) fieldErrors[mappedField] = getErrorMessage(error);

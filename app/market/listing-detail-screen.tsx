@@ -9,6 +9,7 @@ import { OrderCards } from '@/components/catalog/order-cards';
 import { OwnerRow } from '@/components/catalog/owner-row';
 import { ItemPrice } from '@/components/catalog/price';
 import { useOrderDraft } from '@/components/catalog/use-order-draft';
+import { ItemReviews } from '@/components/reviews/item-reviews';
 import { TagList } from '@/components/ui/badge';
 import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
@@ -47,7 +48,7 @@ function ListingContent({
     <CatalogDetail
       item={listing}
       ownerControls={controls}
-      onRefresh={() => invalidateOperations('getListing', 'getCatalogQuote')}
+      onRefresh={() => invalidateOperations('getListing', 'getCatalogQuote', 'listItemReviews')}
       summary={
         <>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -71,6 +72,7 @@ function ListingContent({
       {listing.description ? <Text selectable>{listing.description}</Text> : null}
       <OwnerRow item={listing} roleLabel="Seller" />
       <OrderCards draft={draft} />
+      <ItemReviews item={listing} />
     </CatalogDetail>
   );
 }

@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import type { Handle } from '@/dev/seed/people';
+import type { OrderSummary } from '@/lib/api/generated';
+import { listListings, listOrders } from '@/lib/api/generated/sdk.gen';
+
+import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+
+async function getListingId(context: SceneContext, query: string): Promise<string> {
+  const { data } = await listListings({ client: context.getUser('meher').client, query: { query } });
+  return data.items[0]!.id;
+}
+
+async function findOrder(
+  context: SceneContext,
+  user: Handle,
+  isMatch: (order: OrderSummary) => boolean,
+): Promise<OrderSummary> {
+  const { data } = await listOrders({ client: context.getUser(user).client, query: { limit: 50 } });
+  const order = data.items.find(isMatch);
+  if (!order) throw new Error(`no seeded order of ${user} matches ${isMatch.toString()}`);
+  return order;
+}
+
+function createOrderScene(
+  name: string,
+  user: Handle,
+  isMatch: (order: OrderSummary) => boolean,
+  subpath = '',
+): Scene {
+  return {
+    name,
+    user,
+    path: async (context) => `/orders/${(await findOrder(context, user, isMatch)).id}${subpath}`,
+  };
+}
+
+function createPressAction(
+  name: string | RegExp,
+  role: 'button' | 'tab' = 'button',
+): (page: Page) => Promise<void> {
+  return (page) => page.getByRole(role, { name }).first().click();
+}
+
+const saleCheckout = {
+  path: async (context: SceneContext) =>
+    `/checkout/listing/${await getListingId(context, '50 mm prime lens')}`,
+};
+const isInProgress = ({ status }: OrderSummary): boolean => status === 'in_progress';
+const isDisputed = ({ status }: OrderSummary): boolean => status === 'disputed';
+
+const scenes: Scene[] = [
+  ...createListScenes({ name: 'list', user: 'meher', path: '/orders' }, '/orders'),
+  { name: 'to-do', user: 'tobi', path: '/orders', actions: createPressAction(/To do/, 'tab') },
+  { name: 'checkout-sale', user: 'meher', ...saleCheckout },
+  { name: 'checkout-short-balance', user: 'sam.rivera', ...saleCheckout },
+  {
+    name: 'checkout-rental',
+    user: 'meher',
+    path: async (context) =>
+      `/checkout/listing/${await getListingId(context, 'LED softbox pair')}?startDate=${context.getDateFromToday(45)}&endDate=${context.getDateFromToday(47)}`,
+  },
+  createOrderScene('payment', 'meher', ({ actions }) => actions.includes('pay'), '/payment'),
+  createOrderScene('detail-in-progress', 'meher', isInProgress),
+  {
+    ...createOrderScene('detail-confirm', 'meher', isInProgress),
+    actions: createPressAction('Confirm received'),
+  },
+  createOrderScene('detail-request', 'tobi', ({ actions }) => actions.includes('accept')),
+  {
+    ...createOrderScene('detail-completed', 'meher', ({ status }) => status === 'completed'),
+    actions: (page) => scrollDown(page, 600),
+  },
+  createOrderScene('detail-disputed', 'tobi', isDisputed),
+  createOrderScene('dispute-form', 'meher', isInProgress, '/dispute'),
+  createOrderScene('review-form', 'meher', ({ actions }) => actions.includes('review'), '/review'),
+  {
+    name: 'item-reviews',
+    user: 'meher',
+    path: async (context) => `/reviews/${await getListingId(context, 'Cinema camera kit')}`,
+  },
+];
+
+export default scenes;
