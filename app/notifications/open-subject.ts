@@ -29,7 +29,7 @@ export function openSubject(
       return navigation.push('Orders');
     case 'top_up':
     case 'withdrawal':
-      return navigation.push('Wallet');
+      return navigation.push('BankTransfer', { transferId: subjectId });
     case 'verification_request':
       return navigation.push('Verification');
     case 'promotion':

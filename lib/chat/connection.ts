@@ -4,6 +4,7 @@ import type { Message } from '@/lib/api/generated';
 import { refreshAccessToken } from '@/lib/auth/refresh';
 import { getSession } from '@/lib/auth/session-store';
 import { invalidateOperations } from '@/lib/query/cache-updates';
+import { refetchMoneyQueries } from '@/lib/query/money-queries';
 import { getServices } from '@/lib/services';
 
 import { addMessageToCache, applyReadReceipt, fetchMissingMessages } from './message-cache';
@@ -25,6 +26,7 @@ export function refetchNotifications(): Promise<void> {
 function refetchMissedChanges(): void {
   void refetchThreadList();
   void refetchNotifications();
+  void refetchMoneyQueries();
   void invalidateOperations('listMessages', 'getThread');
 }
 
@@ -44,7 +46,11 @@ function createEventListeners(currentUserId: string): ChatSocketOptions['eventLi
       void fetchMissingMessages(userId, lastSequence);
       void refetchThreadList();
     },
-    'notification:changed': () => void refetchNotifications(),
+    'notification:changed': () => {
+      void refetchNotifications();
+      // Every change that another user or a timer makes to an order or a transfer sends a notification.
+      void refetchMoneyQueries();
+    },
   };
 }
 
