@@ -12,6 +12,7 @@ import { useTimeLeft } from '@/hooks/use-time-left';
 import type { OrderDetail } from '@/lib/api/generated';
 import { refetchMoneyQueries } from '@/lib/query/money-queries';
 
+import { BookingAddressCard } from './booking-address-card';
 import { CancellationNote } from './cancellation-note';
 import { DisputeCard } from './dispute-card';
 import { describeNextStep } from './next-step';
@@ -84,6 +85,7 @@ function OrderContent({ order }: { order: OrderDetail }) {
       <ScrollBody onRefresh={refetchMoneyQueries}>
         <ItemCard order={order} />
         <NextStepBanner order={order} />
+        <BookingAddressCard order={order} />
         {order.dispute && <DisputeCard dispute={order.dispute} order={order} />}
         <Card>
           <Timeline steps={createTimelineSteps(order.timeline, { order, viewerRole: order.role })} />

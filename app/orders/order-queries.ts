@@ -14,5 +14,5 @@ export function useOrderQuery(orderId: string): UseQueryResult<OrderDetail> {
 export function applyOrderChange(order: OrderDetail): void {
   queryClient.setQueryData(getOrderQueryKey({ path: { orderId: order.id } }), order);
   void refetchMoneyQueries();
-  void invalidateOperations('getListing', 'listListings', 'listOwnListings');
+  void invalidateOperations('getListing', 'listListings', 'listOwnListings', 'getLocation');
 }

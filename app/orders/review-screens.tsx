@@ -34,7 +34,7 @@ function ReviewForm({ order }: { order: OrderDetail }) {
     async onSubmit(body) {
       const path = { orderId: order.id };
       const { data } = await sendIdempotently(body, (headers) => createReview({ path, body, headers }));
-      void invalidateOperations('listItemReviews', 'listUserReviews');
+      void invalidateOperations('listItemReviews', 'listUserReviews', 'getProfile');
       showToast('Thanks for your review.');
       openChangedOrder(data);
     },

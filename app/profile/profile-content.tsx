@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ListingGrid } from '@/app/market/listing-grid';
 import { PostGrid, PostList } from '@/components/posts/post-list';
+import { UserReviews } from '@/components/reviews/user-reviews';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -14,12 +15,13 @@ import { OtherProfileButtons, OwnProfileButtons } from './profile-buttons';
 import { useUserPostsQuery } from './profile-queries';
 import { ProfileSummary } from './profile-summary';
 
-type Segment = 'portfolio' | 'posts' | 'listings';
+type Segment = 'portfolio' | 'posts' | 'listings' | 'reviews';
 
 const SEGMENTS: TabOption<Segment>[] = [
   { value: 'portfolio', label: 'Portfolio' },
   { value: 'posts', label: 'Posts' },
   { value: 'listings', label: 'Listings' },
+  { value: 'reviews', label: 'Reviews' },
 ];
 
 type ProfileContentProps = { profile: Profile; onRefresh: () => Promise<unknown> };
@@ -91,6 +93,8 @@ export function ProfileContent({ profile, onRefresh }: ProfileContentProps) {
       return <PortfolioSegment {...segmentProps} onShowPosts={() => setSegment('posts')} />;
     case 'posts':
       return <PostsSegment {...segmentProps} />;
+    case 'reviews':
+      return <UserReviews userId={profile.id} header={header} onRefresh={onRefresh} />;
     case 'listings':
       return (
         <ListingGrid

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { CopyableRow } from '@/components/copyable-row';
 import { showErrorToast } from '@/components/error-toast';
 import { QueryScreen } from '@/components/query-screen';
 import { StatusPill } from '@/components/ui/badge';
@@ -22,7 +23,7 @@ import { formatDateTime } from '@/lib/format/dates';
 import { formatMoney, formatMoneyInput } from '@/lib/format/money';
 import { refetchMoneyQueries } from '@/lib/query/money-queries';
 
-import { BankDetailRows, CopyableRow } from './transfer-details';
+import { BankDetailRows } from './bank-detail-rows';
 import { TRANSFER_KIND_LABELS, TRANSFER_STATUS_TEXTS, TRANSFER_STATUS_TONES } from './transfer-labels';
 
 /** `popTo` reuses the payment screen if it is still in the stack, and otherwise replaces the current screen. */

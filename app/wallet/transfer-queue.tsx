@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { CopyableRow } from '@/components/copyable-row';
 import { CaseCard } from '@/components/moderation/case-card';
 import { DecisionButtons } from '@/components/moderation/decision-buttons';
 import type { Decision } from '@/components/moderation/decision-sheet';
@@ -15,7 +16,7 @@ import { decideTransfer, type PendingTransfer } from '@/lib/api/generated';
 import { listPendingTransfersInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cursorPagination } from '@/lib/query/pagination';
 
-import { BankDetailRows, CopyableRow } from './transfer-details';
+import { BankDetailRows } from './bank-detail-rows';
 import { TRANSFER_KIND_LABELS } from './transfer-labels';
 
 const MAX_REFERENCE_LENGTH = 100;

@@ -10,5 +10,6 @@ export function refetchMoneyQueries(): Promise<void> {
     'listOrders',
     'getOrderCounts',
     'listOrderCalendar',
+    'getLocationAddress',
   );
 }

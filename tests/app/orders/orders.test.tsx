@@ -51,6 +51,18 @@ test('a delivery shows its address', async () => {
 });
 
 test.each([
+  ['shared', { address: '410 Mill Street', latitude: 34, longitude: -118 }, '410 Mill Street'],
+  ['withheld', apiError(404, 'not_found'), /^The exact address appears here once/],
+])("a booking shows that the location's address is %s", async (_state, reply, expectedText) => {
+  const api = new FakeApi()
+    .on(ORDER_ROUTE, buildOrder({ kind: 'booking', targetType: 'location' }))
+    .on('GET /locations/{locationId}/address', reply);
+  await renderScreen('OrderDetail', { api, params });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
   ['confirm_receipt', 'Confirm received', /releases \$60\.00 to Tobi Ade/],
   ['cancel', 'Cancel order', '$63.00, including the fee, goes back to your wallet now.'],
 ])('%s says what happens to the money first', async (action, label, expectedMessage) => {

@@ -5,7 +5,6 @@ import { showErrorToast } from '@/components/error-toast';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import type { BankDetails } from '@/lib/api/generated';
 
 type CopyableRowProps = { label: string; value: string; copiedText?: string };
 
@@ -31,16 +30,5 @@ export function CopyableRow({ label, value, copiedText = value }: CopyableRowPro
         onPress={() => void copyText().catch(showErrorToast)}
       />
     </View>
-  );
-}
-
-export function BankDetailRows({ details }: { details: BankDetails }) {
-  return (
-    <>
-      <CopyableRow label="Account holder" value={details.accountHolder} />
-      <CopyableRow label="Bank" value={details.bankName} />
-      <CopyableRow label="Account number" value={details.accountNumber} />
-      {details.routingCode ? <CopyableRow label="Bank code" value={details.routingCode} /> : null}
-    </>
   );
 }
