@@ -7,6 +7,12 @@ use crate::error::ErrorCode;
 #[serde(rename_all = "snake_case")]
 pub enum CastingErrorCode {
     VerificationRequired,
+    DeadlinePassed,
+    CastingCallClosed,
+    OwnCastingCall,
+    DemoReelRequired,
+    AlreadyApplied,
+    ApplicationDecided,
 }
 
 impl ErrorCode for CastingErrorCode {}

@@ -6,6 +6,9 @@ WITH cards (subject_type, id, title, subtitle, image_key, post_kind, price_minor
     UNION ALL
     SELECT item_type::text::shared_subject_type, id, title, city, photo_keys[1], NULL, price_minor, is_dated, NULL
     FROM visible_catalog_items($1) WHERE id = ANY ($2)
+    UNION ALL
+    SELECT 'casting_call', id, title, city, NULL, NULL, NULL, false, NULL
+    FROM visible_casting_calls($1) WHERE id = ANY ($2)
 )
 SELECT subject_type AS "subject_type!: SharedSubjectType", id AS "id!", title AS "title!", subtitle AS "subtitle!",
        (SELECT record FROM media_records record WHERE record.key = image_key) AS "image: MediaRecord",
