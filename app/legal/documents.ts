@@ -66,6 +66,8 @@ export const PRIVACY: LegalDocument = {
       heading: 'What we store',
       paragraphs: [
         'Your email address, a one-way hash of your password and the devices you are signed in on. Your profile, and what you post, send, list, apply for, order and review. Your wallet history, and the bank details you give for a withdrawal.',
+        'Who you follow, connect with and block, the groups you join, what you like, your poll votes, the stories you view and when you read a message. Notifications are kept for 180 days.',
+        'The reports you send, and the decisions that moderators make about you, with their notes.',
         'Our server logs requests and uses network addresses to limit abuse.',
       ],
     },
@@ -73,6 +75,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'What other members see',
       paragraphs: [
         'Your profile, posts, listings and reviews are visible to signed-in members, except people you block. Posts in a private group are visible to its members. Your email address is not shown.',
+        'People can see that you liked their post, viewed their story or read their message.',
         'An application and its self-tape go only to the owner of the casting call. A delivery address goes to the other side of the order. A location shows its approximate area until a booking is paid and can no longer be cancelled for free.',
       ],
     },
@@ -80,6 +83,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'What moderators see',
       paragraphs: [
         'Moderators see reported content, disputed orders, exact location and delivery addresses, bank details for transfers and the evidence you send for verification. That evidence is deleted 30 days after the decision. If a message is reported they see that message, not the rest of the conversation. Messages are not end-to-end encrypted.',
+        'When something is reported, we keep a copy until a moderator decides, even if its author edits or deletes it. Moderators see who reported it; the author does not.',
       ],
     },
     {
@@ -104,7 +108,31 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'Your choices',
       paragraphs: [
-        'In Settings you can export your data, turn off email updates and delete your account. Deleting hides your profile and content at once, and erases them when no money is held for you. Orders, payment records and star ratings remain without your name.',
+        'In Settings you can export your data, turn off email updates and delete your account. Deleting hides your profile and content at once, and erases them when no money is held for you. Orders, payment records, star ratings and the log of moderators’ decisions remain without your name.',
+      ],
+    },
+  ],
+};
+
+export const ATTRIBUTIONS: LegalDocument = {
+  title: 'Data and licences',
+  summary: 'Setfolk is built with open data and the work of others.',
+  sections: [
+    {
+      heading: 'Cities and postcodes',
+      paragraphs: [
+        'City and region names, time zones and postal localities are from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (creativecommons.org/licenses/by/4.0). We filtered the data, rounded its coordinates and joined its names into labels.',
+      ],
+    },
+    {
+      heading: 'Street addresses',
+      paragraphs: ['Street addresses in the United States are public-domain data from OpenAddresses (openaddresses.io).'],
+    },
+    { heading: 'Maps', paragraphs: ['Maps are by Google. Each map shows its own data credits.'] },
+    {
+      heading: 'Type and icons',
+      paragraphs: [
+        'Inter is by the Inter Project Authors, under the SIL Open Font License 1.1. Ionicons is by Ionic, under the MIT licence.',
       ],
     },
   ],

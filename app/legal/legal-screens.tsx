@@ -4,7 +4,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useConfigQuery } from '@/hooks/use-config';
 
-import { type LegalDocument, PRIVACY, TERMS } from './documents';
+import { ATTRIBUTIONS, type LegalDocument, PRIVACY, TERMS } from './documents';
 
 function DocumentSection({ heading, paragraphs }: LegalDocument['sections'][number]) {
   return (
@@ -42,4 +42,8 @@ export function TermsScreen() {
 
 export function PrivacyScreen() {
   return <DocumentScreen {...PRIVACY} />;
+}
+
+export function AttributionsScreen() {
+  return <DocumentScreen {...ATTRIBUTIONS} />;
 }

@@ -8,6 +8,7 @@ import { useSessionStore } from '@/lib/auth/session-store';
 
 import { createLinking, createSignedInScreens } from './linking';
 import { NavigationRoot } from './navigation-root';
+import { restrictedRoutes } from './restricted-routes';
 import type { NamedRoute } from './route-definition';
 import { onboardingStageRoutes, signedInRoutes, signedOutRoutes } from './routes';
 import { RouteStack } from './stack';
@@ -20,6 +21,7 @@ const mainRoutes: NamedRoute[] = [
 ];
 
 const mainLinking = createLinking(mainRoutes, createSignedInScreens());
+const restrictedLinking = createLinking(restrictedRoutes);
 const onboardingLinking = createLinking(onboardingStageRoutes);
 const signedOutLinking = createLinking(signedOutRoutes);
 
@@ -41,16 +43,20 @@ function SignedInNavigator({ initialState }: RootNavigatorProps) {
   return (
     <ConfigContext value={configQuery.data}>
       <CurrentAccountContext value={accountQuery.data}>
-        <NavigationRoot linking={mainLinking} initialState={initialState}>
+{accountQuery.data.status === 'active' ? (
+        <NavigationRoot key="main" linking={mainLinking} initialState={initialState}>
           <RouteStack routes={mainRoutes} />
           <SignedInHosts />
-        </NavigationRoot>
+        </NavigationRoot>) : (
+<NavigationRoot key="restricted" linking={restrictedLinking} initialState={initialState}>
+<RouteStack routes={restrictedRoutes} />
+</NavigationRoot>)}
       </CurrentAccountContext>
     </ConfigContext>
   );
 }
 
-/** Shows the signed-out screens, onboarding or the tabs, following the session and the account. */
+/** Shows the signed-out screens, onboarding, the tabs or the restricted screens, following the session and the account. */
 export function RootNavigator({ initialState }: RootNavigatorProps) {
   const sessionId = useSessionStore((state) => state.session?.id);
 

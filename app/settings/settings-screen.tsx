@@ -1,17 +1,14 @@
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
 
-import { confirmSignOut } from '@/app/auth/sign-out';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useConfig } from '@/hooks/use-config';
 import { useCurrentAccount } from '@/hooks/use-current-user';
 import { type ThemePreference, useThemeStore } from '@/hooks/use-theme';
 
+import { ContactSupportRow, SignOutRow } from './account-rows';
 import { SettingsSection } from './settings-section';
 
 const THEME_OPTIONS: TabOption<ThemePreference>[] = [
@@ -20,14 +17,10 @@ const THEME_OPTIONS: TabOption<ThemePreference>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
-function composeEmail(address: string): void {
-  Linking.openURL(`mailto:${address}`).catch(() => showToast(`Write to ${address}.`, { tone: 'info' }));
-}
-
 export function SettingsScreen() {
   const navigation = useAppNavigation();
-  const { email } = useCurrentAccount();
-  const { supportEmail } = useConfig();
+  const { email, status, profile } = useCurrentAccount();
+const isActive = status === 'active';
   const { preference, setPreference } = useThemeStore();
 
   return (
@@ -40,7 +33,13 @@ export function SettingsScreen() {
             title="Change password"
             onPress={() => navigation.navigate('ChangePassword')}
           />
+<ListRow icon="phone-portrait-outline" title="Signed-in devices" onPress={() => navigation.navigate('Devices')} />
+{isActive && <ListRow icon="checkmark-circle-outline" title="Verification" value={profile.verified ? 'Verified' : undefined} onPress={() => navigation.navigate('Verification')} />}
         </SettingsSection>
+<SettingsSection title="Preferences">
+<ListRow icon="notifications-outline" title="Notifications" onPress={() => navigation.navigate('NotificationPreferences')} />
+{isActive && <ListRow icon="ban-outline" title="Blocked users" onPress={() => navigation.navigate('BlockedUsers')} />}
+</SettingsSection>
         <SettingsSection title="Appearance">
           <SegmentedControl
             options={THEME_OPTIONS}
@@ -60,21 +59,11 @@ export function SettingsScreen() {
             title="Privacy"
             onPress={() => navigation.navigate('Privacy')}
           />
-          <ListRow
-            icon="help-buoy-outline"
-            title="Contact support"
-            subtitle={supportEmail}
-            onPress={() => composeEmail(supportEmail)}
-          />
+          <ListRow icon="earth-outline" title="Data and licences" onPress={() => navigation.navigate('Attributions')} />
+<ContactSupportRow />
         </SettingsSection>
         <SettingsSection>
-          <ListRow
-            icon="log-out-outline"
-            title="Sign out"
-            isDestructive
-            hasChevron={false}
-            onPress={() => void confirmSignOut()}
-          />
+          <SignOutRow />
         </SettingsSection>
         <Text variant="caption" tone="muted" className="text-center">
           Setfolk {Constants.expoConfig?.version}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { PaginatedList, type PaginatedQuery } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonCards } from '@/components/ui/skeleton';
+import { invalidateOperations } from '@/lib/query/cache-updates';
 
 type QueueListProps<Case> = {
   query: PaginatedQuery<Case>;
@@ -18,6 +19,7 @@ export function QueueList<Case>({ query, renderItem, emptyMessage }: QueueListPr
     <PaginatedList
       query={query}
       renderItem={renderItem}
+      onRefresh={() => invalidateOperations('getQueueCounts')}
       gutter={16}
       gap={12}
       skeleton={<SkeletonCards />}

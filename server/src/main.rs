@@ -10,10 +10,11 @@ use setfolk::{
     logging::initialize_logging,
     mail::SmtpMailer,
     openapi::build_openapi_document,
+    orders::audit_escrow,
     screenplay::parse_standard_input,
     server::{Dependencies, Listeners, start_server},
     users::set_moderator_role,
-    wallet::BankTransferProvider,
+    wallet::{BankTransferProvider, audit_ledger},
 };
 
 /// The Setfolk server.
@@ -36,6 +37,8 @@ enum Command {
     GrantModerator(RoleArguments),
     /// Takes the moderator role away, from the account's next request.
     RevokeModerator(RoleArguments),
+    /// Checks the ledger, balances and escrow against each other. Prints each discrepancy, and fails if there is one.
+    AuditLedger(DatabaseConfig),
 }
 
 #[derive(Args)]
@@ -69,6 +72,7 @@ async fn main() -> anyhow::Result<()> {
         Command::ImportAddresses { csv_path, database } => import_address_file(&database, &csv_path).await,
         Command::GrantModerator(arguments) => change_moderator_role(arguments, true).await,
         Command::RevokeModerator(arguments) => change_moderator_role(arguments, false).await,
+        Command::AuditLedger(database) => print_ledger_audit(&database).await,
         Command::ParseScreenplay => parse_standard_input(),
         Command::PrintOpenapi => {
             println!("{:#}", build_openapi_document()?);
@@ -101,5 +105,16 @@ async fn change_moderator_role(arguments: RoleArguments, is_moderator: bool) -> 
         "no account with a profile has the email {email}; sign up and finish onboarding first"
     );
     println!("{email} is {}", if is_moderator { "a moderator" } else { "not a moderator" });
+    Ok(())
+}
+
+async fn print_ledger_audit(database: &DatabaseConfig) -> anyhow::Result<()> {
+    let pool = connect_pool(&database.database_url, database.database_pool_size).await?;
+    let discrepancies = [audit_ledger(&pool).await?, audit_escrow(&pool).await?].concat();
+    for discrepancy in &discrepancies {
+        println!("{discrepancy}");
+    }
+    ensure!(discrepancies.is_empty(), "the audit failed; discrepancy count: {}", discrepancies.len());
+    println!("The ledger is consistent.");
     Ok(())
 }

@@ -126,3 +126,19 @@ pub async fn find_item(
     .fetch_optional(pool)
     .await
 }
+
+pub async fn find_review(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    review_id: Uuid,
+) -> sqlx::Result<Option<SubjectContent>> {
+    sqlx::query_as!(
+        SubjectContent,
+        r#"SELECT author_id AS "author_id?", stars || ' of 5 stars' AS "title!", text, '{}'::uuid[] AS "media_keys!"
+           FROM reviews JOIN visible_users($1) author ON author.id = author_id WHERE reviews.id = $2"#,
+        viewer_id,
+        review_id,
+    )
+    .fetch_optional(pool)
+    .await
+}

@@ -28,6 +28,7 @@ pub enum ReportSubjectType {
     Group,
     Listing,
     Location,
+    Review,
 }
 
 impl From<ReportSubjectType> for SubjectType {
@@ -40,6 +41,7 @@ impl From<ReportSubjectType> for SubjectType {
             ReportSubjectType::Group => Self::Group,
             ReportSubjectType::Listing => Self::Listing,
             ReportSubjectType::Location => Self::Location,
+            ReportSubjectType::Review => Self::Review,
         }
     }
 }
@@ -55,6 +57,7 @@ impl ReportSubjectType {
             Self::Group => "group",
             Self::Listing => "listing",
             Self::Location => "location",
+            Self::Review => "review text",
         }
     }
 }
@@ -79,6 +82,7 @@ pub async fn get_visible_content(
         ReportSubjectType::Location => {
             content::find_item(pool, viewer_id, subject_id, CatalogItemType::Location).await
         }
+        ReportSubjectType::Review => content::find_review(pool, viewer_id, subject_id).await,
     };
     content?.ok_or_else(|| ApiError::not_found("subject", subject_id))
 }
@@ -99,5 +103,12 @@ pub async fn remove_content(
         ReportSubjectType::Listing | ReportSubjectType::Location => {
             catalog::remove_item(transaction, subject_id, now).await
         }
+        ReportSubjectType::Review => remove_review_text(transaction, subject_id).await,
     }
+}
+
+/// The stars stay, because they record a completed order.
+async fn remove_review_text(transaction: &mut PgConnection, review_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("UPDATE reviews SET text = '' WHERE id = $1", review_id).execute(transaction).await?;
+    Ok(())
 }

@@ -14,6 +14,7 @@ use crate::{
         ModerationAction, NewDecision, RequiredNote, create_already_decided_error, notify_of_decision,
         record_decision,
     },
+    orders::cancel_unpaid_orders_of_user,
     state::AppState,
 };
 
@@ -72,6 +73,7 @@ pub async fn apply_suspension(
     .await?;
     let decision = NewDecision::for_user(ModerationAction::Suspend, &user_id, note);
     record_decision(transaction, moderator, decision, now).await?;
+    cancel_unpaid_orders_of_user(transaction, user_id, now).await?;
     let text = format!("Your account is suspended: {note}");
     notify_of_decision(transaction, user_id, &text, now).await
 }

@@ -1,1 +1,3 @@
-
+mod creation;
+mod decisions;
+mod snapshots;

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ListingQueue } from '@/app/market/listing-queue';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { IconButton } from '@/components/ui/icon-button';
+import { Tabs } from '@/components/ui/tabs';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { getQueueCountsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+
+import { ModeratorScreen } from './moderator-screen';
+import { ReportQueue } from './report-queue';
+import { VerificationQueue } from './verification-queue';
+
+/** `name` is the tab's field in the response of `getQueueCounts`. */
+const QUEUES = [
+  { name: 'reports', label: 'Reports', Queue: ReportQueue },
+  { name: 'verifications', label: 'Verifications', Queue: VerificationQueue },
+  { name: 'listings', label: 'Listings', Queue: ListingQueue },
+] as const;
+
+export type QueueName = (typeof QUEUES)[number]['name'];
+
+function QueueTabs({ initialName }: { initialName: QueueName | undefined }) {
+  const [selectedName, setSelectedName] = useState(initialName);
+  const counts = useQuery(getQueueCountsOptions()).data;
+  const selected = QUEUES.find(({ name }) => name === selectedName) ?? QUEUES[0];
+  const options = QUEUES.map(({ name, label }) => ({ value: name, label, count: counts?.[name] }));
+  return (
+    <>
+      <Tabs options={options} value={selected.name} onChange={setSelectedName} />
+      <View className="flex-1 pt-3">
+        <selected.Queue />
+      </View>
+    </>
+  );
+}
+
+export function AdminQueueScreen({ route }: ScreenProps<'AdminQueue'>) {
+  const navigation = useAppNavigation();
+  const auditLogButton = (
+    <IconButton icon="time-outline" accessibilityLabel="Audit log" onPress={() => navigation.navigate('AuditLog')} />
+  );
+  return (
+    <ModeratorScreen title="Admin Queue" actions={auditLogButton}>
+      <QueueTabs initialName={route.params?.tab} />
+    </ModeratorScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { legalRoutes } from '@/app/legal/routes';
+import { RestrictedAccountScreen, RestrictedRouteScreen } from '@/app/moderation/restricted-screens';
+import { notificationsRoutes } from '@/app/notifications/routes';
+import { ordersRoutes } from '@/app/orders/routes';
+import { settingsRoutes } from '@/app/settings/routes';
+import { walletRoutes } from '@/app/wallet/routes';
+
+import type { NamedRoute } from './route-definition';
+import { type AppParamList, signedInRoutes } from './routes';
+
+const PERMITTED_AREA_ROUTES = { ...legalRoutes, ...notificationsRoutes, ...ordersRoutes, ...settingsRoutes, ...walletRoutes };
+const EXCLUDED_NAMES: string[] = ['BlockedUsers', 'Checkout', 'TopUp'] satisfies (keyof AppParamList)[];
+
+function restrictRoute(route: NamedRoute): NamedRoute {
+  const isPermitted = route.name in PERMITTED_AREA_ROUTES && !EXCLUDED_NAMES.includes(route.name);
+  return isPermitted ? route : { ...route, component: RestrictedRouteScreen };
+}
+
+/** The stack of a suspended or deleting account. It has every route, because permitted screens link to others. */
+export const restrictedRoutes: NamedRoute[] = [
+  { name: 'RestrictedAccount', component: RestrictedAccountScreen, path: '', presentation: 'cover' },
+  ...signedInRoutes.map(restrictRoute),
+];
