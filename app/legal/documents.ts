@@ -126,7 +126,9 @@ export const ATTRIBUTIONS: LegalDocument = {
     },
     {
       heading: 'Street addresses',
-      paragraphs: ['Street addresses in the United States are public-domain data from OpenAddresses (openaddresses.io).'],
+      paragraphs: [
+        'Street addresses in the United States are public-domain data from OpenAddresses (openaddresses.io).',
+      ],
     },
     { heading: 'Maps', paragraphs: ['Maps are by Google. Each map shows its own data credits.'] },
     {

@@ -40,7 +40,11 @@ function QueueTabs({ initialName }: { initialName: QueueName | undefined }) {
 export function AdminQueueScreen({ route }: ScreenProps<'AdminQueue'>) {
   const navigation = useAppNavigation();
   const auditLogButton = (
-    <IconButton icon="time-outline" accessibilityLabel="Audit log" onPress={() => navigation.navigate('AuditLog')} />
+    <IconButton
+      icon="time-outline"
+      accessibilityLabel="Audit log"
+      onPress={() => navigation.navigate('AuditLog')}
+    />
   );
   return (
     <ModeratorScreen title="Admin Queue" actions={auditLogButton}>

@@ -37,7 +37,10 @@ type AuditLogListProps = {
 };
 
 export function AuditLogList({ userId, ...listProps }: AuditLogListProps) {
-  const logQuery = useInfiniteQuery({ ...listAuditLogInfiniteOptions({ query: { userId } }), ...cursorPagination });
+  const logQuery = useInfiniteQuery({
+    ...listAuditLogInfiniteOptions({ query: { userId } }),
+    ...cursorPagination,
+  });
   return (
     <PaginatedList
       query={logQuery}
@@ -45,7 +48,13 @@ export function AuditLogList({ userId, ...listProps }: AuditLogListProps) {
       gutter={16}
       gap={12}
       skeleton={<SkeletonCards />}
-      emptyState={<EmptyState icon="time-outline" title="No decisions yet" message="Each one is kept here with its note." />}
+      emptyState={
+        <EmptyState
+          icon="time-outline"
+          title="No decisions yet"
+          message="Each one is kept here with its note."
+        />
+      }
       {...listProps}
     />
   );

@@ -26,7 +26,11 @@ function SuspendedUserList() {
     <QueueList
       query={usersQuery}
       renderItem={(user) => (
-        <CaseCard user={user} openedAt={user.suspension.createdAt} badges={<StatusPill {...ACTION_PILLS.suspend} />}>
+        <CaseCard
+          user={user}
+          openedAt={user.suspension.createdAt}
+          badges={<StatusPill {...ACTION_PILLS.suspend} />}
+        >
           <Text selectable>{user.suspension.note}</Text>
           <DecisionButtons decisions={[createRestoration(user)]} />
         </CaseCard>

@@ -6,8 +6,10 @@ import { createBadgeRevocation, createSuspension } from './user-decisions';
 
 /** Returns the decisions that apply to the case's subject and to its author's present standing. */
 export function listReportDecisions({ id, subjectType, author, authorHistory }: ReportCase): Decision[] {
-  const createSubmit = (action: ReportAction): Decision['submit'] => (note) =>
-    decideReportCase({ path: { caseId: id }, body: { action, note } });
+  const createSubmit =
+    (action: ReportAction): Decision['submit'] =>
+    (note) =>
+      decideReportCase({ path: { caseId: id }, body: { action, note } });
   const subjectName = SUBJECT_LABELS[subjectType].toLowerCase();
   const isProfile = subjectType === 'user';
 

@@ -44,7 +44,11 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const subjectName = SUBJECT_LABELS[subjectType]?.toLowerCase() ?? 'content';
 
   return (
-    <Screen header="close" title={`Report ${subjectName}`} footer={<SubmitBar form={form} label="Send report" />}>
+    <Screen
+      header="close"
+      title={`Report ${subjectName}`}
+      footer={<SubmitBar form={form} label="Send report" />}
+    >
       <FormBody>
         <Note
           icon="lock-closed-outline"

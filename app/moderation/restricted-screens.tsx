@@ -19,7 +19,7 @@ import { invalidateOperations } from '@/lib/query/cache-updates';
 const SUSPENDED_TEXT = {
   title: 'Account suspended',
   message:
-    "Your profile and content are hidden. You can still finish paid orders and withdraw your balance. If you think this is a mistake, contact support.",
+    'Your profile and content are hidden. You can still finish paid orders and withdraw your balance. If you think this is a mistake, contact support.',
 };
 const DELETING_TEXT = {
   title: 'Deleting your account',
@@ -45,13 +45,20 @@ export function RestrictedAccountScreen() {
   const { title, message } = isSuspended ? SUSPENDED_TEXT : DELETING_TEXT;
   return (
     <Screen header="large" title={title}>
-      <ScrollBody className="gap-4 px-4 pt-1" onRefresh={() => invalidateOperations('getAccount', 'getOwnSuspension')}>
+      <ScrollBody
+        className="gap-4 px-4 pt-1"
+        onRefresh={() => invalidateOperations('getAccount', 'getOwnSuspension')}
+      >
         {isSuspended && <SuspensionReason />}
         <Text tone="muted">{message}</Text>
         <SettingsSection>
           <ListRow icon="receipt-outline" title="Orders" onPress={() => navigate('Orders')} />
           <ListRow icon="wallet-outline" title="Wallet" onPress={() => navigate('Wallet')} />
-          <ListRow icon="notifications-outline" title="Notifications" onPress={() => navigate('Notifications')} />
+          <ListRow
+            icon="notifications-outline"
+            title="Notifications"
+            onPress={() => navigate('Notifications')}
+          />
           <ListRow icon="settings-outline" title="Settings" onPress={() => navigate('Settings')} />
         </SettingsSection>
         <SettingsSection>

@@ -20,7 +20,11 @@ export type ModerationParamList = {
 export const moderationRoutes: RouteDefinitions<ModerationParamList> = {
   Report: { component: ReportScreen, path: 'report/:subjectType/:subjectId', presentation: 'modal' },
   Verification: { component: VerificationScreen, path: 'verification', presentation: 'cover' },
-  VerificationRequest: { component: VerificationRequestScreen, path: 'verification/request', presentation: 'modal' },
+  VerificationRequest: {
+    component: VerificationRequestScreen,
+    path: 'verification/request',
+    presentation: 'modal',
+  },
   AdminQueue: { component: AdminQueueScreen, path: 'admin', presentation: 'browse' },
   AuditLog: { component: AuditLogScreen, path: 'admin/audit-log', presentation: 'browse' },
   UserHistory: { component: UserHistoryScreen, path: 'admin/users/:userId', presentation: 'browse' },

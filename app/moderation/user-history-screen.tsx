@@ -68,7 +68,11 @@ function UserHistoryBody({ userId }: { userId: string }) {
   return (
     <QueryView query={overviewQuery} skeleton={<SkeletonCards />} notFoundTitle="This user doesn't exist">
       {(overview) => (
-        <AuditLogList userId={userId} header={<OverviewHeader overview={overview} />} onRefresh={overviewQuery.refetch} />
+        <AuditLogList
+          userId={userId}
+          header={<OverviewHeader overview={overview} />}
+          onRefresh={overviewQuery.refetch}
+        />
       )}
     </QueryView>
   );

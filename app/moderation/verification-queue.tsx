@@ -39,7 +39,11 @@ function listDecisions({ id, user }: VerificationCase): Decision[] {
 function VerificationCaseCard({ request }: { request: VerificationCase }) {
   const { user, history, evidence, statement, createdAt } = request;
   return (
-    <CaseCard user={user} openedAt={createdAt} badges={<Tag label={user.accountType === 'company' ? 'Company' : 'Person'} />}>
+    <CaseCard
+      user={user}
+      openedAt={createdAt}
+      badges={<Tag label={user.accountType === 'company' ? 'Company' : 'Person'} />}
+    >
       <HistoryNote history={history} />
       <CasePhotos photos={evidence} />
       {statement ? <Text selectable>{statement}</Text> : null}

@@ -36,7 +36,11 @@ export function VerificationRequestScreen() {
   });
 
   return (
-    <Screen header="close" title="Request verification" footer={<SubmitBar form={form} label="Send for review" />}>
+    <Screen
+      header="close"
+      title="Request verification"
+      footer={<SubmitBar form={form} label="Send for review" />}
+    >
       <FormBody>
         <Banner
           icon="lock-closed"

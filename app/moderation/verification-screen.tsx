@@ -25,13 +25,20 @@ const STATUS_TEXTS: Record<VerificationStatus | 'none', { title: string; message
   pending: { title: 'In review', message: "We'll notify you as soon as a moderator decides." },
   approved: { title: "You're verified", message: 'The badge shows wherever your name does.' },
   rejected: { title: 'Not approved', message: "Read the moderator's note, then send a new request." },
-  revoked: { title: 'Your badge was removed', message: "Read the moderator's note. You can send a new request." },
+  revoked: {
+    title: 'Your badge was removed',
+    message: "Read the moderator's note. You can send a new request.",
+  },
 };
 
 function listSteps({ status, createdAt, decidedAt }: VerificationRequest): TimelineStep[] {
   const sentStep: TimelineStep = { title: 'Request sent', detail: formatDateTime(createdAt), state: 'done' };
   if (decidedAt === null) {
-    return [sentStep, { title: 'Moderator review', state: 'current' }, { title: 'Decision', state: 'upcoming' }];
+    return [
+      sentStep,
+      { title: 'Moderator review', state: 'current' },
+      { title: 'Decision', state: 'upcoming' },
+    ];
   }
   const detail = formatDateTime(decidedAt);
   if (status === 'rejected') return [sentStep, { title: 'Rejected', detail, state: 'failed' }];
@@ -57,16 +64,30 @@ function VerificationDetails({ request }: { request: VerificationRequest | null 
           <Text tone="muted">{message}</Text>
         </View>
       </GradientCard>
-      {request?.note ? <Banner tone={isApproved ? 'success' : 'warning'} title="Moderator's note" message={request.note} /> : null}
+      {request?.note ? (
+        <Banner tone={isApproved ? 'success' : 'warning'} title="Moderator's note" message={request.note} />
+      ) : null}
       {request && (
         <Card>
           <Timeline steps={listSteps(request)} />
         </Card>
       )}
       <Card isPadded={false} className="py-1.5">
-        <ListRow icon="checkmark-circle-outline" title="A badge beside your name" subtitle="On your profile, posts, listings and messages" />
-        <ListRow icon="megaphone-outline" title="Post casting calls" subtitle="Only verified members can publish them" />
-        <ListRow icon="search-outline" title="Rank higher in search" subtitle="Verified people come first among equal matches" />
+        <ListRow
+          icon="checkmark-circle-outline"
+          title="A badge beside your name"
+          subtitle="On your profile, posts, listings and messages"
+        />
+        <ListRow
+          icon="megaphone-outline"
+          title="Post casting calls"
+          subtitle="Only verified members can publish them"
+        />
+        <ListRow
+          icon="search-outline"
+          title="Rank higher in search"
+          subtitle="Verified people come first among equal matches"
+        />
       </Card>
     </>
   );

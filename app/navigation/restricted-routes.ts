@@ -8,12 +8,19 @@ import { walletRoutes } from '@/app/wallet/routes';
 import type { NamedRoute } from './route-definition';
 import { type AppParamList, signedInRoutes } from './routes';
 
-const PERMITTED_AREA_ROUTES = { ...legalRoutes, ...notificationsRoutes, ...ordersRoutes, ...settingsRoutes, ...walletRoutes };
+const PERMITTED_AREA_ROUTES = {
+  ...legalRoutes,
+  ...notificationsRoutes,
+  ...ordersRoutes,
+  ...settingsRoutes,
+  ...walletRoutes,
+};
 const EXCLUDED_NAMES: string[] = ['BlockedUsers', 'Checkout', 'TopUp'] satisfies (keyof AppParamList)[];
 
 function restrictRoute(route: NamedRoute): NamedRoute {
   const isPermitted = route.name in PERMITTED_AREA_ROUTES && !EXCLUDED_NAMES.includes(route.name);
-  return isPermitted ? route : { ...route, component: RestrictedRouteScreen };
+  // Without a path, a link to the screen opens the explanation of the restriction.
+  return isPermitted ? route : { ...route, component: RestrictedRouteScreen, path: undefined };
 }
 
 /** The stack of a suspended or deleting account. It has every route, because permitted screens link to others. */

@@ -43,14 +43,16 @@ function SignedInNavigator({ initialState }: RootNavigatorProps) {
   return (
     <ConfigContext value={configQuery.data}>
       <CurrentAccountContext value={accountQuery.data}>
-{accountQuery.data.status === 'active' ? (
-        <NavigationRoot key="main" linking={mainLinking} initialState={initialState}>
-          <RouteStack routes={mainRoutes} />
-          <SignedInHosts />
-        </NavigationRoot>) : (
-<NavigationRoot key="restricted" linking={restrictedLinking} initialState={initialState}>
-<RouteStack routes={restrictedRoutes} />
-</NavigationRoot>)}
+        {accountQuery.data.status === 'active' ? (
+          <NavigationRoot key="main" linking={mainLinking} initialState={initialState}>
+            <RouteStack routes={mainRoutes} />
+            <SignedInHosts />
+          </NavigationRoot>
+        ) : (
+          <NavigationRoot key="restricted" linking={restrictedLinking} initialState={initialState}>
+            <RouteStack routes={restrictedRoutes} />
+          </NavigationRoot>
+        )}
       </CurrentAccountContext>
     </ConfigContext>
   );

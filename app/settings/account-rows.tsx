@@ -11,9 +11,24 @@ function composeEmail(address: string): void {
 
 export function ContactSupportRow() {
   const { supportEmail } = useConfig();
-  return <ListRow icon="help-buoy-outline" title="Contact support" subtitle={supportEmail} onPress={() => composeEmail(supportEmail)} />;
+  return (
+    <ListRow
+      icon="help-buoy-outline"
+      title="Contact support"
+      subtitle={supportEmail}
+      onPress={() => composeEmail(supportEmail)}
+    />
+  );
 }
 
 export function SignOutRow() {
-  return <ListRow icon="log-out-outline" title="Sign out" isDestructive hasChevron={false} onPress={() => void confirmSignOut()} />;
+  return (
+    <ListRow
+      icon="log-out-outline"
+      title="Sign out"
+      isDestructive
+      hasChevron={false}
+      onPress={() => void confirmSignOut()}
+    />
+  );
 }

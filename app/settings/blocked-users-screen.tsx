@@ -35,7 +35,13 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
       subtitle={`@${user.handle}`}
       onPress={handlePress}
       trailing={
-        <Button label="Unblock" accessibilityLabel={`Unblock ${user.displayName}`} variant="secondary" size="small" onPress={handlePress} />
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock ${user.displayName}`}
+          variant="secondary"
+          size="small"
+          onPress={handlePress}
+        />
       }
     />
   );

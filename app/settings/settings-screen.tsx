@@ -20,7 +20,7 @@ const THEME_OPTIONS: TabOption<ThemePreference>[] = [
 export function SettingsScreen() {
   const navigation = useAppNavigation();
   const { email, status, profile } = useCurrentAccount();
-const isActive = status === 'active';
+  const isActive = status === 'active';
   const { preference, setPreference } = useThemeStore();
 
   return (
@@ -33,13 +33,34 @@ const isActive = status === 'active';
             title="Change password"
             onPress={() => navigation.navigate('ChangePassword')}
           />
-<ListRow icon="phone-portrait-outline" title="Signed-in devices" onPress={() => navigation.navigate('Devices')} />
-{isActive && <ListRow icon="checkmark-circle-outline" title="Verification" value={profile.verified ? 'Verified' : undefined} onPress={() => navigation.navigate('Verification')} />}
+          <ListRow
+            icon="phone-portrait-outline"
+            title="Signed-in devices"
+            onPress={() => navigation.navigate('Devices')}
+          />
+          {isActive && (
+            <ListRow
+              icon="checkmark-circle-outline"
+              title="Verification"
+              value={profile.verified ? 'Verified' : undefined}
+              onPress={() => navigation.navigate('Verification')}
+            />
+          )}
         </SettingsSection>
-<SettingsSection title="Preferences">
-<ListRow icon="notifications-outline" title="Notifications" onPress={() => navigation.navigate('NotificationPreferences')} />
-{isActive && <ListRow icon="ban-outline" title="Blocked users" onPress={() => navigation.navigate('BlockedUsers')} />}
-</SettingsSection>
+        <SettingsSection title="Preferences">
+          <ListRow
+            icon="notifications-outline"
+            title="Notifications"
+            onPress={() => navigation.navigate('NotificationPreferences')}
+          />
+          {isActive && (
+            <ListRow
+              icon="ban-outline"
+              title="Blocked users"
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
+          )}
+        </SettingsSection>
         <SettingsSection title="Appearance">
           <SegmentedControl
             options={THEME_OPTIONS}
@@ -59,8 +80,12 @@ const isActive = status === 'active';
             title="Privacy"
             onPress={() => navigation.navigate('Privacy')}
           />
-          <ListRow icon="earth-outline" title="Data and licences" onPress={() => navigation.navigate('Attributions')} />
-<ContactSupportRow />
+          <ListRow
+            icon="earth-outline"
+            title="Data and licences"
+            onPress={() => navigation.navigate('Attributions')}
+          />
+          <ContactSupportRow />
         </SettingsSection>
         <SettingsSection>
           <SignOutRow />

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAccount } from '../support/builders';
+import { apiError, FakeApi } from '../support/fake-api';
+import { renderScreen } from '../support/render';
+
+const suspendedAccount = buildAccount({ status: 'suspended' });
+
+test('an account_restricted error replaces the app with the reason for the suspension', async () => {
+  const api = new FakeApi()
+    .on('GET /feed', apiError(403, 'account_restricted'))
+    .on('GET /me', suspendedAccount)
+    .on('GET /me/suspension', { note: 'Repeated spam.', createdAt: '2020-06-01T12:00:00Z' });
+
+  await renderScreen('Feed', { api });
+
+  expect(await screen.findByText('Account suspended')).toBeOnTheScreen();
+  expect(await screen.findByText('Repeated spam.')).toBeOnTheScreen();
+});
+
+test('a restricted account cannot open a profile', async () => {
+  await renderScreen('Profile', { account: suspendedAccount, params: { userId: 'user-sam' } });
+
+  expect(await screen.findByText('Your account is restricted')).toBeOnTheScreen();
+});
+
+test('an account that is being deleted reaches its orders and wallet', async () => {
+  await renderScreen('Feed', { account: buildAccount({ status: 'deleting' }) });
+
+  expect(await screen.findByText('Deleting your account')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^(Orders|Wallet)$/ })).toHaveLength(2);
+});
