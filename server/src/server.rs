@@ -158,6 +158,7 @@ fn create_http_server(
     let server = HttpServer::new(move || {
         let default_headers = DefaultHeaders::new().add(("X-Content-Type-Options", "nosniff"));
         App::new()
+            .wrap(from_fn(crate::moderation::guard_staff_paths))
             .wrap(response_headers.iter().copied().fold(default_headers, DefaultHeaders::add))
             .wrap(from_fn(log_request))
             .app_data(state.clone())

@@ -5,6 +5,7 @@ mod decisions;
 mod errors;
 mod history;
 mod personal_data;
+mod staff_guard;
 
 pub use decisions::{
     MAX_NOTE_LENGTH, ModerationAction, NewDecision, RequiredNote, create_already_decided_error,
@@ -13,6 +14,7 @@ pub use decisions::{
 pub use errors::ModerationErrorCode;
 pub use history::UserHistory;
 pub use personal_data::export_user_data;
+pub use staff_guard::guard_staff_paths;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
