@@ -20,12 +20,22 @@ export interface SeedVideoBatch {
 
 const DEMO_REEL = { isDemoReel: true, isPortfolio: true };
 
-function createActorReel(author: Handle, caption: string, templateId: string, photos: string[] = []): SeedVideo {
+function createActorReel(
+  author: Handle,
+  caption: string,
+  templateId: string,
+  photos: string[] = [],
+): SeedVideo {
   const person = PEOPLE[author];
   const subtitle = 'disciplines' in person ? person.disciplines.join(' · ') : person.role;
   const titleCard = { title: person.displayName, subtitle, detail: `@${author}` };
   const portraits = 'avatar' in person ? [person.avatar] : [];
-  return { author, caption, files: [...photos, ...portraits], options: { ...DEMO_REEL, templateId, titleCard } };
+  return {
+    author,
+    caption,
+    files: [...photos, ...portraits],
+    options: { ...DEMO_REEL, templateId, titleCard },
+  };
 }
 
 export const REEL_BATCHES: SeedVideoBatch[] = [
@@ -33,7 +43,9 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
     age: { hours: 3 },
     videos: [
       {
-        ...createActorReel('meher', 'Closing solo, single take. #dance #showreel', 'on_set', ['sets/dancer-on-stage.jpg']),
+        ...createActorReel('meher', 'Closing solo, single take. #dance #showreel', 'on_set', [
+          'sets/dancer-on-stage.jpg',
+        ]),
         comments: [
           ['kenji', 'That last turn. We need to talk about Salt Road.'],
           ['jade.moves', 'Teach me the spins next time you’re at the studio.'],
@@ -75,7 +87,9 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
     age: { days: 4 },
     videos: [
       createActorReel('ananya.rao', 'New headshots, same stubborn actor. #actor #mumbai', 'lower_third'),
-      createActorReel('jade.moves', 'A year of music videos. #dance #choreography', 'showreel', ['sets/music-video-blue-haze.jpg']),
+      createActorReel('jade.moves', 'A year of music videos. #dance #choreography', 'showreel', [
+        'sets/music-video-blue-haze.jpg',
+      ]),
       {
         author: 'kenji',
         caption: 'Blocking the diner scene with @lena.dp. #directing #bts',
@@ -94,7 +108,11 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
     age: { days: 11 },
     videos: [
       createActorReel('arjun.mehta', 'Slate for this season. Available from March. #actor', 'slate'),
-      createActorReel('imogen.hart', 'Back from the tour and reading for screen again. #actor #london', 'lower_third'),
+      createActorReel(
+        'imogen.hart',
+        'Back from the tour and reading for screen again. #actor #london',
+        'lower_third',
+      ),
       createActorReel('marcus.bell', 'Atlanta local hire, own wardrobe, early riser. #actor', 'lower_third'),
       {
         author: 'nila.menon',
@@ -106,7 +124,11 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
         author: 'rohan.cuts',
         caption: 'Cut in one night, graded by dawn. #editing #showreel',
         files: ['sets/editor-in-edit-bay.jpg'],
-        options: { ...DEMO_REEL, templateId: 'widescreen', titleCard: { title: 'Rohan Desai', subtitle: 'Editor' } },
+        options: {
+          ...DEMO_REEL,
+          templateId: 'widescreen',
+          titleCard: { title: 'Rohan Desai', subtitle: 'Editor' },
+        },
       },
     ],
   },
@@ -117,8 +139,17 @@ export const STORY_BATCHES: SeedVideoBatch[] = [
   {
     age: { minutes: 20 },
     videos: [
-      { author: 'kenji', caption: 'Picture’s up.', files: ['video/director-and-operator-landscape.mp4'], options: { trim: { startMs: 0, endMs: 4000 } } },
-      { author: 'lena.dp', caption: 'Last setup of the night.', files: ['sets/camera-operator-red-light.jpg'] },
+      {
+        author: 'kenji',
+        caption: 'Picture’s up.',
+        files: ['video/director-and-operator-landscape.mp4'],
+        options: { trim: { startMs: 0, endMs: 4000 } },
+      },
+      {
+        author: 'lena.dp',
+        caption: 'Last setup of the night.',
+        files: ['sets/camera-operator-red-light.jpg'],
+      },
     ],
   },
   {
@@ -126,17 +157,29 @@ export const STORY_BATCHES: SeedVideoBatch[] = [
     videos: [
       { author: 'kenji', caption: 'Call time 5:30. Everyone made it.', files: ['sets/soundstage-crew.jpg'] },
       { author: 'meher', caption: 'Tech rehearsal, take nine.', files: ['sets/dancer-on-stage.jpg'] },
-      { author: 'tobi', caption: 'Back from service and free this weekend.', files: ['gear/camera-cinema-rig.jpg'] },
+      {
+        author: 'tobi',
+        caption: 'Back from service and free this weekend.',
+        files: ['gear/camera-cinema-rig.jpg'],
+      },
       { author: 'zoe.laurent', caption: '', files: ['video/paris-night-timelapse-portrait.mp4'] },
     ],
   },
   {
     age: { hours: 5 },
     videos: [
-      { author: 'lena.dp', caption: 'Pre-light at the warehouse. #bts', files: ['sets/crew-in-warehouse.jpg'] },
+      {
+        author: 'lena.dp',
+        caption: 'Pre-light at the warehouse. #bts',
+        files: ['sets/crew-in-warehouse.jpg'],
+      },
       { author: 'northlight', caption: 'Crane day.', files: ['sets/period-shoot-camera-crane.jpg'] },
       { author: 'jade.moves', caption: 'Playback in five.', files: ['sets/music-video-blue-haze.jpg'] },
-      { author: 'ananya.rao', caption: 'Fitting with @farah.costume', files: ['costumes/costume-pink-silk-saree.jpg'] },
+      {
+        author: 'ananya.rao',
+        caption: 'Fitting with @farah.costume',
+        files: ['costumes/costume-pink-silk-saree.jpg'],
+      },
     ],
   },
 ];

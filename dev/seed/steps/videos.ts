@@ -23,13 +23,20 @@ async function addStoryViews(context: SeedContext, storyId: string): Promise<voi
   );
 }
 
-async function publishBatch(context: SeedContext, kind: 'reel' | 'story', batch: SeedVideoBatch): Promise<void> {
+async function publishBatch(
+  context: SeedContext,
+  kind: 'reel' | 'story',
+  batch: SeedVideoBatch,
+): Promise<void> {
   await context.setTimeAgo(batch.age);
   await mapConcurrently(batch.videos, async (video) => {
     const { author, caption, files, options } = video;
     const user = context.getUser(author);
     const mediaKeys = await Promise.all(files.map((name) => context.uploadMedia(author, name)));
-    const { data } = await createPost({ client: user.client, body: { kind, caption, mediaKeys, ...options } });
+    const { data } = await createPost({
+      client: user.client,
+      body: { kind, caption, mediaKeys, ...options },
+    });
     await waitForPublication(user, data.id);
     await (kind === 'reel' ? addReelReactions(context, video, data.id) : addStoryViews(context, data.id));
   });
