@@ -71,9 +71,7 @@ function StorySequence({
 
 function StorySkeleton() {
   return (
-    <SkeletonGroup className="flex-1 pb-24">
-      <Skeleton shape="block" className="flex-1" />
-    </SkeletonGroup>
+    <SkeletonGroup><Skeleton shape="block" aspectRatio={9 / 16} /></SkeletonGroup>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Media } from '@/lib/api/generated';
 
-/** Enough for 9:16 footage on a tall phone, whose crop stays within a title card's padding. */
+/** Enough for 9:16 footage on a tall phone. */
 const MAX_ASPECT_RATIO_FACTOR = 1.25;
 
 /** Fills a screen with media of about its shape, and shows any other media whole. */

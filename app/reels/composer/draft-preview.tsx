@@ -14,8 +14,7 @@ import type { PickedMedia } from '@/lib/services';
 
 import { type Draft, getDraftVideo, getRangeDurationMs } from '../draft';
 import { FrameImage } from './frame-image';
-import { getFileAspectRatio } from './source-files';
-import { findTemplate, fitFrame, getPublishedRange } from './timeline';
+import { findTemplate, fitFrame, getOutputAspectRatio, getPublishedRange } from './timeline';
 import { type FrameSize, TitleCard } from './title-card';
 
 type SlideshowProps = {
@@ -83,7 +82,7 @@ export function DraftPreview({ draft, catalog, bounds, isPlaying, stillMs }: Dra
   const video = getDraftVideo(draft);
   const template = findTemplate(draft, catalog);
   const range = getPublishedRange(draft, catalog);
-  const frame = fitFrame(template?.aspectRatio ?? getFileAspectRatio(draft.files[0]), bounds);
+  const frame = fitFrame(getOutputAspectRatio(draft, template), bounds);
   const isRunning = isPlaying && stillMs === null;
   const targetMs = stillMs ?? range?.startMs ?? 0;
 

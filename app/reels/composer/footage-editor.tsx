@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import type { ReelTemplateCatalog } from '@/lib/api/generated';
 
 import { getDraftVideo } from '../draft';
 import { DraftPreview } from './draft-preview';
+import { findTemplate, getOutputAspectRatio } from './timeline';
 import { TrimField } from './trim-field';
 import type { DraftForm } from './use-draft-form';
 import type { SourcePicker } from './use-source-picker';
@@ -36,6 +38,7 @@ export function FootageEditor({
   const { isPaused, togglePause } = usePauseToggle();
   const [scrubMs, setScrubMs] = useState<number | null>(null);
   const video = getDraftVideo(draft);
+  const isLandscape = getOutputAspectRatio(draft, findTemplate(draft, catalog)) > 1;
   const bounds = { width: window.width - 2 * GUTTER, height: window.height * heightFraction };
 
   return (
@@ -48,7 +51,7 @@ export function FootageEditor({
           isPlaying={!isPaused}
           stillMs={isHeld ? (draft.trim?.startMs ?? 0) : scrubMs}
         />
-        <View className="absolute right-4 top-0 gap-2">
+        <View className={clsx('absolute right-4 top-0 gap-2', isLandscape && 'flex-row')}>
           <IconButton
             icon="images-outline"
             accessibilityLabel={video ? 'Replace video' : 'Replace photos'}

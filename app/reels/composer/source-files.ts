@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Image } from 'react-native';
+import { Image } from 'expo-image';
 
 import { ApiError } from '@/lib/api/api-error';
 import { getServices, type PickedMedia } from '@/lib/services';
@@ -21,13 +21,11 @@ function assertWithinLimits({ sizeBytes, durationMs }: PickedMedia): void {
   }
 }
 
-/** The picker can swap a rotated video's sides, and a decoded frame cannot. The server may read what the device cannot. */
+/** The picker can swap a rotated video's sides, so a frame is measured. An undecodable video can still upload. */
 async function measureVideo(video: PickedMedia): Promise<PickedMedia> {
   try {
     const frameUri = await getServices().videoThumbnails.createThumbnail(video.uri, 0);
-    const { width, height } = await new Promise<{ width: number; height: number }>((resolve, reject) =>
-      Image.getSize(frameUri, (width, height) => resolve({ width, height }), reject),
-    );
+    const { width, height } = await Image.loadAsync({ uri: frameUri });
     return { ...video, width, height };
   } catch {
     return video;

@@ -11,8 +11,7 @@ import type { ReelTemplate, ReelTemplateCatalog } from '@/lib/api/generated';
 
 import type { Draft } from '../draft';
 import { FrameImage } from './frame-image';
-import { getFileAspectRatio } from './source-files';
-import { fitFrame } from './timeline';
+import { fitFrame, getOutputAspectRatio } from './timeline';
 import { TitleCard } from './title-card';
 
 const TILE_SIZE = { width: 60, height: 96 };
@@ -22,7 +21,7 @@ type TemplateTileProps = { template: ReelTemplate; draft: Draft; isSelected: boo
 
 function TemplateTile({ template, draft, isSelected, onPress }: TemplateTileProps) {
   const [file] = draft.files;
-  const frame = fitFrame(template.aspectRatio ?? getFileAspectRatio(file), TILE_SIZE);
+  const frame = fitFrame(getOutputAspectRatio(draft, template), TILE_SIZE);
   return (
     <Pressable
       role="radio"
@@ -58,17 +57,20 @@ function TemplateTile({ template, draft, isSelected, onPress }: TemplateTileProp
   );
 }
 
+/** A template that changes nothing is stored as no template. */
+function getTemplateValue({ id, aspectRatio, titleCard }: ReelTemplate): string | null {
+  return aspectRatio === null && titleCard === null ? null : id;
+}
+
 type TemplatePickerProps = {
   catalogQuery: UseQueryResult<ReelTemplateCatalog>;
   draft: Draft;
-  onChange: (templateId: string) => void;
+  onChange: (templateId: string | null) => void;
 };
 
 export function TemplatePicker({ catalogQuery, draft, onChange }: TemplatePickerProps) {
   const templates = catalogQuery.data?.items;
   if (templates) {
-    // Without a template the footage is unchanged, which the first one also leaves it.
-    const selectedId = draft.templateId ?? templates[0]?.id;
     return (
       <ScrollView
         horizontal
@@ -82,8 +84,8 @@ export function TemplatePicker({ catalogQuery, draft, onChange }: TemplatePicker
             key={template.id}
             template={template}
             draft={draft}
-            isSelected={template.id === selectedId}
-            onPress={() => onChange(template.id)}
+            isSelected={getTemplateValue(template) === draft.templateId}
+            onPress={() => onChange(getTemplateValue(template))}
           />
         ))}
       </ScrollView>

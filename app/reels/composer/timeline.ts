@@ -4,6 +4,7 @@ import type { ReelTemplate, ReelTemplateCatalog, TrimRange } from '@/lib/api/gen
 import { listReelTemplatesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { type Draft, getDraftVideo } from '../draft';
+import { getFileAspectRatio } from './source-files';
 import type { FrameSize } from './title-card';
 
 export function useTemplateCatalogQuery(isEnabled: boolean): UseQueryResult<ReelTemplateCatalog> {
@@ -21,6 +22,10 @@ export function findTemplate(
 export function getPublishedRange(draft: Draft, catalog: ReelTemplateCatalog | undefined): TrimRange | null {
   if (getDraftVideo(draft) || !catalog) return draft.trim;
   return { startMs: 0, endMs: draft.files.length * catalog.slideDurationMs };
+}
+
+export function getOutputAspectRatio(draft: Draft, template: ReelTemplate | undefined): number {
+  return template?.aspectRatio ?? getFileAspectRatio(draft.files[0]);
 }
 
 /** Returns the largest frame of `aspectRatio` inside `bounds`. */

@@ -85,7 +85,7 @@ function UploadProgress({ upload, status }: UploadProps) {
           {status.stage === 'processing' && (
             <Spinner accessibilityLabel="Processing" size="large" tone="onPhoto" />
           )}
-          {status.stage === 'stopped' && <Icon name="cloud-offline-outline" size={40} tone="onPhoto" />}
+          {status.stage === 'stopped' && <Icon name="alert-circle-outline" size={40} tone="onPhoto" />}
         </View>
       </View>
       <Text variant="header" role="heading" aria-live="polite" className="text-center">

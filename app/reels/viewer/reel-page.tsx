@@ -72,7 +72,8 @@ export function ReelPage({
         ref={surfaceRef}
         uri={video.url}
         poster={video}
-        contentFit={getFullScreenFit(video, width / height)}
+        // A crop would cut into a template's title card.
+        contentFit={post.templateId ? 'contain' : getFullScreenFit(video, width / height)}
         isLoaded={isLoaded}
         isPlaying={isActive && !isPaused}
         isMuted={isMuted}

@@ -35,6 +35,14 @@ const composer = { user: 'meher', path: '/create/reel' } as const;
 
 const scenes: Scene[] = [
   { ...viewer, name: 'viewer', actions: (page) => page.waitForTimeout(SETTLE_DELAY_MS) },
+  {
+    ...viewer,
+    name: 'viewer-template',
+    async actions(page) {
+      await swipeElement(page.getByTestId('reel-pager'), { y: -400 });
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+    },
+  },
   { ...viewer, name: 'viewer-comments', actions: (page) => pressButton(page, /^Comment,/) },
   { ...viewer, name: 'viewer-loading', loadingEndpoint: '/reels' },
   { ...viewer, name: 'viewer-error', failingEndpoint: '/reels' },

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createPost, getPost } from '@/lib/api/generated/sdk.gen';
+import { createPost } from '@/lib/api/generated/sdk.gen';
 import type { Post } from '@/lib/api/generated/types.gen';
 
 import type { ApiUser } from '../support/api-user';
 import { readCommandOutput } from '../support/processes';
+import { waitForPublication } from '../support/publication';
 import { createUser } from '../support/registration';
 import {
   assertAspectRatio,
@@ -21,8 +21,6 @@ import {
 const MAX_REEL_DURATION_MS = 90_000;
 /** Two frames: the audio and the video of a clip rarely end together. */
 const DURATION_TOLERANCE_MS = 67;
-const POLL_INTERVAL_MS = 100;
-const RENDER_TIMEOUT_MS = 10 * 60 * 1000;
 
 interface ProbedStream {
   codec_name?: string;
@@ -34,14 +32,7 @@ interface ProbedStream {
 async function publishReel(author: ApiUser, mediaKey: string, endMs: number): Promise<Post> {
   const { client } = author;
   const body = { kind: 'reel' as const, mediaKeys: [mediaKey], trim: { startMs: 0, endMs } };
-  const deadline = Date.now() + RENDER_TIMEOUT_MS;
-  let post = (await createPost({ client, body })).data;
-  while (post.status === 'uploading' && Date.now() < deadline) {
-    await sleep(POLL_INTERVAL_MS);
-    post = (await getPost({ client, path: { postId: post.id } })).data;
-  }
-  assert.equal(post.status, 'published', `The post is ${post.status}, with failureCode ${post.failureCode}`);
-  return post;
+  return waitForPublication(author, (await createPost({ client, body })).data.id);
 }
 
 async function checkServedVideo(servedPath: string): Promise<void> {

@@ -40,21 +40,21 @@ function createActorReel(
 
 export const REEL_BATCHES: SeedVideoBatch[] = [
   {
-    age: { hours: 3 },
+    age: { hours: 9 },
     videos: [
       {
-        ...createActorReel('meher', 'Closing solo, single take. #dance #showreel', 'on_set', [
+        ...createActorReel('meher', 'A year on stage and on set. #dance #showreel', 'showreel', [
           'sets/dancer-on-stage.jpg',
         ]),
         comments: [
-          ['kenji', 'That last turn. We need to talk about Salt Road.'],
+          ['kenji', 'That opening frame. We need to talk about Salt Road.'],
           ['jade.moves', 'Teach me the spins next time you’re at the studio.'],
         ],
       },
     ],
   },
   {
-    age: { hours: 7 },
+    age: { hours: 3 },
     videos: [
       {
         author: 'zoe.laurent',

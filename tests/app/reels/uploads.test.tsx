@@ -139,7 +139,7 @@ test('an upload that a restart interrupted can be retried from the feed', async 
   await screen.findByText('Uploading your reel');
   await simulateRestart();
   const { user } = await renderScreen('Feed', {
-    api: createComposerApi().on('GET /feed', buildPage([])).on('GET /users/suggestions', buildPage([])),
+    api: createComposerApi().on('GET /feed', buildPage([])),
   });
 
   await user.press((await screen.findAllByRole('button', { name: 'Retry' }))[0]);

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { buildReel, emitPlayerEvent, getPlayers, getPlayingUris, pressButton } from './support';
 
-const PAGE_HEIGHT = 800;
+const PAGE_HEIGHT = Dimensions.get('window').height;
 const REELS = ['a', 'b', 'c', 'd', 'e'].map((id) => buildReel(id, { isAuthorFollowed: false }));
 
 async function openViewer(api = new FakeApi(), params = undefined) {
@@ -17,7 +18,8 @@ async function openViewer(api = new FakeApi(), params = undefined) {
 async function scrollToPage(index: number) {
   const pager = screen.getByTestId('reel-pager');
   const layoutMeasurement = { width: 390, height: PAGE_HEIGHT };
-  await fireEvent(pager.parent, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+  await fireEvent(pager, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+  await fireEvent(pager, 'contentSizeChange', 390, REELS.length * PAGE_HEIGHT);
   await fireEvent.scroll(pager, {
     nativeEvent: {
       contentOffset: { x: 0, y: index * PAGE_HEIGHT },

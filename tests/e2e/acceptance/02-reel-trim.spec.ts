@@ -25,7 +25,7 @@ test('a 100 s video is published as a reel only after trimming to 90 s or less',
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('button', { name: 'Publish reel' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Comments' })).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('heading', { name: 'Comments', exact: true })).toBeVisible({ timeout: 60_000 });
   const { data } = await listUserPosts({ client: user.client, path: { userId: user.id } });
   expect(data.items).toMatchObject([{ kind: 'reel', status: 'published', media: [{ durationMs: 80_000 }] }]);
 });

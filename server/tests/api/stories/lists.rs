@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 
 use super::{list_stories, publish_story, spawn_author_and_viewer, view_story};
 use crate::{
-    relationships::fixtures::{block_user, connect_users, follow_user},
+    relationships::fixtures::connect_users,
     support::{TestUser, get_id, pluck},
 };
 
@@ -16,7 +16,7 @@ async fn strip_holds_followed_users_and_connections_only() {
     let (server, followed, viewer) = spawn_author_and_viewer().await;
     let connection = server.create_test_user("cara").await;
     let stranger = server.create_test_user("dev").await;
-    follow_user(&viewer, &followed).await;
+    viewer.follow_user(&followed).await;
     connect_users(&viewer, &connection).await;
 
     for author in [&followed, &connection, &stranger] {
@@ -30,8 +30,8 @@ async fn strip_holds_followed_users_and_connections_only() {
 async fn strip_pages_through_own_then_unseen_then_seen_authors() {
     let (server, unseen_author, viewer) = spawn_author_and_viewer().await;
     let seen_author = server.create_test_user("cara").await;
-    follow_user(&viewer, &unseen_author).await;
-    follow_user(&viewer, &seen_author).await;
+    viewer.follow_user(&unseen_author).await;
+    viewer.follow_user(&seen_author).await;
     publish_story(&server, &viewer, "").await;
     publish_story(&server, &unseen_author, "").await;
     view_story(&viewer, &publish_story(&server, &seen_author, "").await).await.expect_success();
@@ -47,7 +47,7 @@ async fn strip_pages_through_own_then_unseen_then_seen_authors() {
 #[tokio::test]
 async fn author_is_unseen_until_every_story_is_seen() {
     let (server, author, viewer) = spawn_author_and_viewer().await;
-    follow_user(&viewer, &author).await;
+    viewer.follow_user(&author).await;
     let first_story = publish_story(&server, &author, "").await;
     let second_story = publish_story(&server, &author, "").await;
 
@@ -73,7 +73,7 @@ async fn stories_are_listed_oldest_first_with_their_seen_state() {
 #[tokio::test]
 async fn expired_story_is_hidden_before_the_timer_runs() {
     let (server, author, viewer) = spawn_author_and_viewer().await;
-    follow_user(&viewer, &author).await;
+    viewer.follow_user(&author).await;
     let story = publish_story(&server, &author, "").await;
 
     server.clock.advance(TimeDelta::hours(24));
@@ -97,10 +97,10 @@ async fn timer_deletes_the_files_of_an_expired_story() {
 #[tokio::test]
 async fn blocked_user_sees_no_stories() {
     let (server, author, viewer) = spawn_author_and_viewer().await;
-    follow_user(&viewer, &author).await;
+    viewer.follow_user(&author).await;
     publish_story(&server, &author, "").await;
 
-    block_user(&author, &viewer).await;
+    author.block_user(&viewer).await;
 
     assert_eq!(list_strip(&viewer).await["items"], json!([]));
     assert_eq!(list_stories(&viewer, &author).await["items"], json!([]));

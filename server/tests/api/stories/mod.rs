@@ -16,7 +16,8 @@ async fn spawn_author_and_viewer() -> (TestServer, TestUser, TestUser) {
 /// Advances the clock first, so that each story is newer than the last.
 async fn publish_story(server: &TestServer, author: &TestUser, caption: &str) -> Value {
     server.clock.advance(TimeDelta::seconds(1));
-    let body = json!({ "kind": "story", "caption": caption, "mediaKeys": [author.upload_test_image().await] });
+    let body =
+        json!({ "kind": "story", "caption": caption, "mediaKeys": [author.upload_test_image().await] });
     author.post("/posts", body).await.expect_success()
 }
 

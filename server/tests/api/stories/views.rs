@@ -2,10 +2,7 @@ use serde_json::{Value, json};
 use setfolk::stories::personal_data::{erase_user_data, export_user_data};
 
 use super::{list_stories, publish_story, spawn_author_and_viewer, view_story};
-use crate::{
-    relationships::fixtures::block_user,
-    support::{ApiResponse, TestUser, get_id, pluck},
-};
+use crate::support::{ApiResponse, TestUser, get_id, pluck};
 
 async fn list_viewers(user: &TestUser, story: &Value) -> ApiResponse {
     user.get(&format!("/stories/{}/viewers", get_id(story))).await
@@ -41,7 +38,7 @@ async fn blocked_viewer_leaves_the_list_and_the_count() {
     let story = publish_story(&server, &author, "").await;
     view_story(&viewer, &story).await.expect_success();
 
-    block_user(&author, &viewer).await;
+    author.block_user(&viewer).await;
 
     assert_eq!(list_viewers(&author, &story).await.expect_success()["items"], json!([]));
     assert_eq!(pluck(&list_stories(&author, &author).await, "/viewCount"), [0]);
