@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -68,16 +69,24 @@ function dropExpiredItems<List extends Page<Pick<Post, 'expiresAt'>>>(list: List
   return { ...list, items: list.items.filter((item) => !hasExpired(item)) };
 }
 
-/** Removes expired stories from the cache, so that they vanish offline too. An updater's undefined changes nothing. */
+/** A local edit counts as a fetch, which would hide the stories that were published since. */
+function replaceCachedList(queryKey: QueryKey, list: object): void {
+  queryClient.setQueryData(queryKey, list);
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Removes expired stories from the cache, so that they vanish offline too. */
 export function dropExpiredStories(): void {
-  queryClient.setQueryData<StoryAuthorPages>(listStoryAuthorsInfiniteQueryKey(), (data) =>
-    data && flattenPages(data).some(hasExpired)
-      ? { ...data, pages: data.pages.map(dropExpiredItems) }
-      : undefined,
-  );
-  queryClient.setQueriesData<StoryList>({ queryKey: [{ _id: 'listUserStories' }] }, (list) =>
-    list?.items.some(hasExpired) ? dropExpiredItems(list) : undefined,
-  );
+  const authorsKey = listStoryAuthorsInfiniteQueryKey();
+  const authors = queryClient.getQueryData<StoryAuthorPages>(authorsKey);
+  if (authors && flattenPages(authors).some(hasExpired)) {
+    replaceCachedList(authorsKey, { ...authors, pages: authors.pages.map(dropExpiredItems) });
+  }
+  for (const [queryKey, list] of queryClient.getQueriesData<StoryList>({
+    queryKey: [{ _id: 'listUserStories' }],
+  })) {
+    if (list?.items.some(hasExpired)) replaceCachedList(queryKey, dropExpiredItems(list));
+  }
   for (const [queryKey, post] of queryClient.getQueriesData<Post>({ queryKey: [{ _id: 'getPost' }] })) {
     if (post && hasExpired(post)) void queryClient.resetQueries({ queryKey });
   }

@@ -71,7 +71,9 @@ function StorySequence({
 
 function StorySkeleton() {
   return (
-    <SkeletonGroup><Skeleton shape="block" aspectRatio={9 / 16} /></SkeletonGroup>
+    <SkeletonGroup>
+      <Skeleton shape="block" aspectRatio={9 / 16} />
+    </SkeletonGroup>
   );
 }
 

@@ -28,7 +28,7 @@ test('a swipe plays the next reel and stops the previous one', async ({ createUs
   const page = await openApp(user, '/reels');
   await expect.poll(() => listPlayingMediaKeys(page)).toEqual([newerKey]);
 
-  await swipeElement(page.getByTestId('reel-pager'), { y: -400 });
+  await swipeElement(page.getByRole('button', { name: 'Share' }), { y: -550 });
 
   await expect.poll(() => listPlayingMediaKeys(page)).toEqual([olderKey]);
 });

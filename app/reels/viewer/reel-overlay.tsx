@@ -91,7 +91,7 @@ export function ReelActions({ post, onCommentPress, onDeleted }: ReelActionsProp
       <ReelAction
         icon="paper-plane-outline"
         caption="Share"
- aria-label="Share"
+        aria-label="Share"
         onPress={() => navigation.navigate('Share', { subjectType: 'post', subjectId: post.id })}
       />
       <ReelAction icon="ellipsis-horizontal" aria-label="Reel options" onPress={showMenu} />

@@ -82,7 +82,7 @@ export function ReelPage({
         onTimeUpdate={position.setPosition}
       />
       <PhotoScrim edge="top" className="h-40" />
-      <PhotoScrim edge="bottom" className="h-2/5" />
+      <PhotoScrim edge="bottom" className="h-3/5" />
       {isPaused && <PlayIndicator />}
       {heartOverlay}
       <View style={{ bottom: overlayBottom }} className="absolute left-4 right-16">

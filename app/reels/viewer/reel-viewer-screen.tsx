@@ -22,14 +22,16 @@ import { ReelPager } from './reel-pager';
 
 function ReelSkeleton() {
   return (
-    <View className="flex-1 justify-end px-4 pb-20"><SkeletonGroup className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Skeleton shape="circle" className="h-9 w-9" />
-        <Skeleton className="h-4 w-32" />
-      </View>
-      <Skeleton className="h-4 w-64" />
-      <Skeleton className="h-4 w-40" />
-    </SkeletonGroup></View>
+    <View className="flex-1 justify-end px-4 pb-20">
+      <SkeletonGroup className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <Skeleton shape="circle" className="h-9 w-9" />
+          <Skeleton className="h-4 w-32" />
+        </View>
+        <Skeleton className="h-4 w-64" />
+        <Skeleton className="h-4 w-40" />
+      </SkeletonGroup>
+    </View>
   );
 }
 

@@ -39,7 +39,7 @@ const scenes: Scene[] = [
     ...viewer,
     name: 'viewer-template',
     async actions(page) {
-      await swipeElement(page.getByTestId('reel-pager'), { y: -400 });
+      await swipeElement(page.getByRole('button', { name: 'Share' }), { y: -550 });
       await page.waitForTimeout(SETTLE_DELAY_MS);
     },
   },
