@@ -21,7 +21,7 @@ export function openSubject(
     case 'casting_call':
       return navigation.push('CastingCallDetail', { castingCallId: subjectId });
     case 'application':
-      return navigation.push('Auditions', { tab: 'applied' });
+      return navigation.push('ApplicationStatus', { applicationId: subjectId });
     case 'order':
       return navigation.push('OrderDetail', { orderId: subjectId });
     case 'dispute':

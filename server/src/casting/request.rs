@@ -17,6 +17,7 @@ use crate::{
     error::{ApiError, ApiResult},
     gazetteer::{City, get_city},
     state::AppState,
+    users::{deduplicate_labels, validate_age_range},
 };
 
 const MAX_DEADLINE_DISTANCE: TimeDelta = TimeDelta::days(731);
@@ -67,9 +68,7 @@ impl CastingCallRequest {
     ) -> ApiResult<()> {
         let now = state.clock.now();
         let city = get_city(&mut *transaction, self.city_id).await?;
-        if self.age_min.is_some() != self.age_max.is_some() || self.age_min > self.age_max {
-            return Err(ApiError::invalid_field("ageMax", "must be set with ageMin, and not less than it"));
-        }
+        validate_age_range(self.age_min, self.age_max)?;
         DateRange::from_request(self.shoot_start_date, self.shoot_end_date)?;
         self.validate_deadline(&city, stored_call, now)?;
         let status = if self.is_draft { CastingCallStatus::Draft } else { CastingCallStatus::Open };
@@ -92,7 +91,7 @@ impl CastingCallRequest {
             self.role_needed,
             self.description,
             self.production_type as ProductionType,
-            &self.skills,
+            &deduplicate_labels(self.skills.clone()),
             self.age_min,
             self.age_max,
             city.id,
