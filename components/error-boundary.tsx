@@ -3,9 +3,14 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 
+type ErrorBoundaryProps = {
+  /** Replaces the whole-screen message. */
+  fallback?: ReactNode;
+  children: ReactNode;
+};
 type ErrorBoundaryState = { hasError: boolean };
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -14,6 +19,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.fallback) return this.props.fallback;
     return (
       <View className="flex-1 bg-background">
         <EmptyState

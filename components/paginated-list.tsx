@@ -43,6 +43,8 @@ type PaginatedListProps<Item> = Pick<
   gap?: number;
   /** The space at the left and right of the items. Cards use 16; full-width rows use 0. */
   gutter?: number;
+  /** Extra space after the last item, for a control that floats over the list. */
+  endInset?: number;
   /** Defaults to the item's `id`. */
   getKey?: (item: Item) => string;
   /** Refreshes the header's data along with the list. */
@@ -75,6 +77,7 @@ export function PaginatedList<Item>({
   columnCount = 1,
   gap = 0,
   gutter = 0,
+  endInset = 0,
   getKey = getItemId,
   onRefresh,
   listRef,
@@ -82,7 +85,7 @@ export function PaginatedList<Item>({
 }: PaginatedListProps<Item>) {
   const colors = useThemeColors();
   const isOnline = useIsOnline();
-  const paddingBottom = useContentBottomPadding();
+  const paddingBottom = useContentBottomPadding() + endInset;
   const [isRefreshing, setIsRefreshing] = useState(false);
   // Cached items must not outlive the user's access to them.
   const data = hasErrorStatus(query.error, 403, 404) ? undefined : query.data;

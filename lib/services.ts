@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
 import type { ChatSocket, ChatSocketOptions } from './chat/socket';
+import type { MapViewProps } from './maps/types';
 
 export type Tokens = { accessToken: string; refreshToken: string };
 
@@ -81,6 +83,8 @@ export type Services = {
   fileSharing: FileSharing;
   videoThumbnails: VideoThumbnails;
   deviceLocation: DeviceLocation;
+  /** Null in a build without a map. */
+  MapView: ComponentType<MapViewProps> | null;
 };
 
 let currentServices: Services | undefined;

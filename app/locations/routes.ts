@@ -1,8 +1,24 @@
 import type { RouteDefinitions } from '@/app/navigation/route-definition';
 
+import { BookingRequestsScreen } from './booking-requests-screen';
+import { LocationDetailScreen } from './location-detail-screen';
+import { LocationEditorScreen } from './location-editor-screen';
+import { MyLocationsScreen } from './my-locations-screen';
+
 export type LocationsParamList = {
-  LocationDetail: { locationId: string };
+  LocationDetail: { locationId: string; startDate?: string; endDate?: string };
+  LocationEditor: { locationId?: string } | undefined;
   MyLocations: undefined;
+  BookingRequests: undefined;
 };
 
-export const locationsRoutes: RouteDefinitions<LocationsParamList> = {};
+export const locationsRoutes: RouteDefinitions<LocationsParamList> = {
+  LocationDetail: { component: LocationDetailScreen, path: 'locations/:locationId', presentation: 'cover' },
+  LocationEditor: {
+    component: LocationEditorScreen,
+    path: 'location-editor/:locationId?',
+    presentation: 'modal',
+  },
+  MyLocations: { component: MyLocationsScreen, path: 'my-locations', presentation: 'browse' },
+  BookingRequests: { component: BookingRequestsScreen, path: 'booking-requests', presentation: 'browse' },
+};

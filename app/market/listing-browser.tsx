@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CatalogSearchBar } from '@/components/catalog/search-bar';
 import { ChipRow } from '@/components/ui/chip';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { SearchField } from '@/components/ui/search-field';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -35,22 +34,14 @@ export function ListingBrowser() {
 
   return (
     <View className="flex-1">
-      <View className="flex-row items-center gap-2 px-4">
-        <SearchField
-          label="Search gear and services"
-          placeholder="Cameras, lights, editors…"
-          value={text}
-          onChangeText={setText}
-          maxLength={200}
-          className="flex-1"
-        />
-        <IconButton
-          icon="options-outline"
-          accessibilityLabel="Filters"
-          badgeCount={filters.filterCount}
-          onPress={filters.openSheet}
-        />
-      </View>
+      <CatalogSearchBar
+        label="Search gear and services"
+        placeholder="Cameras, lights, editors…"
+        value={text}
+        onChangeText={setText}
+        filterCount={filters.filterCount}
+        onOpenFilters={filters.openSheet}
+      />
       <ChipRow className="py-1.5">{filters.categoryChips}</ChipRow>
       <ListingGrid
         search={{ ...filters.search, query }}

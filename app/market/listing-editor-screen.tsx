@@ -11,6 +11,7 @@ import { PhotoPickerField } from '@/components/form/photo-picker-field';
 import { SubmitBar } from '@/components/form/submit-bar';
 import { Note } from '@/components/ui/banner';
 import { ChipSelect } from '@/components/ui/chip';
+import { createOptions } from '@/components/ui/option';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { useGoBack } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/tabs';
@@ -31,7 +32,7 @@ import { getListingOptions, getListingQueryKey } from '@/lib/api/generated/@tans
 import { queryClient } from '@/lib/query/query-client';
 
 import { createEmptyValues, createListingSchema, LISTING_LIMITS, toFormValues } from './listing-form';
-import { CATEGORY_LABELS, createOptions } from './listing-labels';
+import { CATEGORY_LABELS } from './listing-labels';
 import { invalidateListings } from './listing-queries';
 import { ListingTermsFields } from './listing-terms-fields';
 

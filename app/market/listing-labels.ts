@@ -1,4 +1,3 @@
-import type { Option } from '@/components/ui/option';
 import type { ListingCategory, ListingCondition, ListingMode, ListingTerms } from '@/lib/api/generated';
 import { pluralize } from '@/lib/format/counts';
 
@@ -19,10 +18,6 @@ export const GEAR_CATEGORIES = CATEGORIES.filter((category) => category !== 'ser
 export const MODE_LABELS: Record<ListingMode, string> = { sale: 'Buy', rent: 'Rent', service: 'Service' };
 
 export const CONDITION_LABELS: Record<ListingCondition, string> = { new: 'New', good: 'Good', used: 'Used' };
-
-export function createOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
 
 /** "3 in stock" or "Sold out" for a sale, and otherwise the kind of offer. */
 export function describeOffer({ mode, quantity }: ListingTerms): string {

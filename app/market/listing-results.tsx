@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { FiltersChip } from '@/components/catalog/search-bar';
+import { ChipRow } from '@/components/ui/chip';
 import type { ListingMode } from '@/lib/api/generated';
 
 import { ListingGrid } from './listing-grid';
@@ -26,12 +27,7 @@ function FilteredResults({ kind, query }: ListingResultsProps) {
   return (
     <View className="flex-1">
       <ChipRow className="py-1.5">
-        <Chip
-          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-          icon="options-outline"
-          isSelected={filterCount > 0}
-          onPress={filters.openSheet}
-        />
+        <FiltersChip filterCount={filterCount} onOpenFilters={filters.openSheet} />
         {kind === 'gear' && filters.categoryChips}
       </ChipRow>
       <ListingGrid

@@ -5,6 +5,7 @@ import { FormField } from '@/components/form/form-field';
 import { Checkbox } from '@/components/ui/choice';
 import { ChipMultiSelect, ChipSelect } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
+import { createOptions } from '@/components/ui/option';
 import { Stepper } from '@/components/ui/stepper';
 import { useCurrency } from '@/hooks/use-config';
 import type { ListingDetail, ListingRequest } from '@/lib/api/generated';
@@ -17,7 +18,7 @@ import {
   type ListingFormValues,
   type ServicePricing,
 } from './listing-form';
-import { CONDITION_LABELS, createOptions } from './listing-labels';
+import { CONDITION_LABELS } from './listing-labels';
 
 const CONDITION_OPTIONS = createOptions(CONDITION_LABELS);
 const HANDOVER_OPTIONS = createOptions<Handover>({ pickup: 'Pickup', delivery: 'Delivery' });

@@ -12,6 +12,8 @@ export type CalendarDayState = {
   selectedDates: readonly string[];
   range?: DateRange;
   unavailableDates?: readonly string[];
+  /** Highlighted, and still selectable. */
+  bookedDates?: readonly string[];
   minDate?: string;
   maxDate?: string;
   onDatePress?: (date: string) => void;
@@ -21,18 +23,21 @@ export type CalendarDayState = {
 export const CalendarDayContext = createContext<CalendarDayState>({ selectedDates: [] });
 
 export function CalendarDay({ date: dateData }: { date?: DateData }) {
-  const { selectedDates, range, unavailableDates, minDate, maxDate, onDatePress } = use(CalendarDayContext);
+  const { selectedDates, range, unavailableDates, bookedDates, minDate, maxDate, onDatePress } =
+    use(CalendarDayContext);
   if (!dateData) return null;
 
   const date = dateData.dateString;
   const isSelected = selectedDates.includes(date);
   const isInRange = range !== undefined && date >= range.startDate && date <= range.endDate;
   const isUnavailable = unavailableDates?.includes(date) ?? false;
+  const isBooked = bookedDates?.includes(date) ?? false;
+  const labelParts = [formatFullDate(date), isUnavailable && 'unavailable', isBooked && 'booked'];
   const isDisabled = isUnavailable || date < (minDate ?? date) || date > (maxDate ?? date);
   return (
     <Pressable
       role={onDatePress ? 'button' : undefined}
-      aria-label={isUnavailable ? `${formatFullDate(date)}, unavailable` : formatFullDate(date)}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected || isInRange}
       disabled={isDisabled}
       onPress={() => onDatePress?.(date)}
@@ -47,7 +52,11 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
         )}
       >
         <View
-          className={clsx('flex-1 items-center justify-center rounded-[10px]', isSelected && 'bg-primary')}
+          className={clsx(
+            'flex-1 items-center justify-center rounded-[10px]',
+            isBooked && 'mx-0.5',
+            isSelected ? 'bg-primary' : isBooked && 'bg-accent/35',
+          )}
         >
           <Text
             variant="label"

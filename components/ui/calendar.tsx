@@ -30,7 +30,10 @@ type RangeSelection = {
 };
 
 type CalendarProps = CalendarLimits &
-  (SingleSelection | MultipleSelection | RangeSelection | { mode: 'readOnly' });
+  Pick<CalendarDayState, 'bookedDates'> & {
+    /** Receives the first date of the month that is turned to. */
+    onMonthChange?: (firstDate: string) => void;
+  } & (SingleSelection | MultipleSelection | RangeSelection | { mode: 'readOnly' });
 
 function getSelectionState(props: CalendarProps): CalendarDayState {
   switch (props.mode) {
@@ -64,7 +67,7 @@ function EmptyHeader() {
 }
 
 export function Calendar(props: CalendarProps) {
-  const { minDate, maxDate, unavailableDates } = props;
+  const { minDate, maxDate, unavailableDates, bookedDates } = props;
   const selectionState = getSelectionState(props);
   const [month, setMonth] = useState(() => {
     const selectedDate = props.mode === 'multiple' ? undefined : selectionState.selectedDates[0];
@@ -73,7 +76,9 @@ export function Calendar(props: CalendarProps) {
   });
 
   function addMonths(monthCount: number): void {
-    setMonth(moment.utc(month, MONTH_FORMAT).add(monthCount, 'months').format(MONTH_FORMAT));
+    const newMonth = moment.utc(month, MONTH_FORMAT).add(monthCount, 'months').format(MONTH_FORMAT);
+    setMonth(newMonth);
+    props.onMonthChange?.(`${newMonth}-01`);
   }
 
   return (
@@ -111,7 +116,7 @@ export function Calendar(props: CalendarProps) {
           </Text>
         ))}
       </View>
-      <CalendarDayContext value={{ ...selectionState, minDate, maxDate, unavailableDates }}>
+      <CalendarDayContext value={{ ...selectionState, minDate, maxDate, unavailableDates, bookedDates }}>
         <MonthGrid
           key={month}
           current={`${month}-15`}

@@ -12,6 +12,7 @@ import {
   browserMediaPicker,
   browserVideoThumbnails,
 } from './browser-files';
+import { DrawnMapView } from './drawn-map/drawn-map-view';
 
 const API_URL_KEY = 'setfolk.preview.apiUrl';
 const TOKENS_KEY = 'setfolk.preview.tokens';
@@ -62,5 +63,6 @@ export function createBrowserServices(): Services {
     fileSharing: browserFileSharing,
     videoThumbnails: browserVideoThumbnails,
     deviceLocation,
+    MapView: DrawnMapView,
   };
 }

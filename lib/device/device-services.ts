@@ -9,6 +9,7 @@ import type { Connectivity, DeviceLocation, Services, VideoThumbnails } from '@/
 import { getApiUrl } from './api-url';
 import { PermissionDeniedError } from './errors';
 import { deviceDocumentPicker, deviceFileSharing, deviceFileStore } from './files';
+import { getDeviceMapView } from './google-map-view';
 import { deviceMediaPicker } from './media-picker';
 import { secureTokenStore } from './token-store';
 
@@ -49,5 +50,6 @@ export function createDeviceServices(): Services {
     fileSharing: deviceFileSharing,
     videoThumbnails,
     deviceLocation,
+    MapView: getDeviceMapView(),
   };
 }

@@ -31,6 +31,15 @@ export function addDays(date: string, dayCount: number): string {
   return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
+/** Returns the first and last date of the month of `date`. */
+export function getMonthRange(date: string): DateRange {
+  const day = parseDate(date);
+  return {
+    startDate: day.startOf('month').format(DATE_FORMAT),
+    endDate: day.endOf('month').format(DATE_FORMAT),
+  };
+}
+
 export function countDays({ startDate, endDate }: DateRange): number {
   return parseDate(endDate).diff(parseDate(startDate), 'days') + 1;
 }

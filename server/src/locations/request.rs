@@ -42,7 +42,7 @@ pub struct LocationRequest {
     #[garde(range(min = 1, max = 10_000))]
     crew_capacity: i32,
     #[serde(default)]
-    #[garde(length(max = 15), inner(length(chars, min = 1, max = 30)))]
+    #[garde(length(max = 15), inner(length(chars, min = 1, max = 40)))]
     tags: Vec<String>,
     #[serde(default)]
     #[schema(value_type = Vec<LocationAmenity>)]

@@ -27,5 +27,6 @@ export function createTestServices(api: FakeApi, tokens: Tokens | null = TEST_TO
     fileSharing: { shareTextFile: jest.fn(async () => undefined) },
     videoThumbnails: { createThumbnail: jest.fn(async (uri, timeMs) => `${uri}-${timeMs}.jpg`) },
     deviceLocation: { getCurrentPosition: jest.fn(async () => ({ lat: 34.05, lng: -118.24 })) },
+    MapView: null,
   } satisfies Services;
 }

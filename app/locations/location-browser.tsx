@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { CatalogSearchBar } from '@/components/catalog/search-bar';
+import { ChipRow } from '@/components/ui/chip';
+import type { EmptyStateProps } from '@/components/ui/empty-state';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { buildMapSearch } from './location-filters';
+import { LocationList } from './location-list';
+import { LocationMap } from './map/location-map';
+import { isMapAvailable } from './map/map-frame';
+import { useLocationFilters } from './use-location-filters';
+import { ViewSwitch } from './view-switch';
+
+const VIEW_SWITCH_INSET = 48;
+
+/** The Market tab's pane for locations. */
+export function LocationBrowser() {
+  const navigation = useAppNavigation();
+  const [text, setText] = useState('');
+  const [isMapShown, setIsMapShown] = useState(false);
+  const query = useDebouncedValue(text.trim()) || undefined;
+  const { filters, search, ...controls } = useLocationFilters();
+
+  const emptyState: EmptyStateProps = query
+    ? {
+        artwork: 'search',
+        title: `Nothing suits “${query}”`,
+        message: 'Name the kind of place, as in “INT. WAREHOUSE - NIGHT” or “sunlit kitchen”.',
+        action: { label: 'Clear search', onPress: () => setText('') },
+      }
+    : {
+        artwork: 'location',
+        title: 'No locations yet',
+        message: 'Be the first to host a shoot.',
+        action: { label: 'List your space', onPress: () => navigation.navigate('LocationEditor') },
+      };
+
+  return (
+    <View className="flex-1">
+      <CatalogSearchBar
+        label="Describe the scene"
+        placeholder="Describe the scene…"
+        value={text}
+        onChangeText={setText}
+        filterCount={controls.filterCount}
+        onOpenFilters={controls.openSheet}
+      />
+      <ChipRow className="py-1.5">{controls.chips}</ChipRow>
+      {isMapShown ? (
+        <LocationMap
+          // The key centres the map on a newly chosen place.
+          key={JSON.stringify(filters.origin)}
+          search={{ ...buildMapSearch(filters), query }}
+          dates={filters.dates}
+          origin={filters.origin}
+          onShowList={() => setIsMapShown(false)}
+        />
+      ) : (
+        <>
+          <LocationList
+            search={{ ...search, query }}
+            dates={filters.dates}
+            emptyState={controls.filteredEmptyState ?? emptyState}
+            endInset={VIEW_SWITCH_INSET}
+          />
+          {isMapAvailable() && (
+            <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4">
+              <ViewSwitch label="Map" icon="map" onPress={() => setIsMapShown(true)} />
+            </View>
+          )}
+        </>
+      )}
+      {controls.sheet}
+    </View>
+  );
+}
