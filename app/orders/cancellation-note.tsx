@@ -9,7 +9,7 @@ export function CancellationNote({ terms }: { terms: Pick<Order, 'kind' | 'freeC
   const hasTimeLeft = useTimeLeft(freeCancellationEndsAt) !== null;
 
   function getMessage(): string {
-    if (kind === 'sale') return "Cancel for a full refund until it's sent or handed over.";
+    if (kind === 'sale') return "Cancel for a full refund until it's on its way to you.";
     if (!freeCancellationEndsAt)
       return "Once paid, only the seller can cancel. You're refunded if they don't deliver.";
     if (!hasTimeLeft) return 'This starts within 72 hours, so only the seller can cancel it once paid.';

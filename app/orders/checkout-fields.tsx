@@ -1,5 +1,4 @@
-import type { Control } from 'react-hook-form';
-import { useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormField, FormTextField } from '@/components/form/form-field';
@@ -117,13 +116,18 @@ export function CheckoutFields({ checkout, control }: CheckoutFieldsProps) {
           />
         </>
       )}
-      <FormTextField
-        control={control}
-        name="note"
-        label={`Note to ${checkout.seller.displayName} (optional)`}
-        maxCharacters={MAX_NOTE_LENGTH}
-        multiline
-      />
     </>
+  );
+}
+
+export function CheckoutNoteField({ checkout, control }: CheckoutFieldsProps) {
+  return (
+    <FormTextField
+      control={control}
+      name="note"
+      label={`Note to ${checkout.seller.displayName} (optional)`}
+      maxCharacters={MAX_NOTE_LENGTH}
+      multiline
+    />
   );
 }

@@ -23,7 +23,12 @@ import { getCheckoutOptions } from '@/lib/api/generated/@tanstack/react-query.ge
 import { pluralize } from '@/lib/format/counts';
 import { invalidateOperations } from '@/lib/query/cache-updates';
 
-import { CheckoutFields, createCheckoutDefaults, createCheckoutSchema } from './checkout-fields';
+import {
+  CheckoutFields,
+  CheckoutNoteField,
+  createCheckoutDefaults,
+  createCheckoutSchema,
+} from './checkout-fields';
 import { CheckoutPriceCard } from './checkout-price-card';
 import { OrderItemRow } from './order-item-row';
 import { formatOrderTerms } from './order-labels';
@@ -80,6 +85,7 @@ function CheckoutForm({ checkout, dates }: CheckoutProps) {
     defaultValues: createCheckoutDefaults(checkout),
     // A bank transfer can take days, and the delivery address has to outlast it.
     draftKey: `checkout:${item.id}`,
+    errorFields: { crew_too_large: 'crewSize' },
     onSubmit: (details) => placeOrder({ targetId: item.id, totalMinor, ...dates, ...details }),
   });
   const isSale = kind === 'sale';
@@ -96,6 +102,7 @@ function CheckoutForm({ checkout, dates }: CheckoutProps) {
             message={`The total was ${formatAmount(firstTotalMinor)} and is now ${formatAmount(totalMinor)}.`}
           />
         )}
+        <CheckoutFields checkout={checkout} control={form.control} />
         <CheckoutPriceCard quote={quote} terms={checkout} />
         {isSale ? (
           <WalletPaymentCard totalMinor={totalMinor} />
@@ -105,7 +112,7 @@ function CheckoutForm({ checkout, dates }: CheckoutProps) {
             message={`${seller.displayName} has up to 48 hours to accept. You then pay from your wallet.`}
           />
         )}
-        <CheckoutFields checkout={checkout} control={form.control} />
+        <CheckoutNoteField checkout={checkout} control={form.control} />
       </FormBody>
     </Screen>
   );

@@ -65,7 +65,7 @@ export function OrderFact({ label, value }: { label: string; value: string }) {
 /** Returns a label and a value for each term that the buyer chose or agreed to. */
 export function listOrderFacts(order: Order): { label: string; value: string }[] {
   const facts = {
-    Pickup: order.fulfillment === 'pickup' && 'Agree on a time and place in chat.',
+    Handover: order.fulfillment === 'pickup' && 'Pickup, at a time and place agreed in chat',
     'Deliver to': order.deliveryAddress,
     'Delivery time': order.deliveryDays !== null && pluralize(order.deliveryDays, 'day'),
     Purpose: order.purpose,

@@ -35,6 +35,7 @@ function describePastStep(step: OrderStep, occurredAt: string, context: Timeline
 function describeFutureStep({ status, dueAt }: OrderStep, context: TimelineContext): string | undefined {
   const { startDate } = context.order;
   if (status === 'in_progress' && startDate) return `Starts on ${formatDate(startDate)}`;
+  if (status === 'paid' && !dueAt) return 'Once the request is accepted';
   if (status !== 'completed') return dueAt ? `Due by ${formatDateTime(dueAt)}` : undefined;
   const confirmation = context.viewerRole === 'buyer' ? 'When you confirm' : 'When the buyer confirms';
   return dueAt ? `${confirmation}, or on ${formatDateTime(dueAt)}` : confirmation;
