@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { LocationBrowser } from '@/app/locations/location-browser';
+import { OrdersButton } from '@/app/orders/orders-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -39,11 +40,7 @@ export function MarketScreen() {
             size="small"
             onPress={() => navigation.navigate(editorRoute)}
           />
-          <IconButton
-            icon="receipt-outline"
-            accessibilityLabel="Orders"
-            onPress={() => navigation.navigate('Orders')}
-          />
+          <OrdersButton />
           <IconButton
             icon="wallet-outline"
             accessibilityLabel="Wallet"
