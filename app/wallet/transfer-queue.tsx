@@ -111,7 +111,7 @@ export function TransferQueue() {
         value={searchText}
         onChangeText={setSearchText}
         maxLength={MAX_REFERENCE_LENGTH}
-        className="mx-4 mb-3"
+        className="mx-4 mt-3"
       />
       <QueueList
         query={transfersQuery}
