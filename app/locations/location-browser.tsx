@@ -6,6 +6,7 @@ import { ChipRow } from '@/components/ui/chip';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import type { DateRange } from '@/lib/format/dates';
 
 import { buildMapSearch } from './location-filters';
 import { LocationList } from './location-list';
@@ -16,13 +17,15 @@ import { ViewSwitch } from './view-switch';
 
 const VIEW_SWITCH_INSET = 48;
 
-/** The Market tab's pane for locations. */
-export function LocationBrowser() {
+type LocationBrowserProps = { initialText?: string; initialDates?: DateRange | null };
+
+/** The scene search, its filters, and the results as a list or a map. */
+export function LocationBrowser({ initialText = '', initialDates }: LocationBrowserProps) {
   const navigation = useAppNavigation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [isMapShown, setIsMapShown] = useState(false);
   const query = useDebouncedValue(text.trim()) || undefined;
-  const { filters, search, ...controls } = useLocationFilters();
+  const { filters, search, ...controls } = useLocationFilters(initialDates);
 
   const emptyState: EmptyStateProps = query
     ? {

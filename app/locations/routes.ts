@@ -3,11 +3,13 @@ import type { RouteDefinitions } from '@/app/navigation/route-definition';
 import { BookingRequestsScreen } from './booking-requests-screen';
 import { LocationDetailScreen } from './location-detail-screen';
 import { LocationEditorScreen } from './location-editor-screen';
+import { LocationSearchScreen } from './location-search-screen';
 import { MyLocationsScreen } from './my-locations-screen';
 
 export type LocationsParamList = {
   LocationDetail: { locationId: string; startDate?: string; endDate?: string };
   LocationEditor: { locationId?: string } | undefined;
+  LocationSearch: { query?: string; startDate?: string; endDate?: string } | undefined;
   MyLocations: undefined;
   BookingRequests: undefined;
 };
@@ -19,6 +21,7 @@ export const locationsRoutes: RouteDefinitions<LocationsParamList> = {
     path: 'location-editor/:locationId?',
     presentation: 'modal',
   },
+  LocationSearch: { component: LocationSearchScreen, path: 'locations', presentation: 'browse' },
   MyLocations: { component: MyLocationsScreen, path: 'my-locations', presentation: 'browse' },
   BookingRequests: { component: BookingRequestsScreen, path: 'booking-requests', presentation: 'browse' },
 };

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useCurrentAccount } from '@/hooks/use-current-user';
+import type { DateRange } from '@/lib/format/dates';
 
 import { LocationFilterChips } from './location-filter-chips';
 import { type FilterSection, LocationFilterSheet } from './location-filter-sheet';
@@ -20,9 +21,9 @@ type LocationFilterControls = {
 };
 
 /** The chips and filter sheet of a list of locations, and the search that they describe. */
-export function useLocationFilters(): LocationFilterControls {
+export function useLocationFilters(initialDates: DateRange | null = null): LocationFilterControls {
   const { city: homeCity } = useCurrentAccount();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState({ ...NO_FILTERS, dates: initialDates });
   const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({ isOpen: false });
   const filterCount = countFilters(filters);
 

@@ -33,7 +33,7 @@ export function PinCard({ pin, dates }: { pin: LocationPin; dates: DateRange | n
           {pin.title}
         </Text>
         {location && (
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
+          <Text variant="secondary" tone="muted" numberOfLines={2}>
             {describeLocation(location)}
           </Text>
         )}

@@ -12,7 +12,7 @@ import type { MapMarker, MapRegion } from '@/lib/maps/types';
 import { ClusterMarker, PriceMarker } from './markers';
 
 /** About the width of a price marker. */
-const CLUSTER_RADIUS_POINTS = 44;
+const CLUSTER_RADIUS_POINTS = 56;
 /** Markers just outside the region are drawn too, so that they do not appear late during a pan. */
 const OVERSCAN_FACTOR = 2;
 

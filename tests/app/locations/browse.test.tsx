@@ -66,6 +66,14 @@ test('Near me sorts by distance from the device', async () => {
   await waitForSearch({ latitude: '34.05', longitude: '-118.24', radiusKm: '50', sort: 'distance' });
 });
 
+test('a link starts the search with its scene and dates', async () => {
+  const params = { query: 'EXT. BEACH', startDate: '2099-06-09', endDate: '2099-06-11' };
+
+  const { api } = await renderScreen('LocationSearch', { api: createLocationsApi(), params });
+
+  await waitFor(() => expect(api.getLastRequest('GET /locations').query).toEqual(params));
+});
+
 test('the Search tab says when nothing is found', async () => {
   await renderComponent(<LocationResults query="submarine" />, { api: createLocationsApi([]) });
 
