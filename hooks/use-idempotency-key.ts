@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 export type IdempotencyHeaders = { 'Idempotency-Key': string };
 
-type SendIdempotently = <Result>(
+export type SendIdempotently = <Result>(
   payload: unknown,
   sendRequest: (headers: IdempotencyHeaders) => Promise<Result>,
 ) => Promise<Result>;

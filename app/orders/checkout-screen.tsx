@@ -20,6 +20,7 @@ import { hasErrorCode, hasErrorStatus } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { type Checkout, createOrder, type CreateOrderRequest } from '@/lib/api/generated';
 import { getCheckoutOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { hasUnconfirmedPayment } from '@/lib/api/payment-keys';
 import { pluralize } from '@/lib/format/counts';
 import { invalidateOperations } from '@/lib/query/cache-updates';
 
@@ -45,8 +46,9 @@ function usePlaceOrder({ item, kind, seller }: Checkout): (body: CreateOrderRequ
 
   return async (body) => {
     try {
-      // The key follows the item and not the body, so an edit after a lost response cannot place a second order.
-      const { data: order } = await payFromWallet(item.id, (headers) => createOrder({ body, headers }));
+      // The key follows the item and dates only, so an edit after a lost response cannot place a second order.
+      const dates = { startDate: body.startDate, endDate: body.endDate };
+      const { data: order } = await payFromWallet(dates, (headers) => createOrder({ body, headers }));
       applyOrderChange(order);
       showToast(
         kind === 'sale'
@@ -61,6 +63,20 @@ function usePlaceOrder({ item, kind, seller }: Checkout): (body: CreateOrderRequ
       navigation.replace('Orders');
     }
   };
+}
+
+function UnconfirmedOrderBanner({ checkout, dates }: CheckoutProps) {
+  const navigation = useAppNavigation();
+  const [isUnconfirmed] = useState(() => hasUnconfirmedPayment({ scope: checkout.item.id, payload: dates }));
+  if (!isUnconfirmed) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Your last attempt may have gone through"
+      message="If it did, trying again opens that order and doesn't place a second one."
+      action={{ label: 'View orders', onPress: () => navigation.replace('Orders') }}
+    />
+  );
 }
 
 function ItemCard({ checkout: { item, kind, seller, deliveryDays }, dates }: CheckoutProps) {
@@ -94,6 +110,7 @@ function CheckoutForm({ checkout, dates }: CheckoutProps) {
     <Screen title={TITLE} footer={<SubmitBar form={form} label={label} />}>
       <FormBody className="gap-4 px-4 pt-1">
         <ItemCard checkout={checkout} dates={dates} />
+        <UnconfirmedOrderBanner checkout={checkout} dates={dates} />
         {checkout.isSoldOut && <Banner tone="danger" message="This has sold out." />}
         {totalMinor !== firstTotalMinor && (
           <Banner

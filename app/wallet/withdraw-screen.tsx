@@ -12,9 +12,9 @@ import { SectionHeader, TextAction } from '@/components/ui/section';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrency } from '@/hooks/use-config';
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useWalletQuery } from '@/hooks/use-wallet';
 import { createWithdrawal, type Wallet } from '@/lib/api/generated';
+import { sendPayment } from '@/lib/api/payment-keys';
 import { formatMoney, formatMoneyInput } from '@/lib/format/money';
 import { createMoneySchema, MAX_AMOUNT_MINOR } from '@/lib/forms/money-rules';
 import { createTextSchema } from '@/lib/forms/text-rules';
@@ -34,13 +34,13 @@ function WithdrawForm({ wallet: { availableMinor, lastBankDetails } }: { wallet:
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const currency = useCurrency();
-  const sendIdempotently = useIdempotencyKey();
   const form = useAppForm({
     schema: z.object({ amountMinor: createMoneySchema(currency), bankDetails: bankDetailsSchema }),
     defaultValues: { amountMinor: '', bankDetails: lastBankDetails ?? EMPTY_BANK_DETAILS },
     errorFields: { insufficient_balance: 'amountMinor' },
     async onSubmit(body) {
-      const { data } = await sendIdempotently(body, (headers) => createWithdrawal({ body, headers }));
+      const intent = { scope: 'withdrawal', payload: body };
+      const { data } = await sendPayment(intent, (headers) => createWithdrawal({ body, headers }));
       navigation.replace('BankTransfer', { transferId: data.id });
       void refetchMoneyQueries();
     },

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildQuote } from '../market/builders';
+import { simulateRestart } from '../support/app-state';
 import { apiError, FakeApi, timeoutError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { buildTransfer, buildWallet } from '../wallet/builders';
@@ -151,4 +152,19 @@ test('an accepted order is paid from its detail screen', async () => {
 
   await waitForRoute('OrderDetail');
   expect(api.getLastRequest(paymentRoute).body).toEqual({ totalMinor: 6300 });
+});
+
+test('after a lost response and a restart, checkout warns and keeps its idempotency key', async () => {
+  const { api, user } = await renderCheckout(createApi(timeoutError, buildOrder()));
+  await pressButton(user, 'Pay $105.00');
+  await screen.findByText(/That took too long/);
+
+  await simulateRestart();
+  await renderCheckout(api);
+  await screen.findByText('Your last attempt may have gone through');
+  await pressButton(user, 'Pay $105.00');
+
+  await waitForRoute('OrderDetail');
+  const keys = api.getRequests('POST /orders').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
