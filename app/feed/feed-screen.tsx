@@ -17,9 +17,11 @@ import { FeedShortcuts } from './feed-shortcuts';
 import { FollowPrompt } from './follow-prompt';
 import { NewPostsPrompt } from './new-posts-prompt';
 import { dropLaterFeedPages, refreshFeed, useFeedQuery } from './use-feed-query';
+import { useImpressionReporter } from './use-impression-reporter';
 
 export function FeedScreen() {
   const feedQuery = useFeedQuery();
+  const reportImpressions = useImpressionReporter();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const items = flattenPages(feedQuery.data);
   const isEmpty = feedQuery.data !== undefined && items.length === 0;
@@ -86,6 +88,7 @@ export function FeedScreen() {
         getPost={getFeedItemPost}
         getItemType={getFeedItemLayout}
         renderItem={renderFeedItem}
+        onViewableItemsChanged={reportImpressions}
         onRefresh={refreshHeader}
         emptyState={null}
         header={

@@ -20,7 +20,7 @@ export function NewPostsPrompt({ items, isHidden, onPress }: NewPostsPromptProps
   const newestQuery = useQuery({
     ...listFeedOptions({ query: { limit: NEWEST_POST_COUNT } }),
     // The feed's own request has just answered this question.
-    initialData: { items: [], nextCursor: null },
+    initialData: { items: [], placements: [], nextCursor: null },
     staleTime: POLL_INTERVAL_MS,
     refetchInterval: POLL_INTERVAL_MS,
     enabled: useIsFocused(),

@@ -1,6 +1,6 @@
 import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import type { Post } from '@/lib/api/generated';
+import type { FeedPage } from '@/lib/api/generated';
 import {
   listFeedInfiniteOptions,
   listFeedInfiniteQueryKey,
@@ -16,7 +16,7 @@ const FEED_STALE_TIME_MS = 60 * 60 * 1000;
 
 type FeedData = InfiniteData<Page<FeedItem>>;
 
-function selectFeedItems(data: InfiniteData<Page<Post>>): FeedData {
+function selectFeedItems(data: InfiniteData<FeedPage>): FeedData {
   return { ...data, pages: data.pages.map(toFeedPage) };
 }
 
@@ -32,7 +32,7 @@ export function useFeedQuery(): UseInfiniteQueryResult<FeedData> {
 
 /** A refetch reloads every cached page, one after another, so a refresh starts with this. */
 export function dropLaterFeedPages(): void {
-  queryClient.setQueryData<InfiniteData<Page<Post>>>(
+  queryClient.setQueryData<InfiniteData<FeedPage>>(
     listFeedInfiniteQueryKey(),
     (data) => data && keepFirstPage(data),
   );

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams, ParamListBase, RouteProp } from '@react-navigation/native';
 
+import { type AdsParamList, adsRoutes } from '@/app/ads/routes';
 import { type AuthParamList, authRoutes } from '@/app/auth/routes';
 import { type CastingParamList, castingRoutes } from '@/app/casting/routes';
 import { type ChatParamList, chatRoutes } from '@/app/chat/routes';
@@ -24,7 +25,8 @@ import { type WalletParamList, walletRoutes } from '@/app/wallet/routes';
 
 import { listRoutes } from './route-definition';
 
-export type AppParamList = { Tabs: NavigatorScreenParams<ParamListBase> | undefined } & AuthParamList &
+export type AppParamList = { Tabs: NavigatorScreenParams<ParamListBase> | undefined } & AdsParamList &
+  AuthParamList &
   CastingParamList &
   ChatParamList &
   FeedParamList &
@@ -62,6 +64,7 @@ export const signedOutRoutes = listRoutes({ ...authRoutes, ...legalRoutes });
 export const onboardingStageRoutes = listRoutes(onboardingRoutes);
 
 export const signedInRoutes = listRoutes({
+  ...adsRoutes,
   ...castingRoutes,
   ...chatRoutes,
   ...feedRoutes,

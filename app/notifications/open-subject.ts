@@ -33,7 +33,7 @@ export function openSubject(
     case 'verification_request':
       return navigation.push('Verification');
     case 'promotion':
-      return navigation.push('Promotions');
+      return navigation.push('PromotionDetail', { promotionId: subjectId });
     case 'project':
       return navigation.push('ProjectDetail', { projectId: subjectId });
     case 'credit':

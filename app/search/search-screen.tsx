@@ -1,33 +1,51 @@
-import { useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
 
-import { GroupResults } from '@/app/groups/group-results';
-import { PeopleResults } from '@/components/people/people-results';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { Tabs } from '@/components/ui/tabs';
+import { type TabOption, Tabs } from '@/components/ui/tabs';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
-const TABS = [
-  { value: 'people', label: 'People' },
-  { value: 'groups', label: 'Groups' },
-] as const;
+import { AllResults } from './all-results';
+import { saveRecentSearch } from './recent-searches';
+import { SearchSuggestions } from './search-suggestions';
+import { AREA_TABS, type SearchTab } from './search-tabs';
+
+const TAB_OPTIONS: TabOption<SearchTab>[] = [{ value: 'all', label: 'All' }, ...AREA_TABS];
 
 export function SearchScreen() {
+  const navigation = useAppNavigation();
   const [text, setText] = useState('');
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('people');
+  const [tab, setTab] = useState<SearchTab>('all');
   const query = useDebouncedValue(text.trim());
+
+  // Opening a result takes the focus away, and shows that the text was a finished search.
+  useEffect(() => navigation.addListener('blur', () => saveRecentSearch(query)), [navigation, query]);
+
+  function renderContent(): ReactElement {
+    const areaTab = AREA_TABS.find(({ value }) => value === tab);
+    if (areaTab) return areaTab.renderResults(query);
+    if (query === '') return <SearchSuggestions onSearch={setText} onOpenTab={setTab} />;
+    return <AllResults query={query} onOpenTab={setTab} />;
+  }
+
   return (
     <Screen header="large" title="Search">
       <SearchField
         label="Search Setfolk"
-        placeholder="Names, skills, cities"
+        placeholder="People, auditions, gear, locations"
         value={text}
         onChangeText={setText}
+        onSubmitEditing={() => saveRecentSearch(text.trim())}
         maxLength={100}
         className="mx-4"
       />
-      <Tabs options={TABS} value={tab} onChange={setTab} className="mt-1" />
-      {tab === 'people' ? <PeopleResults query={query} /> : <GroupResults query={query} />}
+      <Tabs options={TAB_OPTIONS} value={tab} onChange={setTab} className="mt-1" />
+      {/* The key keeps one tab's filters from applying to another. */}
+      <View key={tab} className="flex-1">
+        {renderContent()}
+      </View>
     </Screen>
   );
 }

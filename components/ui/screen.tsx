@@ -103,7 +103,7 @@ type BodyProps = {
 };
 
 type ScrollBodyProps = BodyProps &
-  Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'testID'> & {
+  Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'keyboardDismissMode' | 'testID'> & {
     /** Enables pull to refresh. The spinner shows until the returned promise settles. */
     onRefresh?: () => Promise<unknown>;
     ref?: Ref<ComponentRef<typeof ScrollView>>;

@@ -1,6 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-import type { Post } from '@/lib/api/generated';
+import type { FeedPage, Post } from '@/lib/api/generated';
 import { getPostQueryKey, listFeedInfiniteQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations, updateCachedEntity } from '@/lib/query/cache-updates';
 import { flattenPages, type Page } from '@/lib/query/pagination';
@@ -20,13 +20,28 @@ export function addCachedPost(post: Post): void {
   void invalidateOperations('listUserPosts', 'listGroupPosts', 'listTagPosts', 'listReels');
 }
 
-const POST_LIST_OPERATIONS = ['listFeed', 'listUserPosts', 'listGroupPosts', 'listTagPosts', 'listReels'];
+const POST_LIST_OPERATIONS = [
+  'listFeed',
+  'listUserPosts',
+  'listGroupPosts',
+  'listTagPosts',
+  'listReels',
+  'searchPosts',
+];
+
+function listPromotedPosts(): Post[] {
+  const pages = queryClient.getQueryData<InfiniteData<FeedPage>>(listFeedInfiniteQueryKey())?.pages ?? [];
+  return pages
+    .flatMap((page) => page.placements)
+    .flatMap((placement) => (placement.type === 'promotion' ? placement.post : []));
+}
 
 export function findCachedPost(postId: string): Post | undefined {
   return POST_LIST_OPERATIONS.flatMap((operation) =>
     queryClient.getQueriesData<InfiniteData<Page<Post>>>({ queryKey: [{ _id: operation, _infinite: true }] }),
   )
     .flatMap(([, data]) => flattenPages(data))
+    .concat(listPromotedPosts())
     .find((post) => post.id === postId);
 }
 

@@ -30,7 +30,7 @@ pub enum PostStatus {
     Removed,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Post {
     pub id: Uuid,
@@ -65,7 +65,7 @@ pub struct Post {
     pub created_at: DateTime<Utc>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PostGroup {
     pub id: Uuid,
@@ -73,7 +73,7 @@ pub struct PostGroup {
     pub is_private: bool,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Poll {
     pub options: Vec<PollOption>,
@@ -83,7 +83,7 @@ pub struct Poll {
     pub is_closed: bool,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PollOption {
     pub text: String,

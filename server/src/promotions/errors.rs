@@ -7,6 +7,7 @@ use crate::error::ErrorCode;
 #[serde(rename_all = "snake_case")]
 pub enum PromotionErrorCode {
     PostNotPromotable,
+    PostAlreadyPromoted,
 }
 
 impl ErrorCode for PromotionErrorCode {}

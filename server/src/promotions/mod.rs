@@ -1,13 +1,25 @@
-//! Paid promotion of posts.
+//! Paid promotion of posts. The feed chooses where a promoted post appears.
 
+mod ending;
 mod errors;
+mod impressions;
+mod models;
+mod personal_data;
+mod purchase;
+mod queries;
 
+pub use ending::{end_due_promotions, run_timers};
 pub use errors::PromotionErrorCode;
+pub use impressions::count_promotion_impression;
+pub use personal_data::{erase_user_data, export_user_data};
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
-
-pub async fn run_timers(_state: &crate::state::AppState) -> anyhow::Result<()> {
-    Ok(())
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(purchase::estimate_promotion)
+        .service(purchase::create_promotion)
+        .service(queries::list_promotions)
+        .service(queries::get_promotion)
+        .service(ending::stop_promotion);
 }

@@ -4,7 +4,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { listFeedQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/query/query-client';
 
-import { buildPost } from '../posts/builders';
+import { buildFeedPage, buildPost } from '../posts/builders';
 import { simulateRestart } from '../support/app-state';
 import { buildMedia, buildPage, buildUser } from '../support/builders';
 import { FakeApi, timeoutError } from '../support/fake-api';
@@ -12,7 +12,7 @@ import { renderScreen } from '../support/render';
 
 const oldPost = buildPost();
 const newPost = buildPost({ id: 'post-2', caption: 'Just wrapped.' });
-const createApi = (...posts) => new FakeApi().on('GET /feed', buildPage(posts));
+const createApi = (...posts) => new FakeApi().on('GET /feed', buildFeedPage(posts));
 
 function checkForNewPosts() {
   return act(() => queryClient.refetchQueries({ queryKey: listFeedQueryKey({ query: { limit: 3 } }) }));
@@ -36,7 +36,7 @@ test('the feed is painted with one request', async () => {
 
 test('a failed feed can be retried', async () => {
   const { user } = await renderScreen('Feed', {
-    api: new FakeApi().on('GET /feed', timeoutError, buildPage([oldPost])),
+    api: new FakeApi().on('GET /feed', timeoutError, buildFeedPage([oldPost])),
   });
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
@@ -63,7 +63,7 @@ test('the stored feed is readable offline', async () => {
 test('a newer post joins the list only when "New posts" is pressed', async () => {
   const { api, user } = await renderScreen('Feed', { api: createApi(oldPost) });
   await screen.findByText('Night three on set.');
-  api.on('GET /feed', buildPage([newPost, oldPost]));
+  api.on('GET /feed', buildFeedPage([newPost, oldPost]));
 
   await checkForNewPosts();
   const prompt = await screen.findByLabelText('New posts');
@@ -96,7 +96,7 @@ describe('an empty feed', () => {
     const api = createApi().on('GET /me/follow-suggestions', buildPage([person]), buildPage([]));
     const { user } = await renderScreen('Feed', { api });
     const followButton = await screen.findByRole('button', { name: /^Follow Lena/ });
-    api.on('PUT /users/{userId}/follow', null).on('GET /feed', buildPage([oldPost]));
+    api.on('PUT /users/{userId}/follow', null).on('GET /feed', buildFeedPage([oldPost]));
     await user.press(followButton);
     await screen.findByText('Night three on set.');
     return user;

@@ -1,4 +1,4 @@
-import type { Comment, Poll, Post } from '@/lib/api/generated';
+import type { Comment, FeedPlacement, Poll, Post } from '@/lib/api/generated';
 
 import { buildUser } from '../support/builders';
 
@@ -51,4 +51,8 @@ export function buildComment(overrides: Partial<Comment> = {}): Comment {
     createdAt: '2027-01-10T13:00:00Z',
     ...overrides,
   };
+}
+
+export function buildFeedPage(items: Post[], placements: FeedPlacement[] = []) {
+  return { items, placements, nextCursor: null };
 }

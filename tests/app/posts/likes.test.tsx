@@ -5,7 +5,7 @@ import { invalidateOperations } from '@/lib/query/cache-updates';
 import { buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
-import { buildPost } from './builders';
+import { buildFeedPage, buildPost } from './builders';
 
 const LIKE = 'PUT /posts/{postId}/like';
 const UNLIKE = 'DELETE /posts/{postId}/like';
@@ -13,7 +13,7 @@ const UNLIKE = 'DELETE /posts/{postId}/like';
 function createFeedApi() {
   const posts = [buildPost(), buildPost({ id: 'post-2', likeCount: 9, caption: 'Wrapped #bts' })];
   return new FakeApi()
-    .on('GET /feed', buildPage(posts))
+    .on('GET /feed', buildFeedPage(posts))
     .on('GET /tagged-posts', buildPage([posts[1]]))
     .on(LIKE, null)
     .on(UNLIKE, null);

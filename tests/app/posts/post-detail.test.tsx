@@ -4,14 +4,14 @@ import { buildCurrentUser, buildMedia, buildPage, buildUser } from '../support/b
 import { chooseDialogAction } from '../support/dialogs';
 import { apiError, FakeApi, networkError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
-import { buildComment, buildPoll, buildPost } from './builders';
+import { buildComment, buildFeedPage, buildPoll, buildPost } from './builders';
 
 const CREATE_COMMENT = 'POST /posts/{postId}/comments';
 const ownPost = buildPost({ author: buildCurrentUser(), canDelete: true });
 
 function createApi(post = buildPost(), comments = []) {
   return new FakeApi()
-    .on('GET /feed', buildPage([post]))
+    .on('GET /feed', buildFeedPage([post]))
     .on('GET /posts/{postId}', post)
     .on('GET /posts/{postId}/comments', buildPage(comments));
 }
@@ -136,7 +136,7 @@ test('deleting a post returns to a feed without it', async () => {
 test('a video that is being processed appears when it is ready', async () => {
   const readyPost = { ...ownPost, media: [buildMedia({ kind: 'video', durationMs: 9000 })] };
   const api = createApi()
-    .on('GET /feed', buildPage([]))
+    .on('GET /feed', buildFeedPage([]))
     .on('GET /posts/{postId}', { ...readyPost, status: 'uploading' });
   await renderDetail(api);
   await screen.findByText('Processing your video');

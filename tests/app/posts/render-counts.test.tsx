@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '../support/builders';
 import { FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
-import { buildPost } from './builders';
+import { buildFeedPage, buildPost } from './builders';
 
 const mockOnRender = jest.fn();
 
@@ -24,7 +24,7 @@ const listRenderedPostIds = () => [...new Set(mockOnRender.mock.calls.map(([post
 
 test('a like renders one card', async () => {
   const api = new FakeApi()
-    .on('GET /feed', buildPage([buildPost(), buildPost({ id: 'post-2', likeCount: 9 })]))
+    .on('GET /feed', buildFeedPage([buildPost(), buildPost({ id: 'post-2', likeCount: 9 })]))
     .on('PUT /posts/{postId}/like', null);
   const { user } = await renderScreen('Feed', { api });
   const likeButton = await screen.findByLabelText('Like, 4 likes');

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildFeedPage } from '../posts/builders';
 import { simulateRestart } from '../support/app-state';
-import { buildPage } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
 import { apiError, networkError, timeoutError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
@@ -17,7 +17,7 @@ import {
 const waitForever = () => new Promise(() => undefined);
 
 async function startUpload(api = createComposerApi(), params = undefined) {
-  const view = await openComposer({ api: api.on('GET /feed', buildPage([])), params });
+  const view = await openComposer({ api: api.on('GET /feed', buildFeedPage([])), params });
   await publishReel(view.user);
   return view;
 }
@@ -139,7 +139,7 @@ test('an upload that a restart interrupted can be retried from the feed', async 
   await screen.findByText('Uploading your reel');
   await simulateRestart();
   const { user } = await renderScreen('Feed', {
-    api: createComposerApi().on('GET /feed', buildPage([])),
+    api: createComposerApi().on('GET /feed', buildFeedPage([])),
   });
 
   await user.press((await screen.findAllByRole('button', { name: 'Retry' }))[0]);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { dropExpiredStories } from '@/app/stories/story-queries';
 
-import { buildPost } from '../posts/builders';
+import { buildFeedPage, buildPost } from '../posts/builders';
 import { buildVideoMedia, emitPlayerEvent, getPlayingUris, pressButton } from '../reels/support';
 import { buildCurrentUser, buildMedia, buildPage, buildUser } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
@@ -31,7 +31,7 @@ function createApi(stories) {
     expiresAt: FAR_FUTURE,
   }));
   return new FakeApi()
-    .on('GET /feed', buildPage([]))
+    .on('GET /feed', buildFeedPage([]))
     .on('GET /story-authors', buildPage(authors))
     .on('GET /users/{userId}/stories', ({ params }) => ({
       items: stories.filter(({ author }) => author.id === params.userId),

@@ -29,6 +29,7 @@ test('role Artist, skill "dance" and age 18-25 return only matching profiles', a
     await updateProfile({ client, body: { ...defaults, ...profile } });
   }
   const page = await openApp(await createUser(), '/search');
+  await page.getByRole('tab', { name: 'People' }).click();
   await expect(page.getByText('Other Role')).toBeVisible();
 
   await page.getByRole('button', { name: 'Filters' }).click();

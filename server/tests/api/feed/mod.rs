@@ -1,3 +1,4 @@
 mod paging;
+mod placements;
 mod scale;
 mod sources;

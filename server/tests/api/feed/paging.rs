@@ -18,7 +18,11 @@ pub async fn read_feed(viewer: &TestUser, page_size: usize, mut cursor: Value) -
 }
 
 /// Returns the ids in feed order.
-async fn insert_simultaneous_posts(server: &TestServer, author: &TestUser, post_count: i32) -> Vec<String> {
+pub async fn insert_simultaneous_posts(
+    server: &TestServer,
+    author: &TestUser,
+    post_count: i32,
+) -> Vec<String> {
     let query = sqlx::query_scalar(
         "INSERT INTO posts (id, author_id, kind, status, caption, created_at)
          SELECT gen_random_uuid(), $1, 'post', 'published', 'Hello', '2027-01-01' FROM generate_series(1, $2)

@@ -1,1 +1,4 @@
-
+mod delivery;
+mod ending;
+pub mod fixtures;
+mod purchase;

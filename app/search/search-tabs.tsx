@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { CastingCallResults } from '@/app/casting/casting-call-results';
+import { GroupResults } from '@/app/groups/group-results';
+import { LocationResults } from '@/app/locations/location-results';
+import { ListingResults } from '@/app/market/listing-results';
+import { PeopleResults } from '@/components/people/people-results';
+
+import { PostResults } from './post-results';
+
+/** Each area's own filters and list. The All view is not among them. */
+export const AREA_TABS = [
+  { value: 'people', label: 'People', renderResults: (query) => <PeopleResults query={query} /> },
+  { value: 'auditions', label: 'Auditions', renderResults: (query) => <CastingCallResults query={query} /> },
+  { value: 'gear', label: 'Gear', renderResults: (query) => <ListingResults kind="gear" query={query} /> },
+  {
+    value: 'services',
+    label: 'Services',
+    renderResults: (query) => <ListingResults kind="services" query={query} />,
+  },
+  { value: 'locations', label: 'Locations', renderResults: (query) => <LocationResults query={query} /> },
+  { value: 'groups', label: 'Groups', renderResults: (query) => <GroupResults query={query} /> },
+  { value: 'posts', label: 'Posts', renderResults: (query) => <PostResults query={query} /> },
+  {
+    value: 'vendors',
+    label: 'Vendors',
+    renderResults: (query) => <PeopleResults fixedRole="Vendor" query={query} />,
+  },
+] as const satisfies { value: string; label: string; renderResults: (query: string) => ReactElement }[];
+
+export type SearchTab = 'all' | (typeof AREA_TABS)[number]['value'];

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+
+import { listPromotions, listUserPosts } from '@/lib/api/generated/sdk.gen';
+
+import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+
+async function getPromotePath(context: SceneContext): Promise<string> {
+  const path = { userId: await context.getUserId('tobi') };
+  const { data } = await listUserPosts({ client: context.getUser('tobi').client, path });
+  return `/posts/${data.items[0]!.id}/promote`;
+}
+
+async function getPromotionPath(context: SceneContext, index: number): Promise<string> {
+  const { data } = await listPromotions({ client: context.getUser('tobi').client });
+  return `/promotions/${data.items[index]!.id}`;
+}
+
+async function scrollToText(page: Page, text: string): Promise<void> {
+  const label = page.getByText(text, { exact: true }).first();
+  for (let step = 0; step < 30 && (await label.count()) === 0; step += 1) {
+    await scrollDown(page, 400);
+    await page.waitForTimeout(200);
+  }
+  await label.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await scrollDown(page, -120);
+}
+
+const scenes: Scene[] = [
+  ...createListScenes({ name: 'list', user: 'tobi', path: '/promotions' }, '/promotions'),
+  { name: 'post-picker', user: 'tobi', path: '/promotions/new' },
+  { name: 'promote', user: 'tobi', path: getPromotePath },
+  { name: 'promote-estimate', user: 'tobi', path: getPromotePath, actions: (page) => scrollDown(page, 900) },
+  { name: 'running', user: 'tobi', path: (context) => getPromotionPath(context, 0) },
+  { name: 'ended', user: 'tobi', path: (context) => getPromotionPath(context, 1) },
+  { name: 'promoted-post', user: 'meher', path: '/feed', actions: (page) => scrollToText(page, 'Promoted') },
+  { name: 'ad-card', user: 'meher', path: '/feed', actions: (page) => scrollToText(page, 'Ad') },
+  { name: 'ad-queue', user: 'dana.mod', path: '/admin?tab=ads' },
+  { name: 'ad-editor', user: 'dana.mod', path: '/admin/ads/new' },
+];
+
+export default scenes;

@@ -1,0 +1,118 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { AdCard } from '@/app/ads/ad-card';
+import { AdQueue } from '@/app/ads/ad-queue';
+
+import { buildFeedPage, buildPost } from '../posts/builders';
+import { buildAccount, buildMedia, buildPage } from '../support/builders';
+import { FakeApi } from '../support/fake-api';
+import { renderComponent, renderScreen } from '../support/render';
+
+const ad = {
+  id: 'ad-1',
+  advertiser: 'Halide',
+  headline: 'Fresh film stock',
+  description: '',
+  actionLabel: 'Shop',
+  url: 'https://halide.example/stock',
+  image: buildMedia(),
+  roles: ['Crew'],
+  city: 'London',
+};
+const campaign = {
+  ...ad,
+  status: 'running',
+  cityId: 2643743,
+  startDate: '2027-01-04',
+  endDate: null,
+  impressionCount: 12,
+  tapCount: 1,
+};
+
+function renderEditor() {
+  const api = new FakeApi().on('GET /admin/ads/{adId}', campaign).on('PUT /admin/ads/{adId}', campaign);
+  return renderScreen('EditAd', {
+    api,
+    params: { adId: 'ad-1' },
+    account: buildAccount({ isModerator: true }),
+  });
+}
+
+test('the feed shows each placement after its post', async () => {
+  const promotedPost = buildPost({ id: 'post-3', caption: 'Card: promoted' });
+  const page = buildFeedPage(
+    [
+      buildPost({ id: 'post-1', caption: 'Card: first' }),
+      buildPost({ id: 'post-2', caption: 'Card: second' }),
+    ],
+    [
+      { type: 'ad', afterPostId: 'post-2', ad, offerToken: 'ad-token' },
+      {
+        type: 'promotion',
+        afterPostId: 'post-1',
+        promotionId: 'promotion-1',
+        post: promotedPost,
+        offerToken: 'token',
+      },
+    ],
+  );
+
+  await renderScreen('Feed', { api: new FakeApi().on('GET /feed', page) });
+
+  const labels = await screen.findAllByText(/^(Card: (first|second)|Promoted|Ad)$/);
+  expect(labels).toHaveLength(4);
+  ['Card: first', 'Promoted', 'Card: second', 'Ad'].forEach((text, index) =>
+    expect(labels[index]).toHaveTextContent(text),
+  );
+});
+
+test("an ad's button opens its link and counts the tap", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const api = new FakeApi().on('POST /ads/{adId}/taps', null);
+  const { user } = await renderComponent(<AdCard ad={ad} offerToken="token" />, { api });
+
+  await user.press(await screen.findByRole('button', { name: 'Shop' }));
+
+  expect(openUrl).toHaveBeenCalledWith('https://halide.example/stock');
+  await waitFor(() =>
+    expect(api.getLastRequest('POST /ads/{adId}/taps').body).toEqual({ offerToken: 'token' }),
+  );
+});
+
+test('a moderator pauses an ad', async () => {
+  const api = new FakeApi()
+    .on('GET /admin/ads', buildPage([campaign]))
+    .on('PUT /admin/ads/{adId}/pause', { ...campaign, status: 'paused' });
+  const { user } = await renderComponent(<AdQueue />, { api });
+
+  await user.press(await screen.findByRole('button', { name: 'Pause' }));
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(api.getLastRequest('PUT /admin/ads/{adId}/pause').body).toEqual({ isPaused: true });
+});
+
+test('an edit keeps the image and the audience', async () => {
+  const { api, user } = await renderEditor();
+
+  await user.type(await screen.findByLabelText('Headline'), ' today');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() =>
+    expect(api.getLastRequest('PUT /admin/ads/{adId}').body).toMatchObject({
+      headline: 'Fresh film stock today',
+      imageKey: ad.image.key,
+      roles: ['Crew'],
+      cityId: 2643743,
+    }),
+  );
+});
+
+test('the editor refuses a link that is not https', async () => {
+  const { user } = await renderEditor();
+
+  await user.paste(await screen.findByLabelText('Link'), 'http://halide.example');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Enter a link that starts with https://')).toBeOnTheScreen();
+});
