@@ -19,6 +19,7 @@ use crate::{
     media::release_media,
     moderation::{ModerationAction, NewDecision, create_already_decided_error, record_decision},
     notifications::{NewNotification, NotificationKind, delete_subject_notifications, notify_users},
+    orders::cancel_unpaid_orders_of_item,
     state::AppState,
 };
 
@@ -144,7 +145,7 @@ pub async fn list_pending_items(
     ))
 }
 
-/// Hides an item from everyone and releases its photos. Its orders carry on.
+/// Hides an item from everyone, cancels its unpaid orders and releases its photos. Its paid orders carry on.
 pub async fn remove_item(transaction: &mut PgConnection, item_id: Uuid, now: DateTime<Utc>) -> ApiResult<()> {
     let photo_keys =
         sqlx::query_scalar!("SELECT photo_keys FROM catalog_items WHERE id = $1 FOR NO KEY UPDATE", item_id)
@@ -154,6 +155,7 @@ pub async fn remove_item(transaction: &mut PgConnection, item_id: Uuid, now: Dat
     sqlx::query!("UPDATE catalog_items SET is_removed = true, photo_keys = '{}' WHERE id = $1", item_id)
         .execute(&mut *transaction)
         .await?;
+    cancel_unpaid_orders_of_item(transaction, item_id, now).await?;
     delete_subject_notifications(transaction, item_id).await?;
     release_media(transaction, &photo_keys, now).await
 }

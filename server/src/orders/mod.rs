@@ -33,7 +33,7 @@ pub use payment::pay_accepted_orders;
 pub use personal_data::{erase_user_data, export_user_data};
 pub use queries::has_funds_in_escrow;
 pub use record::{OrderKind, OrderRecord, OrderRole, OrderStatus};
-pub use unpaid::{cancel_unpaid_orders_between, cancel_unpaid_orders_of_user};
+pub use unpaid::{cancel_unpaid_orders_between, cancel_unpaid_orders_of_item, cancel_unpaid_orders_of_user};
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -16,8 +16,8 @@ const DISPUTE_WINDOW: TimeDelta = TimeDelta::hours(72);
 const DISPATCH_PERIOD: TimeDelta = TimeDelta::days(14);
 const RECEIPT_PERIOD: TimeDelta = TimeDelta::days(14);
 
-/// `void` cancels an unpaid order after a block, a suspension or an account's deletion. `expire` is a missed
-/// deadline to answer, to pay or to dispatch.
+/// `void` cancels an unpaid order after a block, a suspension, an account's deletion or the item's removal.
+/// `expire` is a missed deadline to answer, to pay or to dispatch.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "order_event", rename_all = "snake_case")]

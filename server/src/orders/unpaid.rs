@@ -1,4 +1,5 @@
-//! Cancels unpaid orders after a block, a suspension or an account's deletion. Paid orders carry on.
+//! Cancels unpaid orders after a block, a suspension, an account's deletion or an item's removal. Paid orders
+//! carry on.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
@@ -31,6 +32,21 @@ pub async fn cancel_unpaid_orders_between(
     Ok(())
 }
 
+/// The caller holds the item's lock.
+pub async fn cancel_unpaid_orders_of_item(
+    transaction: &mut PgConnection,
+    item_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let order_ids = sqlx::query_scalar!(
+        "SELECT id FROM orders WHERE target_id = $1 AND status IN ('requested', 'accepted')",
+        item_id,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    void_orders(transaction, &order_ids, now).await
+}
+
 pub async fn cancel_unpaid_orders_of_user(
     transaction: &mut PgConnection,
     user_id: Uuid,
@@ -54,9 +70,17 @@ async fn cancel_unpaid_orders(
     )
     .fetch_all(&mut *transaction)
     .await?;
-    lock_order_items(transaction, &order_ids).await?;
+    void_orders(transaction, &order_ids, now).await
+}
+
+async fn void_orders(
+    transaction: &mut PgConnection,
+    order_ids: &[Uuid],
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    lock_order_items(transaction, order_ids).await?;
     for order_id in order_ids {
-        let order = lock_order(transaction, order_id, now).await?;
+        let order = lock_order(transaction, *order_id, now).await?;
         // The order may have expired, or have been paid before the lock was taken.
         if get_next_status(&order, OrderEvent::Void, None, now).is_some() {
             apply_transition(transaction, &order, Transition::new(OrderEvent::Void, None, now), now).await?;

@@ -1,5 +1,8 @@
 use serde_json::{Value, json};
-use setfolk::orders::{cancel_unpaid_orders_of_user, erase_user_data, export_user_data, has_funds_in_escrow};
+use setfolk::{
+    catalog::remove_item,
+    orders::{cancel_unpaid_orders_of_user, erase_user_data, export_user_data, has_funds_in_escrow},
+};
 
 use super::{
     disputes::create_confirmed_rental,
@@ -60,6 +63,21 @@ async fn cancelling_a_users_orders_leaves_the_paid_ones() {
         .await
         .unwrap();
     transaction.commit().await.unwrap();
+
+    assert_eq!(market.read_order_status(&request).await, "cancelled");
+    assert_eq!(market.read_order_status(&paid_order).await, "paid");
+}
+
+#[actix_web::test]
+async fn removing_an_item_cancels_only_its_unpaid_orders() {
+    let (market, paid_order) = spawn_order(TestMarket::create_paid_rental).await;
+    let listing = market.get_ordered_listing(&paid_order).await;
+    let request = market.buyer.request_dates(&listing, "2027-02-01", "2027-02-02").await.expect_success();
+    let mut connection = market.server.pool.acquire().await.unwrap();
+
+    remove_item(&mut connection, get_id(&listing).parse().unwrap(), market.server.state.clock.now())
+        .await
+        .unwrap();
 
     assert_eq!(market.read_order_status(&request).await, "cancelled");
     assert_eq!(market.read_order_status(&paid_order).await, "paid");
