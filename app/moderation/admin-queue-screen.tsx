@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { LocationQueue } from '@/app/locations/location-queue';
 import { ListingQueue } from '@/app/market/listing-queue';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { DisputeQueue } from '@/app/orders/dispute-queue';
+import { TransferQueue } from '@/app/wallet/transfer-queue';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tabs } from '@/components/ui/tabs';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -18,6 +20,9 @@ const QUEUES = [
   { name: 'reports', label: 'Reports', Queue: ReportQueue },
   { name: 'verifications', label: 'Verifications', Queue: VerificationQueue },
   { name: 'listings', label: 'Listings', Queue: ListingQueue },
+  { name: 'locations', label: 'Locations', Queue: LocationQueue },
+  { name: 'disputes', label: 'Disputes', Queue: DisputeQueue },
+  { name: 'transfers', label: 'Transfers', Queue: TransferQueue },
 ] as const;
 
 export type QueueName = (typeof QUEUES)[number]['name'];
@@ -30,9 +35,7 @@ function QueueTabs({ initialName }: { initialName: QueueName | undefined }) {
   return (
     <>
       <Tabs options={options} value={selected.name} onChange={setSelectedName} />
-      <View className="flex-1 pt-3">
-        <selected.Queue />
-      </View>
+      <selected.Queue />
     </>
   );
 }

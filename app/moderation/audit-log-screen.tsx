@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { CaseCard } from '@/components/moderation/case-card';
 import { DecisionButtons } from '@/components/moderation/decision-buttons';
@@ -44,8 +45,8 @@ export function AuditLogScreen() {
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('decisions');
   return (
     <ModeratorScreen title="Audit log">
-      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} className="mx-4 mb-3" />
-      {view === 'decisions' ? <AuditLogList /> : <SuspendedUserList />}
+      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} className="mx-4" />
+      {view === 'decisions' ? <AuditLogList header={<View className="h-3" />} /> : <SuspendedUserList />}
     </ModeratorScreen>
   );
 }

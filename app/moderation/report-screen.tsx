@@ -9,7 +9,7 @@ import { FormBody, Screen } from '@/components/ui/screen';
 import { useGoBack } from '@/components/ui/screen-header';
 import { showToast } from '@/components/ui/toast';
 import { useAppForm } from '@/hooks/use-app-form';
-import { createReport, type ReportReason, type ReportSubjectType } from '@/lib/api/generated';
+import { createReport, type ReportReason } from '@/lib/api/generated';
 import { createTextSchema } from '@/lib/forms/text-rules';
 
 import { REASON_LABELS, SUBJECT_LABELS } from './labels';
@@ -35,7 +35,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
     schema: reportSchema,
     defaultValues: { reason: null, details: '' },
     async onSubmit(values) {
-      await createReport({ body: { subjectType: subjectType as ReportSubjectType, subjectId, ...values } });
+      await createReport({ body: { subjectType, subjectId, ...values } });
       showToast('Thanks. A moderator will review your report.');
       goBack();
     },

@@ -9,7 +9,7 @@ import { VerificationRequestScreen } from './verification-request-screen';
 import { VerificationScreen } from './verification-screen';
 
 export type ModerationParamList = {
-  Report: { subjectType: ReportSubjectType | 'casting_call'; subjectId: string };
+  Report: { subjectType: ReportSubjectType; subjectId: string };
   Verification: undefined;
   VerificationRequest: undefined;
   AdminQueue: { tab?: QueueName } | undefined;

@@ -15,7 +15,13 @@ const PERMITTED_AREA_ROUTES = {
   ...settingsRoutes,
   ...walletRoutes,
 };
-const EXCLUDED_NAMES: string[] = ['BlockedUsers', 'Checkout', 'TopUp'] satisfies (keyof AppParamList)[];
+const EXCLUDED_NAMES: string[] = [
+  'BlockedUsers',
+  'Checkout',
+  'OrderPayment',
+  'ItemReviews',
+  'TopUp',
+] satisfies (keyof AppParamList)[];
 
 function restrictRoute(route: NamedRoute): NamedRoute {
   const isPermitted = route.name in PERMITTED_AREA_ROUTES && !EXCLUDED_NAMES.includes(route.name);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { PaginatedList, type PaginatedQuery } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -20,6 +21,7 @@ export function QueueList<Case>({ query, renderItem, emptyMessage }: QueueListPr
       query={query}
       renderItem={renderItem}
       onRefresh={() => invalidateOperations('getQueueCounts')}
+      header={<View className="h-3" />}
       gutter={16}
       gap={12}
       skeleton={<SkeletonCards />}

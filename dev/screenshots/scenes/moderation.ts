@@ -19,6 +19,7 @@ const scenes: Scene[] = [
   { name: 'reports-scrolled', user: 'dana.mod', path: '/admin', actions: (page) => scrollDown(page, 620) },
   { name: 'decision', user: 'dana.mod', path: '/admin', actions: pressButton('Remove and suspend') },
   { name: 'verifications', user: 'dana.mod', path: '/admin?tab=verifications' },
+  { name: 'transfers', user: 'dana.mod', path: '/admin?tab=transfers' },
   { name: 'audit-log', user: 'dana.mod', path: '/admin/audit-log' },
   {
     name: 'suspensions',

@@ -127,6 +127,24 @@ pub async fn find_item(
     .await
 }
 
+pub async fn find_casting_call(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    call_id: Uuid,
+) -> sqlx::Result<Option<SubjectContent>> {
+    sqlx::query_as!(
+        SubjectContent,
+        r#"SELECT creator_id AS author_id, title AS "title!", '{}'::uuid[] AS "media_keys!",
+                  concat_ws(E'\n', role_needed, nullif(description, ''), nullif(array_to_string(skills, ', '), ''))
+                      AS "text!"
+           FROM visible_casting_calls($1) WHERE id = $2"#,
+        viewer_id,
+        call_id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
 pub async fn find_review(
     pool: &PgPool,
     viewer_id: Uuid,

@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::content::{self, SubjectContent};
 use crate::{
+    casting,
     catalog::{self, CatalogItemType},
     chat,
     error::{ApiError, ApiResult},
@@ -28,6 +29,7 @@ pub enum ReportSubjectType {
     Group,
     Listing,
     Location,
+    CastingCall,
     Review,
 }
 
@@ -41,6 +43,7 @@ impl From<ReportSubjectType> for SubjectType {
             ReportSubjectType::Group => Self::Group,
             ReportSubjectType::Listing => Self::Listing,
             ReportSubjectType::Location => Self::Location,
+            ReportSubjectType::CastingCall => Self::CastingCall,
             ReportSubjectType::Review => Self::Review,
         }
     }
@@ -57,6 +60,7 @@ impl ReportSubjectType {
             Self::Group => "group",
             Self::Listing => "listing",
             Self::Location => "location",
+            Self::CastingCall => "casting call",
             Self::Review => "review text",
         }
     }
@@ -82,6 +86,7 @@ pub async fn get_visible_content(
         ReportSubjectType::Location => {
             content::find_item(pool, viewer_id, subject_id, CatalogItemType::Location).await
         }
+        ReportSubjectType::CastingCall => content::find_casting_call(pool, viewer_id, subject_id).await,
         ReportSubjectType::Review => content::find_review(pool, viewer_id, subject_id).await,
     };
     content?.ok_or_else(|| ApiError::not_found("subject", subject_id))
@@ -103,6 +108,7 @@ pub async fn remove_content(
         ReportSubjectType::Listing | ReportSubjectType::Location => {
             catalog::remove_item(transaction, subject_id, now).await
         }
+        ReportSubjectType::CastingCall => casting::remove_casting_call(transaction, subject_id, now).await,
         ReportSubjectType::Review => remove_review_text(transaction, subject_id).await,
     }
 }

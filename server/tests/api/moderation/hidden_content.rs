@@ -1,5 +1,6 @@
 //! Each kind of content carries a marker word. The tests call every GET operation and look for the markers.
 
+use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::json;
 
@@ -10,7 +11,7 @@ use super::{
 use crate::{
     chat::fixtures::build_message,
     groups::fixtures::{create_group, join_group},
-    support::{TestUser, get_id},
+    support::{LOS_ANGELES, TestUser, get_id},
     users::fixtures::put_profile,
 };
 
@@ -47,6 +48,11 @@ async fn create_marked_content(community: &TestCommunity) -> MarkedContent {
     let group_id = create_group(author, "markedgroup", "public").await;
     let listing = author.post_listing(json!({ "title": "markedlisting" })).await.expect_success();
     moderator.decide_item(&listing, true, "").await.expect_success();
+    let location = author.post_location(json!({ "title": "markedlocation" })).await.expect_success();
+    moderator.decide_item(&location, true, "").await.expect_success();
+    let call_id = publish_casting_call(community, "markedcall").await;
+    share_in_chat(community, "location", get_id(&location)).await;
+    share_in_chat(community, "casting_call", &call_id).await;
     share_in_chat(community, "post", &post_id).await;
     share_in_chat(community, "listing", get_id(&listing)).await;
 
@@ -58,12 +64,27 @@ async fn create_marked_content(community: &TestCommunity) -> MarkedContent {
         ("message", get_id(&message).to_owned(), "markedmessage"),
         ("group", group_id, "markedgroup"),
         ("listing", get_id(&listing).to_owned(), "markedlisting"),
+        ("location", get_id(&location).to_owned(), "markedlocation"),
+        ("casting_call", call_id, "markedcall"),
     ];
     let subjects = subjects.map(|(subject_type, id, marker)| MarkedSubject { subject_type, id, marker });
     let mut path_values =
         vec![viewer.id.to_string(), moderator.id.to_string(), viewer_post_id, "author".to_owned()];
     path_values.extend(subjects.iter().map(|subject| subject.id.clone()));
     MarkedContent { subjects: subjects.into(), path_values }
+}
+
+async fn publish_casting_call(community: &TestCommunity, title: &str) -> String {
+    community.moderator.verify_user(&community.author).await;
+    let deadline = (community.server.state.clock.now() + TimeDelta::days(7)).date_naive();
+    let request = json!({
+        "title": title,
+        "roleNeeded": "Lead",
+        "productionType": "series",
+        "cityId": LOS_ANGELES,
+        "deadline": deadline,
+    });
+    get_id(&community.author.post("/casting-calls", request).await.expect_success()).to_owned()
 }
 
 async fn share_in_chat(community: &TestCommunity, subject_type: &str, subject_id: &str) {

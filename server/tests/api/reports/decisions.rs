@@ -1,6 +1,9 @@
-use serde_json::Value;
+use serde_json::{Value, json};
 
-use crate::{moderation::fixtures::spawn_test_community, users::fixtures::list_inbox_texts};
+use crate::{
+    listings::fixtures::TestMarket, moderation::fixtures::spawn_test_community,
+    orders::fixtures::spawn_order, support::get_id, users::fixtures::list_inbox_texts,
+};
 
 fn build_post_path(case: &Value) -> String {
     format!("/posts/{}", case["subjectId"].as_str().unwrap())
@@ -112,4 +115,22 @@ async fn moderator_cannot_dismiss_a_case_about_themselves() {
     accused.decide_report_case(&case, "dismiss", "").await.assert_error(403, "own_case");
 
     assert_eq!(community.moderator.list_report_cases().await.len(), 1);
+}
+
+#[actix_web::test]
+async fn removed_review_keeps_only_its_stars() {
+    let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
+    market.buyer.perform_order_action(&order, "confirm_receipt").await;
+    market.buyer.post_review(&order, 1).await.expect_success();
+    let path = format!("/users/{}/reviews", market.seller.id);
+    let get_review = async || market.seller.get(&path).await.expect_success()["items"][0].clone();
+    let review = get_review().await;
+    assert_ne!(review["text"], "");
+    market.seller.report_as_spam("review", get_id(&review)).await.expect_success();
+
+    let case = &market.moderator.list_report_cases().await[0];
+    market.moderator.decide_report_case(case, "remove", "Abusive.").await.expect_success();
+
+    let review = get_review().await;
+    assert_eq!((&review["stars"], &review["text"]), (&json!(1), &json!("")));
 }
