@@ -133,10 +133,10 @@ pub async fn start_server(
     let socket_server = SocketServer::create(socket_state, listeners.socket).await?;
 
     let shutdown = CancellationToken::new();
-    let http_server = create_http_server(state, listeners.http, dependencies, shutdown.clone())?;
+    let http_server = create_http_server(state, listeners.http, dependencies)?;
     let mut server =
         RunningServer { state: worker_state.clone(), shutdown: shutdown.clone(), tasks: Vec::new() };
-    server.spawn_task(async move { Ok(http_server.await?) });
+    server.spawn_task(run_http_server(http_server, shutdown.clone()));
     server.spawn_task(socket_server.run(shutdown.clone()));
     server.spawn_task(workers::run_workers(worker_state, shutdown));
     Ok(server)
@@ -146,7 +146,6 @@ fn create_http_server(
     state: AppState,
     listener: TcpListener,
     dependencies: Dependencies,
-    shutdown: CancellationToken,
 ) -> anyhow::Result<actix_web::dev::Server> {
     let worker_count = match state.config.http_worker_count {
         Some(worker_count) => worker_count,
@@ -169,10 +168,22 @@ fn create_http_server(
     });
     Ok(server
         .workers(worker_count.get())
-        .shutdown_signal(shutdown.cancelled_owned())
+        .disable_signals()
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())
+}
+
+/// Stops through the handle, because `shutdown_signal` also stops every other server of the Actix system.
+async fn run_http_server(
+    mut server: actix_web::dev::Server,
+    shutdown: CancellationToken,
+) -> anyhow::Result<()> {
+    let handle = server.handle();
+    tokio::select! {
+        result = &mut server => Ok(result?),
+        _ = shutdown.cancelled() => Ok(tokio::join!(handle.stop(true), server).1?),
+    }
 }
 
 async fn reject_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {

@@ -4,6 +4,7 @@ use actix_web::{
 };
 use garde::Validate;
 use serde::Deserialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -103,6 +104,25 @@ pub async fn update_group(
     )
     .execute(&mut *transaction)
     .await?;
+    if group.visibility != request.visibility {
+        clear_portfolio_flags(&mut transaction, group.id).await?;
+    }
     transaction.commit().await?;
     Ok(Json(load_group(&state, user.id, group.id).await?))
+}
+
+/// A post in a private group can be neither portfolio work nor a demo reel.
+async fn clear_portfolio_flags(transaction: &mut PgConnection, group_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "WITH updated_posts AS (
+             UPDATE posts SET is_portfolio = false, becomes_demo_reel = false
+             WHERE group_id = $1 AND (is_portfolio OR becomes_demo_reel)
+         )
+         UPDATE users SET demo_reel_post_id = NULL
+         WHERE demo_reel_post_id IN (SELECT id FROM posts WHERE group_id = $1)",
+        group_id,
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
 }

@@ -193,16 +193,18 @@ async fn notify_of_comment(
         text: &format!("commented: {excerpt}"),
     };
     // An author who has left the post's private group may no longer read its comments.
-    let recipient_ids = sqlx::query_scalar!(
-        r#"SELECT author_id AS "author_id!" FROM visible_posts($1, $2) WHERE id = $3"#,
+    let recipients = sqlx::query!(
+        "SELECT id, handle FROM users WHERE id = $1 AND EXISTS (SELECT FROM visible_posts($1, $2) WHERE id = $3)",
         post_author_id,
         now,
         post_id,
     )
     .fetch_all(&mut *transaction)
     .await?;
+    let recipient_ids: Vec<Uuid> = recipients.iter().map(|recipient| recipient.id).collect();
     notify_users(transaction, &recipient_ids, notification, now).await?;
-    let handles = extract_mentioned_handles(text);
+    let mut handles = extract_mentioned_handles(text);
+    handles.retain(|handle| recipients.iter().all(|recipient| recipient.handle != *handle));
     notify_mentioned_users(transaction, author_id, post_id, &handles, "mentioned you in a comment.", now)
         .await
 }

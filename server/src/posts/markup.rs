@@ -5,6 +5,8 @@ use std::{collections::BTreeSet, sync::LazyLock};
 use regex::Regex;
 
 const MAX_MENTION_COUNT: usize = 20;
+/// An entry of the `posts_tags` index holds about 2,700 bytes, and a caption can hold a longer word.
+const MAX_TAG_LENGTH: usize = 100;
 
 static HASHTAG_PATTERN: LazyLock<Regex> =
     LazyLock::new(|| Regex::new(r"#(\w+)").expect("the pattern is valid"));
@@ -27,7 +29,10 @@ pub fn extract_hashtags(caption: &str) -> Vec<String> {
 /// Returns the caption's hashtags together with `extra_tags`, each once.
 pub fn collect_tags(caption: &str, extra_tags: &[String]) -> Vec<String> {
     let tags = extract_hashtags(caption).into_iter().chain(extra_tags.iter().map(|tag| normalize_tag(tag)));
-    tags.filter(|tag| !tag.is_empty()).collect::<BTreeSet<_>>().into_iter().collect()
+    tags.filter(|tag| (1..=MAX_TAG_LENGTH).contains(&tag.chars().count()))
+        .collect::<BTreeSet<_>>()
+        .into_iter()
+        .collect()
 }
 
 /// A full stop after a handle ends the sentence, and is not part of the handle.

@@ -85,7 +85,11 @@ pub async fn find_people(
                SELECT id, verified,
                       rank_search_match(search_name, keywords, $2) + (handle = lower($2) IS TRUE)::int::real AS rank
                FROM users
-               WHERE ($2::text IS NULL OR matches_search_name(search_name, $2) OR keywords @@ build_keyword_query($2))
+               WHERE ($2::text IS NULL OR keywords @@ build_keyword_query($2) OR CASE
+                         -- The trigram index finds one or two letters only at the start of a word.
+                         WHEN $2 ~ '^[A-Za-z]{1,2}$' THEN search_name LIKE '% ' || lower($2) || '%'
+                         ELSE matches_search_name(search_name, $2)
+                     END)
                  AND ($3::user_role IS NULL OR role = $3)
                  AND ($4::account_type IS NULL OR account_type = $4)
                  AND (cardinality($5::text[]) = 0 OR search_disciplines @> normalize_labels($5))

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::fixtures::{TestGroup, create_group_photo_post, spawn_server_with_group};
+use super::fixtures::{TestGroup, build_group_request, create_group_photo_post, spawn_server_with_group};
 use crate::support::{get_id, pluck};
 
 #[tokio::test]
@@ -38,4 +38,15 @@ async fn owner_deletes_a_members_post() {
     owner.delete(&post_path).await.expect_success();
 
     member.get(&post_path).await.assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn post_leaves_the_portfolio_when_its_group_becomes_private() {
+    let TestGroup { server: _server, id, path, owner, member, .. } = spawn_server_with_group("public").await;
+    let post = create_group_photo_post(&member, &id).await;
+    member.patch(&format!("/posts/{}", get_id(&post)), json!({ "isPortfolio": true })).await.expect_success();
+
+    owner.put(&path, build_group_request("Camera Crew", "private")).await.expect_success();
+
+    assert_eq!(member.get_post(get_id(&post)).await["isPortfolio"], false);
 }

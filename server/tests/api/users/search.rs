@@ -161,3 +161,16 @@ async fn reversed_age_filter_is_refused() {
 
     viewer.get("/users?ageMin=30&ageMax=20").await.assert_error(422, "invalid_request");
 }
+
+#[tokio::test]
+async fn two_letters_match_the_start_of_a_word_or_handle() {
+    let (_server, viewer) = spawn_server_with_profiles(&[
+        ("user1", json!({ "displayName": "Kai Lund" })),
+        ("user2", json!({ "displayName": "Ola Kane" })),
+        ("kat_films", json!({ "displayName": "Lund Films" })),
+        ("user3", json!({ "displayName": "Erika Lund" })),
+    ])
+    .await;
+
+    assert_eq!(list_handles(&viewer, "/users?query=Ka").await, ["user1", "kat_films", "user2"]);
+}
