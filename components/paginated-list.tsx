@@ -16,6 +16,7 @@ import { getErrorMessage, OFFLINE_MESSAGE } from '@/lib/api/error-messages';
 import { dropLaterPages, flattenPages, type Page } from '@/lib/query/pagination';
 
 import { hasQueryFailed, QueryErrorState, type QueryStatus } from './query-error-state';
+import { useSharedScrollOffset } from './shared-scroll-offset';
 
 export type PaginatedQuery<Item> = Omit<QueryStatus, 'refetch'> & {
   data: InfiniteData<Page<Item>, unknown> | undefined;
@@ -93,6 +94,7 @@ export function PaginatedList<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const ref = listRef ?? ownRef;
   useScrollToTop(ref);
+  const { minHeight, ...scrollProps } = useSharedScrollOffset(ref);
 
   async function refreshList(): Promise<void> {
     if (!isOnline) return showToast(OFFLINE_MESSAGE, { tone: 'danger' });
@@ -141,7 +143,7 @@ export function PaginatedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ paddingBottom, minHeight }}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -151,6 +153,7 @@ export function PaginatedList<Item>({
           progressBackgroundColor={colors.surface}
         />
       }
+      {...scrollProps}
       {...listProps}
     />
   );

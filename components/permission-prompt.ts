@@ -8,11 +8,6 @@ const EXPLANATIONS: Record<Permission, { title: string; message: string }> = {
     title: 'Allow camera access',
     message: 'Setfolk needs the camera to take photos and videos. You can turn it on in Settings.',
   },
-  photos: {
-    title: 'Allow photo access',
-    message:
-      'Setfolk needs your library to add the photos and videos you choose. You can turn it on in Settings.',
-  },
   location: {
     title: 'Allow location access',
     message: "Setfolk needs your location to show what's near you. You can turn it on in Settings.",

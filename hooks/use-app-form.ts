@@ -31,6 +31,8 @@ type AppFormOptions<Input extends FieldValues, Output> = {
 
 export type AppForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   submit: () => void;
+  /** Leaves through `navigate` without a question and deletes the draft, because the next screen takes the input. */
+  transferInput: (navigate: () => void) => void;
   isSubmitting: boolean;
   /** The last failure that belongs to no field. Render it with FormError. */
   submitError: string | null;
@@ -51,6 +53,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   const [submitError, setSubmitError] = useState<string | null>(null);
   // A ref, because a second tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
+  const isTransferredRef = useRef(false);
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: { ...defaultValues, ...draft } as DefaultValues<Input>,
@@ -74,7 +77,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   useDiscardGuard({
     hasChanges:
       confirmsDiscard && (formState.isDirty || (draft !== undefined && !formState.isSubmitSuccessful)),
-    canLeave: () => isSubmittingRef.current,
+    canLeave: () => isSubmittingRef.current || isTransferredRef.current,
     hasDraft: draftKey !== undefined,
     onDiscard: discardDraft,
   });
@@ -112,7 +115,13 @@ export function useAppForm<Input extends FieldValues, Output>({
       });
   }
 
+  function transferInput(navigate: () => void): void {
+    isTransferredRef.current = true;
+    discardDraft();
+    navigate();
+  }
+
   const { errors, isSubmitted, isSubmitting } = formState;
   const invalidFieldCount = isSubmitted ? Object.keys(errors).length : 0;
-  return { ...form, submit, isSubmitting, submitError, invalidFieldCount };
+  return { ...form, submit, transferInput, isSubmitting, submitError, invalidFieldCount };
 }

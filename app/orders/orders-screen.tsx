@@ -45,7 +45,11 @@ function OrdersEmptyState({ segment }: { segment: Segment }) {
   const action = {
     label: 'Browse the market',
     onPress: () =>
-      navigation.navigate('Tabs', { screen: 'MarketTab', params: { screen: 'Market', pop: true } }),
+      navigation.navigate(
+        'Tabs',
+        { screen: 'MarketTab', params: { screen: 'Market', pop: true } },
+        { pop: true },
+      ),
   };
   return (
     <EmptyState

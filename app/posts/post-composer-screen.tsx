@@ -79,7 +79,10 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   }
 
   function openVideoComposer(): void {
-    navigation.replace('ReelComposer', { kind: 'post', groupId: groupId ?? undefined });
+    const caption = form.getValues('caption') || undefined;
+    form.transferInput(() =>
+      navigation.replace('ReelComposer', { kind: 'post', groupId: groupId ?? undefined, caption }),
+    );
   }
 
   return (

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/query-view';
+import { SharedScrollOffset } from '@/components/shared-scroll-offset';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { hasErrorStatus } from '@/lib/api/api-error';
@@ -18,7 +19,11 @@ type ProfileBodyProps = { query: UseQueryResult<Profile> };
 function ProfileBody({ query }: ProfileBodyProps) {
   return (
     <QueryView query={query} skeleton={<ProfileSkeleton />} notFoundTitle="This profile isn't available">
-      {(profile) => <ProfileContent key={profile.id} profile={profile} onRefresh={query.refetch} />}
+      {(profile) => (
+        <SharedScrollOffset key={profile.id}>
+          <ProfileContent profile={profile} onRefresh={query.refetch} />
+        </SharedScrollOffset>
+      )}
     </QueryView>
   );
 }

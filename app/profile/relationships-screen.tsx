@@ -53,7 +53,7 @@ function RelationshipLists({ userId, initialTab }: { userId: string; initialTab?
     ...cursorPagination,
     staleTime: 0,
   });
-  const findPeople = (): void => navigation.navigate('Tabs', { screen: 'SearchTab' });
+  const findPeople = (): void => navigation.navigate('Tabs', { screen: 'SearchTab' }, { pop: true });
 
   return (
     <Screen title={profile?.displayName ?? 'People'}>

@@ -7,7 +7,8 @@ import { ReelViewerScreen } from './viewer/reel-viewer-screen';
 export type ReelsParamList = {
   /** `uploadId` edits an upload that has stopped. With `isDemoReel`, publishing returns to the previous screen. */
   ReelComposer:
-    { kind?: 'post' | 'reel'; groupId?: string; isDemoReel?: boolean; uploadId?: string } | undefined;
+    | { kind?: 'post' | 'reel'; groupId?: string; isDemoReel?: boolean; uploadId?: string; caption?: string }
+    | undefined;
   ReelViewer: { postId?: string } | undefined;
   Upload: { uploadId: string };
 };

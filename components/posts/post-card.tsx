@@ -18,7 +18,7 @@ type PostCardProps = {
   isPromoted?: boolean;
   /** Set it on the group's own screen. */
   isGroupHidden?: boolean;
-  /** Shows the whole caption and full-size photos. */
+  /** Shows the whole caption. */
   isExpanded?: boolean;
   /** Replaces opening the post's detail screen. */
   onCommentPress?: () => void;
@@ -44,7 +44,7 @@ export const PostCard = memo(function PostCard({
       {post.group && !isGroupHidden && <PostGroupLink group={post.group} />}
       <PostHeader post={post} isPromoted={isPromoted} onDeleted={onDeleted} />
       {hasMedia ? (
-        <PostMedia post={post} variant={isExpanded ? 'display' : 'thumbnail'} />
+        <PostMedia post={post} />
       ) : (
         <PostCaption
           post={post}

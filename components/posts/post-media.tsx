@@ -14,17 +14,15 @@ import { useDoubleTapLike } from './use-double-tap-like';
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2.4;
 
-type PhotoVariant = 'thumbnail' | 'display';
 type MediaProps = { post: Post; aspectRatio: number };
 
-function PostPhotos({ post, aspectRatio, variant }: MediaProps & { variant: PhotoVariant }) {
+function PostPhotos({ post, aspectRatio }: MediaProps) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const { handleTap, heartOverlay } = useDoubleTapLike(post);
   return (
     <>
       <PhotoCarousel
         photos={post.media}
-        variant={variant}
         aspectRatio={aspectRatio}
         onPress={(index) => handleTap(() => setViewerIndex(index))}
       >
@@ -51,14 +49,10 @@ function PostVideo({ post, video, aspectRatio }: MediaProps & { video: Media }) 
   );
 }
 
-export function PostMedia({ post, variant }: { post: Post; variant: PhotoVariant }) {
+export function PostMedia({ post }: { post: Post }) {
   const [cover] = post.media;
   if (!cover) return null;
   const props = { post, aspectRatio: getAspectRatio(cover, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO) };
   if (post.status !== 'published') return <UnpublishedMedia {...props} cover={cover} />;
-  return cover.kind === 'video' ? (
-    <PostVideo {...props} video={cover} />
-  ) : (
-    <PostPhotos {...props} variant={variant} />
-  );
+  return cover.kind === 'video' ? <PostVideo {...props} video={cover} /> : <PostPhotos {...props} />;
 }

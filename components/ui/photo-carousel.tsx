@@ -15,7 +15,6 @@ const PAGING_ACTIONS = [
 type PhotoCarouselProps = {
   photos: readonly PhotoSource[];
   aspectRatio: number;
-  variant?: 'thumbnail' | 'display';
   counterPosition?: 'top' | 'bottom';
   /** Replaces the default action, which opens the PhotoViewer. */
   onPress?: (index: number) => void;
@@ -32,7 +31,6 @@ export function PhotoCarousel(props: PhotoCarouselProps) {
 function CarouselContent({
   photos,
   aspectRatio,
-  variant = 'display',
   counterPosition = 'top',
   onPress,
   className,
@@ -61,7 +59,7 @@ function CarouselContent({
             onPress={() => (onPress ?? setViewerIndex)(pageIndex)}
             className="flex-1"
           >
-            <Photo photo={photo} variant={variant} className="flex-1" />
+            <Photo photo={photo} variant="display" className="flex-1" />
           </Pressable>
         )}
       />

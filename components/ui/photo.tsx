@@ -36,7 +36,7 @@ export function getAspectRatio(photo: PhotoSource, minRatio = 4 / 5, maxRatio = 
 
 type PhotoProps = {
   photo: PhotoSource | null | undefined;
-  /** Use `thumbnail` in lists, and for a video, whose `url` is not an image. */
+  /** Use `display` at the screen's full width. Use `thumbnail` below it, and for a video, whose `url` is not an image. */
   variant?: PhotoVariant;
   /** Reserves the height. Omit it when `className` sets the size. */
   aspectRatio?: number;

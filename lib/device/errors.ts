@@ -1,4 +1,4 @@
-export type Permission = 'camera' | 'photos' | 'location';
+export type Permission = 'camera' | 'location';
 
 export class PermissionDeniedError extends Error {
   constructor(readonly permission: Permission) {

@@ -31,11 +31,7 @@ async function launchPicker({
     return ImagePicker.launchCameraAsync({ mediaTypes });
   }
 
-  // The system picker needs no permission for photos. iOS needs it to hand over a video's original file.
-  if (kinds.includes('video')) {
-    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-    if (!granted) throw new PermissionDeniedError('photos');
-  }
+  // The system picker hands over the chosen files without access to the library, so none is requested.
   return ImagePicker.launchImageLibraryAsync({
     mediaTypes,
     allowsMultipleSelection: maxCount > 1,

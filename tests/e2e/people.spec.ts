@@ -50,3 +50,21 @@ test("a private group's posts show once the owner approves", async ({ createUser
   // Once in the group, and once in the feed that a link opens beneath it.
   await expect(requesterPage.getByText('Two pages at seven')).toHaveCount(2);
 });
+
+test("switching a profile's segment keeps the segments in place", async ({ createUser, openApp }) => {
+  const user = await createUser();
+  await createPost({ client: user.client, body: { kind: 'post', caption: 'Call sheet\n'.repeat(40) } });
+  const page = await openApp(user, '/profile');
+  await page.setViewportSize({ width: 390, height: 520 });
+  const reviewsTab = page.getByRole('tab', { name: 'Reviews' });
+  const getTabPosition = async () => Math.round((await reviewsTab.boundingBox())?.y ?? 0);
+  await page.getByRole('tab', { name: 'Posts' }).click();
+  await expect(page.getByRole('button', { name: 'Post options' }).last()).toBeAttached();
+  await page.mouse.wheel(0, (await getTabPosition()) - 150);
+  await expect.poll(getTabPosition).toBe(150);
+
+  await reviewsTab.click();
+
+  await expect(reviewsTab).toHaveAttribute('aria-selected', 'true');
+  await expect.poll(getTabPosition).toBe(150);
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -41,8 +41,20 @@ function StoryStep({ title, form, sourcePicker }: StoryStepProps) {
   );
 }
 
-function Composer({ destination, uploadId }: { destination: Destination; uploadId: string | undefined }) {
+type ComposerProps = {
+  destination: Destination;
+  uploadId: string | undefined;
+  /** Text that the user typed before choosing to add a video. */
+  caption?: string;
+};
+
+function Composer({ destination, uploadId, caption }: ComposerProps) {
   const form = useDraftForm(destination, uploadId);
+  const { setValue } = form;
+  // Set as input rather than as a default, so that the draft stores it and leaving asks about it.
+  useEffect(() => {
+    if (caption) setValue('caption', caption, { shouldDirty: true });
+  }, [caption, setValue]);
   const { kind, isDemoReelRequest } = form.destination;
   const sourcePicker = useSourcePicker(form);
   const catalogQuery = useTemplateCatalogQuery(kind !== 'story');
@@ -61,7 +73,7 @@ function Composer({ destination, uploadId }: { destination: Destination; uploadI
 }
 
 export function ReelComposerScreen({ route }: ScreenProps<'ReelComposer'>) {
-  const { kind, groupId, isDemoReel, uploadId } = route.params ?? {};
+  const { kind, groupId, isDemoReel, uploadId, caption } = route.params ?? {};
   // `kind` can come from a link, so any other value means a reel.
   const destination: Destination = {
     kind: kind === 'post' ? 'post' : 'reel',
@@ -70,7 +82,7 @@ export function ReelComposerScreen({ route }: ScreenProps<'ReelComposer'>) {
   };
   return (
     <DarkTheme>
-      <Composer destination={destination} uploadId={uploadId} />
+      <Composer destination={destination} uploadId={uploadId} caption={caption} />
     </DarkTheme>
   );
 }

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { loadDraft } from '@/lib/storage/drafts';
+
 import { simulateRestart } from '../support/app-state';
 import { buildMedia, buildPage, buildPickedMedia, buildUser } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
@@ -157,4 +159,14 @@ test('Video hands over to the video composer with the group', async () => {
   await pressButton('Video');
 
   expect(getCurrentRoute()).toEqual({ name: 'ReelComposer', params: { kind: 'post', groupId: 'group-1' } });
+});
+
+test('Video moves the typed caption to the draft of the video', async () => {
+  const { fillField, pressButton } = await renderComposer();
+  await fillField('Caption', 'Night three');
+
+  await pressButton('Video');
+
+  await waitFor(() => expect(loadDraft('video:post:')).toMatchObject({ caption: 'Night three' }));
+  expect(loadDraft('post')).toBeUndefined();
 });

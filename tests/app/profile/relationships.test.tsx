@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/navigation-ref';
 import { FollowSuggestions } from '@/components/people/follow-suggestions';
 
 import { buildCurrentUser, buildPage } from '../support/builders';
@@ -70,4 +71,14 @@ test('accepting a withdrawn request explains why it failed', async () => {
   await user.press(await screen.findByRole('button', { name: 'Accept Lena Ortiz' }));
 
   expect(await screen.findByText('That request is no longer open.')).toBeOnTheScreen();
+});
+
+test('"Find people" returns to the tabs instead of opening a second copy of them', async () => {
+  const userId = buildCurrentUser().id;
+  const api = new FakeApi().on(`GET /users/${userId}/followers`, buildPage([]));
+  const { user } = await renderScreen('Relationships', { api, params: { userId } });
+
+  await user.press(await screen.findByRole('button', { name: 'Find people' }));
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
 });
