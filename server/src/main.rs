@@ -11,7 +11,7 @@ use setfolk::{
     mail::SmtpMailer,
     openapi::build_openapi_document,
     orders::audit_escrow,
-    screenplay::parse_standard_input,
+    screenplay::{ScreenplayParser, parse_standard_input},
     server::{Dependencies, Listeners, start_server},
     users::set_moderator_role,
     wallet::{BankTransferProvider, audit_ledger},
@@ -87,6 +87,7 @@ async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&smtp_url, config.mail_from.clone())?),
         top_up_provider: Arc::new(BankTransferProvider::new(bank_transfer_details)),
+        screenplay_parser: Arc::new(ScreenplayParser::new(std::env::current_exe()?)),
         extra_routes: Arc::new(|_| {}),
         response_headers: Vec::new(),
     };

@@ -24,6 +24,7 @@ use crate::{
     logging::log_request,
     mail::Mailer,
     routes,
+    screenplay::ScreenplayParser,
     state::AppState,
     wallet::TopUpProvider,
     workers,
@@ -41,6 +42,7 @@ pub struct Dependencies {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub top_up_provider: Arc<dyn TopUpProvider>,
+    pub screenplay_parser: Arc<ScreenplayParser>,
     pub extra_routes: ExtraRoutes,
     /// Headers added to every response.
     pub response_headers: Vec<(&'static str, &'static str)>,
@@ -126,6 +128,7 @@ pub async fn start_server(
         clock: dependencies.clock.clone(),
         mailer: dependencies.mailer.clone(),
         top_up_provider: dependencies.top_up_provider.clone(),
+        screenplay_parser: dependencies.screenplay_parser.clone(),
     };
     let worker_state = AppState { pool: worker_pool, ..state.clone() };
     let socket_pool = database::connect_pool(database_url, SOCKET_POOL_SIZE).await?;

@@ -2,7 +2,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::{clock::Clock, config::Config, mail::Mailer, media::MediaSigner, wallet::TopUpProvider};
+use crate::{clock::Clock, config::Config, mail::Mailer, media::MediaSigner, screenplay::ScreenplayParser, wallet::TopUpProvider};
 
 /// What every handler, job and timer works with.
 #[derive(Clone)]
@@ -12,6 +12,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub top_up_provider: Arc<dyn TopUpProvider>,
+    pub screenplay_parser: Arc<ScreenplayParser>,
 }
 
 impl AppState {

@@ -10,6 +10,8 @@ pub async fn run_due_timers(state: &AppState) -> anyhow::Result<()> {
         ("wallet", crate::wallet::run_timers(state).await),
         ("promotions", crate::promotions::run_timers(state).await),
         ("casting", crate::casting::run_timers(state).await),
+        // After the features that earn credits.
+        ("projects", crate::projects::run_timers(state).await),
         ("posts", crate::posts::run_timers(state).await),
         ("verification", crate::verification::run_timers(state).await),
         ("personal_data", crate::personal_data::run_timers(state).await),

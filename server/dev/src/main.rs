@@ -42,7 +42,8 @@ async fn main() -> anyhow::Result<()> {
         Postgres::create_database(&config.database.database_url).await?;
     }
     prepare_gazetteer(&config.database).await?;
-    let mut dependencies = create_dev_dependencies(Arc::default(), Arc::default());
+    let executable_path = std::env::current_exe()?.with_file_name("setfolk");
+    let mut dependencies = create_dev_dependencies(Arc::default(), Arc::default(), executable_path);
     if arguments.get_flag("bank_transfer") {
         dependencies.top_up_provider = Arc::new(BankTransferProvider::new(BANK_DETAILS.to_owned()));
     }

@@ -77,7 +77,7 @@ fn split_joint_cue(name: &str, cue_names: &HashSet<String>) -> Vec<String> {
     if names.iter().all(|name| cue_names.contains(name)) { names } else { vec![name.to_owned()] }
 }
 
-fn remove_duplicates(names: &mut Vec<String>) {
+pub fn remove_duplicates(names: &mut Vec<String>) {
     let mut seen_names = HashSet::new();
     names.retain(|name| seen_names.insert(name.clone()));
 }

@@ -13,6 +13,8 @@ mod subprocess;
 use encoding_rs::UTF_8;
 use unicode_normalization::UnicodeNormalization;
 
+pub(crate) use breakdown::remove_duplicates;
+pub use character::parse_character_name;
 pub use heading::parse_heading;
 pub use models::{Breakdown, Scene, SceneSetting, ScreenplayError};
 pub use subprocess::{ScreenplayParser, parse_standard_input};
