@@ -2,7 +2,10 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::{clock::Clock, config::Config, mail::Mailer, media::MediaSigner, screenplay::ScreenplayParser, wallet::TopUpProvider};
+use crate::{
+    clock::Clock, config::Config, mail::Mailer, media::MediaSigner, screenplay::ScreenplayParser,
+    wallet::TopUpProvider,
+};
 
 /// What every handler, job and timer works with.
 #[derive(Clone)]

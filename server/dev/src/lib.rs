@@ -22,7 +22,11 @@ const CORS_HEADERS: [(&str, &str); 5] = [
 ];
 
 /// `executable_path` is the production binary, which parses screenplays.
-pub fn create_dev_dependencies(clock: Arc<AdjustableClock>, mailer: Arc<CapturingMailer>, executable_path: PathBuf) -> Dependencies {
+pub fn create_dev_dependencies(
+    clock: Arc<AdjustableClock>,
+    mailer: Arc<CapturingMailer>,
+    executable_path: PathBuf,
+) -> Dependencies {
     Dependencies {
         clock: clock.clone(),
         mailer: mailer.clone(),

@@ -11,11 +11,15 @@ use crate::{
     accounts::AuthenticatedUser,
     catalog::calculate_rating_average,
     error::{ApiError, ApiResult},
+    http::{Page, PageQuery},
     posts::{Post, load_posts},
+    projects::{Credit, find_confirmed_credits},
     relationships::ConnectionState,
     state::AppState,
     users::{Handle, Person, PersonRecord},
 };
+
+const CREDIT_PAGE: PageQuery = PageQuery { cursor: None, limit: Some(2) };
 
 /// The counts leave out users who are hidden from the caller, as the lists do.
 #[derive(Serialize, ToSchema)]
@@ -40,6 +44,8 @@ struct Profile {
     rating_avg: Option<f64>,
     rating_count: i32,
     has_listings: bool,
+    /// The first page of confirmed credits.
+    credits: Page<Credit>,
     created_at: DateTime<Utc>,
 }
 
@@ -93,6 +99,7 @@ async fn load_profile(state: &AppState, viewer_id: Uuid, user_id: Uuid) -> ApiRe
         rating_avg: calculate_rating_average(row.rating_sum, row.rating_count),
         rating_count: row.rating_count,
         has_listings: row.has_listings,
+        credits: find_confirmed_credits(state, viewer_id, user_id, &CREDIT_PAGE).await?,
         created_at: row.created_at,
     }))
 }

@@ -66,9 +66,13 @@ pub async fn set_budget_target(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let project = lock_own_project(&mut transaction, user.id, *project_id).await?;
-    sqlx::query!("UPDATE projects SET budget_target_minor = $2 WHERE id = $1", project.id, request.target_minor)
-        .execute(&mut *transaction)
-        .await?;
+    sqlx::query!(
+        "UPDATE projects SET budget_target_minor = $2 WHERE id = $1",
+        project.id,
+        request.target_minor
+    )
+    .execute(&mut *transaction)
+    .await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }

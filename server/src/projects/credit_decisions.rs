@@ -55,7 +55,8 @@ pub async fn confirm_credit(
         let message = format!("the role of credit {} is {}, not {role}", credit.id, credit.role);
         return Err(ApiError::conflict(ProjectErrorCode::CreditRoleChanged, message));
     }
-    let was_confirmed_by_caller = if is_owner { credit.is_confirmed_by_owner } else { credit.is_confirmed_by_user };
+    let was_confirmed_by_caller =
+        if is_owner { credit.is_confirmed_by_owner } else { credit.is_confirmed_by_user };
     if !(was_confirmed_by_caller && is_same_role) {
         let credit = LockedCredit {
             role,
@@ -110,7 +111,11 @@ pub async fn announce_credit_offers(state: &AppState) -> anyhow::Result<()> {
     Ok(transaction.commit().await?)
 }
 
-async fn lock_credit(transaction: &mut PgConnection, user_id: Uuid, credit_id: Uuid) -> ApiResult<LockedCredit> {
+async fn lock_credit(
+    transaction: &mut PgConnection,
+    user_id: Uuid,
+    credit_id: Uuid,
+) -> ApiResult<LockedCredit> {
     sqlx::query_as!(
         LockedCredit,
         "SELECT credits.id, user_id, owner_id, role, is_confirmed_by_owner, is_confirmed_by_user

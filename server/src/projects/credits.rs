@@ -45,20 +45,29 @@ pub async fn list_user_credits(
     credited_user_id: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<Credit>>> {
+    Ok(Json(find_confirmed_credits(&state, user.id, *credited_user_id, &page).await?))
+}
+
+pub async fn find_confirmed_credits(
+    state: &AppState,
+    viewer_id: Uuid,
+    user_id: Uuid,
+    page: &PageQuery,
+) -> ApiResult<Page<Credit>> {
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let credit_ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!" FROM visible_credits($1)
            WHERE user_id = $2 AND is_confirmed AND (created_at, id) < ($3, $4)
            ORDER BY created_at DESC, id DESC LIMIT $5"#,
-        user.id,
-        *credited_user_id,
+        viewer_id,
+        user_id,
         cursor.time,
         cursor.id,
         page.row_limit(),
     )
     .fetch_all(&state.pool)
     .await?;
-    load_credit_page(&state, user.id, &page, &credit_ids).await
+    load_credit_page(state, viewer_id, page, &credit_ids).await
 }
 
 /// Lists the credits of the caller and of their projects, newest first.
@@ -82,12 +91,17 @@ pub async fn list_own_credits(
     )
     .fetch_all(&state.pool)
     .await?;
-    load_credit_page(&state, user.id, &page, &credit_ids).await
+    Ok(Json(load_credit_page(&state, user.id, &page, &credit_ids).await?))
 }
 
-pub async fn load_project_credits(state: &AppState, viewer_id: Uuid, project_id: Uuid) -> ApiResult<Vec<Credit>> {
-    let credit_ids =
-        sqlx::query_scalar!("SELECT id FROM credits WHERE project_id = $1", project_id).fetch_all(&state.pool).await?;
+pub async fn load_project_credits(
+    state: &AppState,
+    viewer_id: Uuid,
+    project_id: Uuid,
+) -> ApiResult<Vec<Credit>> {
+    let credit_ids = sqlx::query_scalar!("SELECT id FROM credits WHERE project_id = $1", project_id)
+        .fetch_all(&state.pool)
+        .await?;
     load_credits(state, viewer_id, &credit_ids).await
 }
 
@@ -96,14 +110,17 @@ async fn load_credit_page(
     viewer_id: Uuid,
     page: &PageQuery,
     credit_ids: &[Uuid],
-) -> ApiResult<Json<Page<Credit>>> {
+) -> ApiResult<Page<Credit>> {
     let credits = load_credits(state, viewer_id, credit_ids).await?;
     let get_cursor = |credit: &Credit| TimeCursor { time: credit.created_at, id: credit.id };
-    Ok(Json(page.build_page(credits, get_cursor, |credit| credit)))
+    Ok(page.build_page(credits, get_cursor, |credit| credit))
 }
 
 /// Returns those of `credit_ids` that `viewer_id` may see, newest first.
 async fn load_credits(state: &AppState, viewer_id: Uuid, credit_ids: &[Uuid]) -> ApiResult<Vec<Credit>> {
+    if credit_ids.is_empty() {
+        return Ok(Vec::new());
+    }
     let rows = sqlx::query!(
         r#"SELECT credit.id AS "id!", credit.role AS "role!", is_confirmed AS "is_confirmed!",
                   credit.created_at AS "created_at!",

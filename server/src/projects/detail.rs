@@ -106,7 +106,11 @@ pub async fn list_project_posts(
     Ok(Json(load_post_page(&state, user.id, &page, sort_keys).await?))
 }
 
-async fn load_project_calls(state: &AppState, viewer_id: Uuid, project_id: Uuid) -> ApiResult<Vec<ProjectCall>> {
+async fn load_project_calls(
+    state: &AppState,
+    viewer_id: Uuid,
+    project_id: Uuid,
+) -> ApiResult<Vec<ProjectCall>> {
     let links = sqlx::query!(
         "SELECT call_id, character_name FROM project_calls WHERE project_id = $1 ORDER BY call_id DESC",
         project_id,

@@ -124,7 +124,8 @@ async fn write_project(
         Some(city_id) => Some(get_city(&mut *transaction, city_id).await?.name),
         None => None,
     };
-    replace_images(transaction, owner_id, project.cover_key.as_slice(), request.cover_key.as_slice(), now).await?;
+    replace_images(transaction, owner_id, project.cover_key.as_slice(), request.cover_key.as_slice(), now)
+        .await?;
     sqlx::query!(
         "INSERT INTO projects (
              id, owner_id, title, logline, production_type, visibility, cover_key, city_id, city, start_date,

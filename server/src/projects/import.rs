@@ -67,7 +67,8 @@ pub async fn import_screenplay(
 
     let mut transaction = state.pool.begin().await?;
     lock_own_project(&mut transaction, user.id, project.id).await?;
-    if options.replaces_edits != Some(true) && load_breakdown(&mut *transaction, project.id).await?.is_edited {
+    if options.replaces_edits != Some(true) && load_breakdown(&mut *transaction, project.id).await?.is_edited
+    {
         let message = format!("project {} has corrections; set replacesEdits to discard them", project.id);
         return Err(ApiError::conflict(ProjectErrorCode::BreakdownEdited, message));
     }
@@ -80,7 +81,8 @@ async fn read_file_field(mut multipart: Multipart) -> ApiResult<Bytes> {
     while let Some(mut field) = multipart.try_next().await.map_err(create_multipart_error)? {
         if field.name() == Some(FIELD_NAME) {
             let bytes = field.bytes(MAX_SCREENPLAY_BYTES).await.map_err(|_| {
-                let message = format!("the screenplay exceeds the limit of 10 MB ({MAX_SCREENPLAY_BYTES} bytes)");
+                let message =
+                    format!("the screenplay exceeds the limit of 10 MB ({MAX_SCREENPLAY_BYTES} bytes)");
                 ApiError::new(StatusCode::PAYLOAD_TOO_LARGE, ProjectErrorCode::ScreenplayTooLarge, message)
             })?;
             return bytes.map_err(create_multipart_error);

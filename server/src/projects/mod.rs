@@ -17,6 +17,7 @@ mod search;
 mod suggestions;
 
 pub use credit_decisions::announce_credit_offers as run_timers;
+pub use credits::{Credit, find_confirmed_credits};
 pub use editing::remove_project;
 pub use errors::ProjectErrorCode;
 pub use models::Project;

@@ -43,7 +43,10 @@ pub async fn list_location_suggestions(
         None => None,
     };
     let dates = DateRange::from_request(project.start_date, project.end_date)?;
-    let items =
-        suggest_scene_locations(&state, user.id, &query.heading, city.as_ref(), dates, SUGGESTION_COUNT).await?;
+    let mut items =
+        suggest_scene_locations(&state, user.id, &query.heading, city.as_ref(), dates, SUGGESTION_COUNT)
+            .await?;
+    // Nobody can book their own location.
+    items.retain(|location| location.item.owner_id != user.id);
     Ok(Json(Page { items, next_cursor: None }))
 }

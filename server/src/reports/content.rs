@@ -109,6 +109,23 @@ pub async fn find_group(
     .await
 }
 
+pub async fn find_project(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    project_id: Uuid,
+) -> sqlx::Result<Option<SubjectContent>> {
+    sqlx::query_as!(
+        SubjectContent,
+        r#"SELECT owner_id AS author_id, title AS "title!", logline AS "text!",
+                  array_remove(ARRAY[cover_key], NULL) AS "media_keys!"
+           FROM visible_projects($1) WHERE id = $2"#,
+        viewer_id,
+        project_id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
 pub async fn find_item(
     pool: &PgPool,
     viewer_id: Uuid,

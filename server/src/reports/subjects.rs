@@ -12,7 +12,7 @@ use crate::{
     catalog::{self, CatalogItemType},
     chat,
     error::{ApiError, ApiResult},
-    group_deletion, posts,
+    group_deletion, posts, projects,
     subject::SubjectType,
     users,
 };
@@ -27,6 +27,7 @@ pub enum ReportSubjectType {
     Comment,
     Message,
     Group,
+    Project,
     Listing,
     Location,
     CastingCall,
@@ -41,6 +42,7 @@ impl From<ReportSubjectType> for SubjectType {
             ReportSubjectType::Comment => Self::Comment,
             ReportSubjectType::Message => Self::Message,
             ReportSubjectType::Group => Self::Group,
+            ReportSubjectType::Project => Self::Project,
             ReportSubjectType::Listing => Self::Listing,
             ReportSubjectType::Location => Self::Location,
             ReportSubjectType::CastingCall => Self::CastingCall,
@@ -58,6 +60,7 @@ impl ReportSubjectType {
             Self::Comment => "comment",
             Self::Message => "message",
             Self::Group => "group",
+            Self::Project => "project",
             Self::Listing => "listing",
             Self::Location => "location",
             Self::CastingCall => "casting call",
@@ -80,6 +83,7 @@ pub async fn get_visible_content(
         ReportSubjectType::Comment => content::find_comment(pool, viewer_id, subject_id, now).await,
         ReportSubjectType::Message => content::find_message(pool, viewer_id, subject_id).await,
         ReportSubjectType::Group => content::find_group(pool, viewer_id, subject_id).await,
+        ReportSubjectType::Project => content::find_project(pool, viewer_id, subject_id).await,
         ReportSubjectType::Listing => {
             content::find_item(pool, viewer_id, subject_id, CatalogItemType::Listing).await
         }
@@ -105,6 +109,7 @@ pub async fn remove_content(
         ReportSubjectType::Comment => posts::remove_comment(transaction, subject_id).await,
         ReportSubjectType::Message => chat::remove_message(transaction, subject_id, now).await,
         ReportSubjectType::Group => group_deletion::remove_group(transaction, subject_id, now).await,
+        ReportSubjectType::Project => projects::remove_project(transaction, subject_id, now).await,
         ReportSubjectType::Listing | ReportSubjectType::Location => {
             catalog::remove_item(transaction, subject_id, now).await
         }

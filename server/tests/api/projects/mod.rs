@@ -1,1 +1,5 @@
-
+mod breakdown;
+mod budget;
+mod credits;
+pub mod fixtures;
+mod visibility;

@@ -88,7 +88,8 @@ impl TestServer {
         let base_url = format!("http://{}", listeners.http.local_addr().unwrap());
         let socket_url = format!("http://{}", listeners.socket.local_addr().unwrap());
         config.public_url = base_url.clone();
-        let mut dependencies = create_dev_dependencies(clock.clone(), mailer.clone(), env!("CARGO_BIN_EXE_setfolk").into());
+        let mut dependencies =
+            create_dev_dependencies(clock.clone(), mailer.clone(), env!("CARGO_BIN_EXE_setfolk").into());
         customize(&mut config, &mut dependencies);
         let running_server = start_server(config, listeners, dependencies).await.unwrap();
         Self {
