@@ -8,6 +8,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useProjectLink } from '@/hooks/use-project-link';
 import type { LocationSummary } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format/counts';
 import type { DateRange } from '@/lib/format/dates';
@@ -25,11 +26,12 @@ type LocationCardProps = {
 
 export function LocationCard({ location, dates, className }: LocationCardProps) {
   const navigation = useAppNavigation();
+  const projectLink = useProjectLink();
   const { distanceKm, matchedTerms } = location;
   return (
     <Pressable
       testID="location-card"
-      onPress={() => navigation.push('LocationDetail', { locationId: location.id, ...dates })}
+      onPress={() => navigation.push('LocationDetail', { locationId: location.id, ...dates, ...projectLink })}
       className={className}
     >
       <Photo

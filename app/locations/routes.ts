@@ -1,4 +1,5 @@
 import type { RouteDefinitions } from '@/app/navigation/route-definition';
+import type { ProjectLink } from '@/hooks/use-project-link';
 
 import { BookingRequestsScreen } from './booking-requests-screen';
 import { LocationDetailScreen } from './location-detail-screen';
@@ -7,9 +8,9 @@ import { LocationSearchScreen } from './location-search-screen';
 import { MyLocationsScreen } from './my-locations-screen';
 
 export type LocationsParamList = {
-  LocationDetail: { locationId: string; startDate?: string; endDate?: string };
+  LocationDetail: ProjectLink & { locationId: string; startDate?: string; endDate?: string };
   LocationEditor: { locationId?: string } | undefined;
-  LocationSearch: { query?: string; startDate?: string; endDate?: string } | undefined;
+  LocationSearch: (ProjectLink & { query?: string; startDate?: string; endDate?: string }) | undefined;
   MyLocations: undefined;
   BookingRequests: undefined;
 };

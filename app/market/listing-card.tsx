@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useProjectLink } from '@/hooks/use-project-link';
 import type { ListingSummary } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format/counts';
 import type { DateRange } from '@/lib/format/dates';
@@ -31,10 +32,11 @@ function describePlace({ isRemote, city, distanceKm }: ListingSummary): string {
 
 export function ListingCard({ listing, dates, className }: ListingCardProps) {
   const navigation = useAppNavigation();
+  const projectLink = useProjectLink();
   const place = describePlace(listing);
   return (
     <Pressable
-      onPress={() => navigation.push('ListingDetail', { listingId: listing.id, ...dates })}
+      onPress={() => navigation.push('ListingDetail', { listingId: listing.id, ...dates, ...projectLink })}
       className={className}
     >
       <Photo photo={listing.coverPhoto} aspectRatio={CARD_ASPECT_RATIO} className="rounded-card">

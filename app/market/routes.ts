@@ -1,4 +1,5 @@
 import type { RouteDefinitions } from '@/app/navigation/route-definition';
+import type { ProjectLink } from '@/hooks/use-project-link';
 
 import { ListingDetailScreen } from './listing-detail-screen';
 import { ListingEditorScreen } from './listing-editor-screen';
@@ -7,7 +8,7 @@ import { MyListingsScreen } from './my-listings-screen';
 
 export type MarketParamList = {
   Market: undefined;
-  ListingDetail: { listingId: string; startDate?: string; endDate?: string };
+  ListingDetail: ProjectLink & { listingId: string; startDate?: string; endDate?: string };
   ListingEditor: { listingId?: string } | undefined;
   MyListings: undefined;
 };

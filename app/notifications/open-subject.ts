@@ -37,6 +37,6 @@ export function openSubject(
     case 'project':
       return navigation.push('ProjectDetail', { projectId: subjectId });
     case 'credit':
-      return navigation.push('Projects');
+      return navigation.push('OwnCredits');
   }
 }

@@ -15,6 +15,7 @@ import { WalletPaymentCard } from '@/components/wallet/wallet-payment-card';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMoneyFormat } from '@/hooks/use-money-format';
+import { useProjectAttachment } from '@/hooks/use-project-link';
 import { useWalletPayment } from '@/hooks/use-wallet';
 import { hasErrorCode, hasErrorStatus } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -42,6 +43,7 @@ type CheckoutProps = { checkout: Checkout; dates: { startDate?: string; endDate?
 function usePlaceOrder({ item, kind, seller }: Checkout): (body: CreateOrderRequest) => Promise<void> {
   const navigation = useAppNavigation();
   const formatAmount = useMoneyFormat();
+  const attachToProject = useProjectAttachment('order');
   const payFromWallet = useWalletPayment({ subjectType: item.itemType, subjectId: item.id });
 
   return async (body) => {
@@ -55,6 +57,7 @@ function usePlaceOrder({ item, kind, seller }: Checkout): (body: CreateOrderRequ
           ? `You paid ${formatAmount(order.totalMinor)}.`
           : `Request sent to ${seller.displayName}.`,
       );
+      await attachToProject(order.id);
       navigation.replace('OrderDetail', { orderId: order.id });
     } catch (error) {
       if (hasErrorCode(error, 'price_changed')) await invalidateOperations('getCheckout');

@@ -1,4 +1,5 @@
 import type { RouteDefinitions } from '@/app/navigation/route-definition';
+import type { ProjectLink } from '@/hooks/use-project-link';
 
 import { CheckoutScreen } from './checkout-screen';
 import { DisputeFormScreen } from './dispute-form-screen';
@@ -10,7 +11,12 @@ import { ItemReviewsScreen, ReviewFormScreen } from './review-screens';
 export type OrdersParamList = {
   Orders: undefined;
   OrderDetail: { orderId: string };
-  Checkout: { targetType: 'listing' | 'location'; targetId: string; startDate?: string; endDate?: string };
+  Checkout: ProjectLink & {
+    targetType: 'listing' | 'location';
+    targetId: string;
+    startDate?: string;
+    endDate?: string;
+  };
   OrderPayment: { orderId: string };
   DisputeForm: { orderId: string };
   ReviewForm: { orderId: string };

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { ListingGrid } from '@/app/market/listing-grid';
+import { ProfileCredits } from '@/app/projects/credits/profile-credits';
 import { PostGrid, PostList } from '@/components/posts/post-list';
 import { UserReviews } from '@/components/reviews/user-reviews';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -83,6 +84,7 @@ export function ProfileContent({ profile, onRefresh }: ProfileContentProps) {
       {isOwn ? <OwnProfileButtons profile={profile} /> : <OtherProfileButtons profile={profile} />}
       {profile.demoReel && <DemoReelCard post={profile.demoReel} />}
       {!profile.demoReel && isOwn && !isVendor && <DemoReelPrompt />}
+      <ProfileCredits profile={profile} />
       <SegmentedControl options={segments} value={segment} onChange={setSegment} />
     </View>
   );

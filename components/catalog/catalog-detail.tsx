@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +6,11 @@ import { QueryView } from '@/components/query-view';
 import { showActionSheet } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { PhotoCarousel } from '@/components/ui/photo-carousel';
-import { PhotoScrim } from '@/components/ui/photo-scrim';
+import { PHOTO_HEADER_HEIGHT, PhotoHeader } from '@/components/ui/photo-header';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { BackButton, useGoBack } from '@/components/ui/screen-header';
+import { useGoBack } from '@/components/ui/screen-header';
 import { SkeletonDetail } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { LightStatusBar } from '@/components/ui/theme-provider';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useSafetyActions } from '@/hooks/use-safety-actions';
@@ -23,7 +21,6 @@ import { CatalogStatusBanner } from './catalog-status';
 import { type OwnerControls, useOwnerActions } from './use-owner-actions';
 
 const GALLERY_ASPECT_RATIO = 1.2;
-const HEADER_HEIGHT = 56;
 
 type ItemQueryViewProps<Item> = Omit<ComponentProps<typeof QueryView<Item>>, 'skeleton'> & {
   header?: 'back' | 'close';
@@ -45,42 +42,26 @@ type GalleryHeaderProps = { item: CatalogItem; ownerControls: OwnerControls; isO
 function GalleryHeader({ item, ownerControls, isOverPhoto }: GalleryHeaderProps) {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const { top } = useSafeAreaInsets();
   const subject = { subjectType: item.itemType, subjectId: item.id };
   const safetyActions = useSafetyActions({ ...subject, author: item.owner, onBlocked: goBack });
   const ownerActions = useOwnerActions(item, ownerControls);
   const actions = useCurrentUser().id === item.ownerId ? ownerActions : safetyActions;
 
   return (
-    <View
-      pointerEvents={isOverPhoto ? 'box-none' : 'auto'}
-      className={clsx('absolute inset-x-0 top-0', !isOverPhoto && 'border-b border-border bg-surface')}
-    >
-      {isOverPhoto && <LightStatusBar />}
-      {isOverPhoto && <PhotoScrim edge="top" className="h-full" />}
-      <View
-        pointerEvents="box-none"
-        style={{ height: HEADER_HEIGHT, marginTop: top }}
-        className="flex-row items-center gap-2 px-4"
-      >
-        <BackButton variant="outlined" />
-        <Text variant="cardTitle" numberOfLines={1} aria-hidden className="pointer-events-none flex-1">
-          {isOverPhoto ? '' : item.title}
-        </Text>
-        {item.status === 'live' && (
-          <IconButton
-            icon="share-outline"
-            accessibilityLabel="Share"
-            onPress={() => navigation.navigate('Share', subject)}
-          />
-        )}
+    <PhotoHeader title={item.title} isOverPhoto={isOverPhoto}>
+      {item.status === 'live' && (
         <IconButton
-          icon="ellipsis-horizontal"
-          accessibilityLabel="More options"
-          onPress={() => showActionSheet({ actions })}
+          icon="share-outline"
+          accessibilityLabel="Share"
+          onPress={() => navigation.navigate('Share', subject)}
         />
-      </View>
-    </View>
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel="More options"
+        onPress={() => showActionSheet({ actions })}
+      />
+    </PhotoHeader>
   );
 }
 
@@ -106,7 +87,7 @@ export function CatalogDetail({
 }: CatalogDetailProps) {
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const galleryHeight = useWindowDimensions().width / GALLERY_ASPECT_RATIO;
-  const galleryEndOffset = galleryHeight - HEADER_HEIGHT - useSafeAreaInsets().top;
+  const galleryEndOffset = galleryHeight - PHOTO_HEADER_HEIGHT - useSafeAreaInsets().top;
 
   return (
     <Screen header="none" footer={footer}>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrency } from '@/hooks/use-config';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { useProjectLink } from '@/hooks/use-project-link';
 import { pluralize } from '@/lib/format/counts';
 import { formatDateRange } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/money';
@@ -50,6 +51,7 @@ type OrderBarProps = {
 /** A detail screen's footer: the total, and the buyer's or the owner's next step. */
 export function OrderBar({ draft, label, isDisabled = false, onEdit }: OrderBarProps) {
   const navigation = useAppNavigation();
+  const projectLink = useProjectLink();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const { item, dates } = draft;
   const isOwner = useCurrentUser().id === item.ownerId;
@@ -60,7 +62,7 @@ export function OrderBar({ draft, label, isDisabled = false, onEdit }: OrderBarP
     if (draft.isDated && (!dates || draft.errorMessage)) {
       return { ...buyerProps, label: 'Choose dates', onPress: () => setIsChoosingDates(true) };
     }
-    const params = { targetType: item.itemType, targetId: item.id, ...dates };
+    const params = { targetType: item.itemType, targetId: item.id, ...dates, ...projectLink };
     return { ...buyerProps, label, onPress: () => navigation.navigate('Checkout', params) };
   }
 

@@ -80,7 +80,7 @@ export async function placeSeedOrder(
   context: SeedContext,
   item: CatalogSummary,
   seedOrder: SeedOrder,
-): Promise<void> {
+): Promise<OrderDetail> {
   const { buyer, note, deliveryAddress, steps } = seedOrder;
   const { client } = context.getUser(buyer);
   const target = { targetId: item.id, ...(await findFreeDates(context, item, seedOrder)) };
@@ -91,4 +91,5 @@ export async function placeSeedOrder(
   const body = { ...target, ...BOOKING_DETAILS, ...delivery, totalMinor: quote.totalMinor, note };
   let order = (await createOrder({ client, headers: createIdempotencyHeaders(), body })).data;
   for (const step of steps) order = await applyStep(context, order, step);
+  return order;
 }

@@ -19,13 +19,14 @@ type UploadRequestOptions = {
   onUploadProgress: (event: AxiosProgressEvent) => void;
 };
 
-/** Returns the options that make a generated multipart operation send `file` in the field `file`. */
+/** Returns the options that make a generated multipart operation send a file, or text, in the field `file`. */
 export async function createUploadRequest(
-  file: LocalFile,
+  content: LocalFile | string,
   { onProgress, signal }: UploadOptions = {},
 ): Promise<UploadRequestOptions> {
   const form = new FormData();
-  await getServices().fileStore.appendToForm(form, 'file', file);
+  if (typeof content === 'string') form.append('file', content);
+  else await getServices().fileStore.appendToForm(form, 'file', content);
   return {
     // The generated serializer would turn a phone's file reference into JSON, so the form replaces the body.
     body: {} as never,

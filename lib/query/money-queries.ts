@@ -11,5 +11,6 @@ export function refetchMoneyQueries(): Promise<void> {
     'getOrderCounts',
     'listOrderCalendar',
     'getLocationAddress',
+    'getProject',
   );
 }

@@ -9,6 +9,7 @@ import { Rating } from '@/components/ui/rating';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useProjectLink } from '@/hooks/use-project-link';
 import type { LocationPin } from '@/lib/api/generated';
 import { getLocationOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import type { DateRange } from '@/lib/format/dates';
@@ -18,13 +19,14 @@ import { describeLocation } from '../location-labels';
 /** The selected pin. Its query also fills the cache for the detail screen that it opens. */
 export function PinCard({ pin, dates }: { pin: LocationPin; dates: DateRange | null }) {
   const navigation = useAppNavigation();
+  const projectLink = useProjectLink();
   const locationQuery = useQuery(getLocationOptions({ path: { locationId: pin.id } }));
   const location = locationQuery.data;
   return (
     <Card
       isPadded={false}
       testID="pin-card"
-      onPress={() => navigation.push('LocationDetail', { locationId: pin.id, ...dates })}
+      onPress={() => navigation.push('LocationDetail', { locationId: pin.id, ...dates, ...projectLink })}
       className="flex-row items-center gap-3 p-2"
     >
       <Photo photo={location?.coverPhoto} variant="thumbnail" className="h-24 w-28 rounded-input" />

@@ -22,7 +22,7 @@ const REVIEW_ROUND_AGES = [{ days: 58 }, { days: 41 }, { days: 24 }];
 /** A sale with less stock is left alone, so that it does not sell out. */
 const MIN_REVIEWED_QUANTITY = 6;
 
-async function listLiveItems(context: SeedContext): Promise<LiveItem[]> {
+export async function listLiveItems(context: SeedContext): Promise<LiveItem[]> {
   const request = { client: context.getUser('dana.mod').client, query: { limit: 50 } };
   const [listings, locations] = await Promise.all([listListings(request), listLocations(request)]);
   return [...listings.data.items, ...locations.data.items];

@@ -29,6 +29,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     ratingAvg: null,
     ratingCount: 0,
     hasListings: false,
+    credits: { items: [], nextCursor: null },
     createdAt: '2027-01-04T12:00:00Z',
     ...overrides,
   };

@@ -71,7 +71,7 @@ impl TestMarket {
         let order = self.create_paid_sale().await;
         self.buyer.attach_item(project, "order", &order).await.expect_success();
         self.buyer.perform_order_action(&order, "confirm_receipt").await;
-        self.seller.list_own_credits().await[0].take()
+        self.seller.list_own_credits().await[0].clone()
     }
 
     pub async fn create_confirmed_credit(&self, project: &Value) -> Value {

@@ -1,0 +1,121 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildLocation } from '../locations/builders';
+import { buildOrder } from '../orders/builders';
+import { buildPage, buildUser } from '../support/builders';
+import { apiError } from '../support/fake-api';
+import { getCurrentRoute, renderScreen } from '../support/render';
+import {
+  buildBreakdown,
+  buildCredit,
+  buildOwnProject,
+  buildScene,
+  createProjectApi,
+  PROJECT_PARAMS as params,
+} from './builders';
+
+const SUGGESTIONS_ROUTE = 'GET /projects/project-1/location-suggestions';
+const PAYMENT_ROUTE = 'POST /projects/project-1/payment';
+
+function buildPayableProject() {
+  return buildOwnProject({
+    orders: [{ order: buildOrder({ status: 'accepted' }), locationName: null }],
+    budget: { targetMinor: 5000, requestedMinor: 0, toPayMinor: 6300, paidMinor: 0 },
+  });
+}
+
+async function payAcceptedOrders(reply) {
+  const api = createProjectApi(buildPayableProject()).on(PAYMENT_ROUTE, reply);
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+  await user.press(await screen.findByRole('button', { name: 'Pay accepted' }));
+  await user.press(await screen.findByRole('button', { name: 'Pay $63.00' }));
+  return api;
+}
+
+test('scenes are grouped by location name', async () => {
+  const scenes = [
+    buildScene(),
+    buildScene({ locationName: 'HALL' }),
+    buildScene({ characterNames: ['DEV'] }),
+  ];
+  const api = createProjectApi(buildOwnProject({ breakdown: buildBreakdown(scenes) }));
+
+  await renderScreen('ProjectDetail', { api, params });
+
+  expect(await screen.findByText('Scenes 1, 3 · Mara, Dev')).toBeOnTheScreen();
+});
+
+test("a suggestion opens with the project's dates and link", async () => {
+  const location = buildLocation({ id: 'location-1', title: 'Cannery floor' });
+  const api = createProjectApi().on(SUGGESTIONS_ROUTE, buildPage([location]));
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+
+  await user.press(await screen.findByText('Cannery floor'));
+
+  expect(getCurrentRoute().params).toEqual({
+    locationId: 'location-1',
+    startDate: '2099-06-15',
+    endDate: '2099-06-17',
+    linkedProjectId: 'project-1',
+    breakdownName: 'WAREHOUSE',
+  });
+});
+
+test('failed suggestions can be retried', async () => {
+  const api = createProjectApi().on(SUGGESTIONS_ROUTE, apiError(429, 'rate_limited'), buildPage([]));
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(
+    await screen.findByText('No matching location near Los Angeles is free on your dates.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['public', 'Mara in Low Tide'],
+  ['private', 'Casting Mara'],
+])('a character of a %s project prefills a call titled "%s"', async (visibility, expectedTitle) => {
+  const api = createProjectApi({ ...buildOwnProject(), visibility });
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+
+  await user.press(await screen.findByRole('tab', { name: 'Cast' }));
+  await user.press(await screen.findByRole('button', { name: 'Cast Mara' }));
+
+  expect(await screen.findByDisplayValue(expectedTitle)).toBeOnTheScreen();
+});
+
+test('the budget says how far it is over its target', async () => {
+  const { user } = await renderScreen('ProjectDetail', {
+    api: createProjectApi(buildPayableProject()),
+    params,
+  });
+
+  await user.press(await screen.findByRole('tab', { name: 'Budget' }));
+
+  expect(await screen.findByText('$13.00 over your $50.00 target')).toBeOnTheScreen();
+});
+
+test('Pay accepted sends the total that the user saw', async () => {
+  const api = await payAcceptedOrders(null);
+
+  await waitFor(() => expect(api.getLastRequest(PAYMENT_ROUTE)?.body).toEqual({ totalMinor: 6300 }));
+});
+
+test('a short balance opens Top up with the shortfall', async () => {
+  await payAcceptedOrders(apiError(409, 'insufficient_balance', { shortfallMinor: '300' }));
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({ name: 'TopUp', params: { amountMinor: 300 } }),
+  );
+});
+
+test('another user sees the team and no workspace', async () => {
+  const credits = [buildCredit({ isConfirmed: true, needsConfirmation: false })];
+  const api = createProjectApi({ ...buildOwnProject(), owner: buildUser(), workspace: null, credits });
+
+  await renderScreen('ProjectDetail', { api, params });
+
+  expect(await screen.findByText('Mara')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Budget' })).toBeNull();
+});
