@@ -5,6 +5,7 @@ import { CastingCallCard } from '@/app/casting/casting-call-card';
 import { GroupCard } from '@/app/groups/group-card';
 import { LocationCard } from '@/app/locations/location-card';
 import { ListingCard } from '@/app/market/listing-card';
+import { ProjectCard } from '@/app/projects/project-results';
 import { PersonRow } from '@/components/people/person-row';
 import { PostTile } from '@/components/posts/post-tile';
 import { QueryView } from '@/components/query-view';
@@ -61,6 +62,13 @@ function OverviewSections({ overview, onOpenTab }: { overview: SearchOverview; o
         renderItem={(location) => <LocationCard location={location} />}
         layout="wideCarousel"
         onSeeAll={() => onOpenTab('locations')}
+      />
+      <ResultSection
+        title="Projects"
+        items={overview.projects}
+        renderItem={(project) => <ProjectCard project={project} />}
+        layout="wideCarousel"
+        onSeeAll={() => onOpenTab('projects')}
       />
       <ResultSection
         title="Groups"

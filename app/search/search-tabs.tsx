@@ -4,6 +4,7 @@ import { CastingCallResults } from '@/app/casting/casting-call-results';
 import { GroupResults } from '@/app/groups/group-results';
 import { LocationResults } from '@/app/locations/location-results';
 import { ListingResults } from '@/app/market/listing-results';
+import { ProjectResults } from '@/app/projects/project-results';
 import { PeopleResults } from '@/components/people/people-results';
 
 import { PostResults } from './post-results';
@@ -19,6 +20,7 @@ export const AREA_TABS = [
     renderResults: (query) => <ListingResults kind="services" query={query} />,
   },
   { value: 'locations', label: 'Locations', renderResults: (query) => <LocationResults query={query} /> },
+  { value: 'projects', label: 'Projects', renderResults: (query) => <ProjectResults query={query} /> },
   { value: 'groups', label: 'Groups', renderResults: (query) => <GroupResults query={query} /> },
   { value: 'posts', label: 'Posts', renderResults: (query) => <PostResults query={query} /> },
   {

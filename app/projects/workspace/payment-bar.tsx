@@ -31,7 +31,9 @@ export function PaymentBar({ project }: { project: OwnProject }) {
   const payment = useMutation({
     mutationFn(totalMinor: number) {
       const request = { path: { projectId: project.id }, body: { totalMinor } };
-      return payFromWallet(request, (headers) => payProjectOrders({ ...request, headers }));
+      // With the order ids, a later payment of the same total is not taken for a repeat.
+      const payload = { totalMinor, orderIds: acceptedOrders.map((order) => order.id) };
+      return payFromWallet(payload, (headers) => payProjectOrders({ ...request, headers }));
     },
     onSuccess: (_, totalMinor) => showToast(`You paid ${formatAmount(totalMinor)}.`),
     onError: showErrorToast,

@@ -15,6 +15,7 @@ use crate::{
     listings::{ListingFilters, ListingMode, ListingSummary, search_listings},
     locations::{LocationFilters, LocationSummary, search_locations},
     posts::Post,
+    projects::{Project, ProjectFilters, find_projects},
     state::AppState,
     users::{PeopleFilters, Person, find_people, prepare_search_query},
 };
@@ -30,6 +31,7 @@ struct SearchOverview {
     gear: Vec<ListingSummary>,
     services: Vec<ListingSummary>,
     locations: Vec<LocationSummary>,
+    projects: Vec<Project>,
     groups: Vec<Group>,
     posts: Vec<Post>,
 }
@@ -52,14 +54,16 @@ pub async fn search_all(
     let people_filters = PeopleFilters { query: Some(query.clone()), ..Default::default() };
     let call_filters = CastingCallFilters { query: Some(query.clone()), ..Default::default() };
     let location_filters = LocationFilters { query: Some(query.clone()), ..Default::default() };
+    let project_filters = ProjectFilters { query: Some(query.clone()), ..Default::default() };
     let group_filters = GroupFilters { query: Some(query.clone()), ..Default::default() };
 
-    let (people, casting_calls, gear, services, locations, groups, posts) = futures_util::try_join!(
+    let (people, casting_calls, gear, services, locations, projects, groups, posts) = futures_util::try_join!(
         find_people(&state, user.id, &people_filters, &SECTION_PAGE),
         find_casting_calls(&state, user.id, &call_filters, &SECTION_PAGE),
         search_listings(&state, user.id, &gear_filters, &SECTION_PAGE),
         search_listings(&state, user.id, &service_filters, &SECTION_PAGE),
         search_locations(&state, user.id, &location_filters, &SECTION_PAGE),
+        find_projects(&state, user.id, &project_filters, &SECTION_PAGE),
         find_groups(&state, user.id, &group_filters, &SECTION_PAGE),
         find_posts(&state, user.id, &query, &SECTION_PAGE),
     )?;
@@ -69,6 +73,7 @@ pub async fn search_all(
         gear: gear.items,
         services: services.items,
         locations: locations.items,
+        projects: projects.items,
         groups: groups.items,
         posts: posts.items,
     }))

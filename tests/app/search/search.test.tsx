@@ -13,6 +13,7 @@ const NO_RESULTS = {
   gear: [],
   services: [],
   locations: [],
+  projects: [],
   groups: [],
   posts: [],
 };

@@ -70,8 +70,10 @@ async fn search_finds_public_projects_despite_a_typo() {
     market.buyer.create_project(json!({ "title": "Desert" })).await;
 
     let page = market.seller.get("/projects?query=lighthuose").await.expect_success();
+    let overview = market.seller.get("/search?query=lighthuose").await.expect_success();
 
     assert_eq!(pluck(&page, "/title"), ["Lighthouse"]);
+    assert_eq!(overview["projects"][0]["title"], "Lighthouse");
 }
 
 #[actix_web::test]
