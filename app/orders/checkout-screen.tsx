@@ -87,7 +87,12 @@ function ItemCard({ checkout: { item, kind, seller, deliveryDays }, dates }: Che
   return (
     <Card>
       <OrderItemRow item={item} subtitle={`${formatOrderTerms({ kind, ...dates })} · ${seller.displayName}`}>
-        <Rating average={item.ratingAvg} count={item.ratingCount} detail={deliveryTime ?? item.city} />
+        <Rating
+          average={item.ratingAvg}
+          count={item.ratingCount}
+          isVerbose
+          detail={deliveryTime ?? item.city}
+        />
       </OrderItemRow>
     </Card>
   );

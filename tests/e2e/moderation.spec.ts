@@ -1,16 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { createPost, restoreUser, suspendUser } from '@/lib/api/generated/sdk.gen';
 
 import { chooseFiles, createImageFile, expect, test } from './support';
-
-async function decideCase(page: Page, caseText: string, label: string, note: string) {
-  const caseCard = page.getByTestId('case-card').filter({ hasText: caseText });
-  await caseCard.getByRole('button', { name: label, exact: true }).click();
-  await page.getByRole('textbox', { name: /^Note/ }).fill(note);
-  await page.getByRole('button', { name: `Confirm: ${label}` }).click();
-  await expect(caseCard).toBeHidden();
-}
+import { decideCase } from './support/moderation';
 
 test('a member is verified after a moderator approves their evidence', async ({
   createUser,

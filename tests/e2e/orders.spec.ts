@@ -1,4 +1,7 @@
-import { expect } from './support';
+import { openDispute, suspendUser } from '@/lib/api/generated/sdk.gen';
+
+import { createIdempotencyHeaders, expect } from './support';
+import { decideCase } from './support/moderation';
 import { RENTAL_DATES, test } from './support/orders';
 
 test('a rental is requested, accepted, paid and confirmed early', async ({
@@ -36,4 +39,39 @@ test('a rental is requested, accepted, paid and confirmed early', async ({
   await openPath(sellerPage, '/wallet');
   await expect(sellerPage.getByTestId('wallet-balance')).toHaveText('$60.00');
   await expect(sellerPage.getByText(/^Available on/)).toBeVisible();
+});
+
+test('a moderator refunds a disputed order from the Admin Queue', async ({ market, openApp }) => {
+  const path = { orderId: await market.createPaidRental() };
+  const body = { reason: 'The panels never arrived.' };
+  await openDispute({ client: market.buyer.client, headers: createIdempotencyHeaders(), path, body });
+
+  await decideCase(
+    await openApp(market.moderator, '/admin?tab=disputes'),
+    body.reason,
+    'Refund buyer',
+    'Not delivered.',
+  );
+
+  const page = await openApp(market.buyer, '/wallet');
+  await expect(page.getByTestId('wallet-balance')).toHaveText('$63.00');
+});
+
+test('a suspended buyer cancels a paid order for a refund', async ({ market, openApp, openPath }) => {
+  await market.createPaidRental();
+  await suspendUser({
+    client: market.moderator.client,
+    path: { userId: market.buyer.id },
+    body: { note: 'Spam.' },
+  });
+  const page = await openApp(market.buyer, '/');
+
+  await page.getByRole('button', { name: 'Orders' }).click();
+  await page.getByText('LED softbox pair').click();
+  await page.getByRole('button', { name: 'Cancel order' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel order' }).click();
+  await expect(page.getByText("Refunded in full to the buyer's wallet")).toBeVisible();
+
+  await openPath(page, '/wallet');
+  await expect(page.getByTestId('wallet-balance')).toHaveText('$63.00');
 });

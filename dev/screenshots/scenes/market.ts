@@ -82,6 +82,7 @@ const scenes: Scene[] = [
     user: 'tobi',
     path: async (context) => `/listing-editor/${await getRejectedListingId(context)}`,
   },
+  { name: 'approval-queue', user: 'dana.mod', path: '/admin?tab=listings' },
   ...createListScenes({ name: 'my-listings', user: 'tobi', path: '/my-listings' }, '/me/listings'),
 ];
 

@@ -2,13 +2,21 @@ import type { Page } from '@playwright/test';
 
 import type { Handle } from '@/dev/seed/people';
 import type { OrderSummary } from '@/lib/api/generated';
-import { listListings, listOrders } from '@/lib/api/generated/sdk.gen';
+import { listListings, listLocations, listOrders } from '@/lib/api/generated/sdk.gen';
 
+import { SUSPENDED_HANDLE } from '../../seed/steps/reports';
 import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
 
 async function getListingId(context: SceneContext, query: string): Promise<string> {
   const { data } = await listListings({ client: context.getUser('meher').client, query: { query } });
   return data.items[0]!.id;
+}
+
+async function getLocationCheckoutPath(context: SceneContext): Promise<string> {
+  const { client } = context.getUser('meher');
+  const dates = { startDate: context.getDateFromToday(45), endDate: context.getDateFromToday(46) };
+  const { data } = await listLocations({ client, query: dates });
+  return `/checkout/location/${data.items[0]!.id}?${new URLSearchParams(dates)}`;
 }
 
 async function findOrder(
@@ -52,6 +60,7 @@ const isDisputed = ({ status }: OrderSummary): boolean => status === 'disputed';
 const scenes: Scene[] = [
   ...createListScenes({ name: 'list', user: 'meher', path: '/orders' }, '/orders'),
   { name: 'to-do', user: 'tobi', path: '/orders', actions: createPressAction(/To do/, 'tab') },
+  { name: 'list-suspended', user: SUSPENDED_HANDLE, path: '/orders' },
   { name: 'checkout-sale', user: 'meher', ...saleCheckout },
   { name: 'checkout-short-balance', user: 'sam.rivera', ...saleCheckout },
   {
@@ -60,6 +69,7 @@ const scenes: Scene[] = [
     path: async (context) =>
       `/checkout/listing/${await getListingId(context, 'LED softbox pair')}?startDate=${context.getDateFromToday(45)}&endDate=${context.getDateFromToday(47)}`,
   },
+  { name: 'checkout-location', user: 'meher', path: getLocationCheckoutPath },
   createOrderScene('payment', 'meher', ({ actions }) => actions.includes('pay'), '/payment'),
   createOrderScene('detail-in-progress', 'meher', isInProgress),
   {
@@ -72,6 +82,7 @@ const scenes: Scene[] = [
     actions: (page) => scrollDown(page, 600),
   },
   createOrderScene('detail-disputed', 'tobi', isDisputed),
+  { name: 'dispute-queue', user: 'dana.mod', path: '/admin?tab=disputes' },
   createOrderScene('dispute-form', 'meher', isInProgress, '/dispute'),
   createOrderScene('review-form', 'meher', ({ actions }) => actions.includes('review'), '/review'),
   {
