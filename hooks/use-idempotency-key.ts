@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-export type IdempotencyHeaders = { 'Idempotency-Key': string };
+import type { IdempotencyHeaders } from '@/lib/api/payment-keys';
 
 export type SendIdempotently = <Result>(
   payload: unknown,

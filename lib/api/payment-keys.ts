@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { IdempotencyHeaders } from '@/hooks/use-idempotency-key';
 import { createAccountStore } from '@/lib/storage/account-store';
 
 import { hasErrorStatus } from './api-error';
 
 /** After this time, the same intent is a new payment rather than a retry. */
 const KEY_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export type IdempotencyHeaders = { 'Idempotency-Key': string };
 
 /** What a payment is for, such as an item's id, and the terms that tell it from another payment for the same. */
 type PaymentIntent = { scope: string; payload: unknown };
