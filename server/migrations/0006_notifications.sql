@@ -34,27 +34,6 @@ CREATE TABLE disabled_notification_categories (
     PRIMARY KEY (user_id, category)
 );
 
--- A paid order carries on after a block or a suspension, and so do its notifications.
-CREATE FUNCTION visible_notifications(viewer_id uuid) RETURNS SETOF notifications
-LANGUAGE sql STABLE PARALLEL SAFE AS $$
-    SELECT * FROM notifications
-    WHERE recipient_id = viewer_id
-      AND (actor_id IS NULL
-           OR kind IN ('order', 'dispute', 'review')
-           OR (SELECT true FROM visible_users(viewer_id) actor WHERE actor.id = actor_id))
-$$;
-
--- The rows of the inbox. The newest like of a subject stands for all its likes.
-CREATE FUNCTION inbox_notifications(viewer_id uuid) RETURNS SETOF notifications
-LANGUAGE sql STABLE PARALLEL SAFE AS $$
-    SELECT * FROM visible_notifications(viewer_id) notification
-    WHERE kind <> 'like' OR id = (
-        SELECT newest.id FROM visible_notifications(viewer_id) newest
-        WHERE newest.kind = 'like' AND newest.subject_id = notification.subject_id
-        ORDER BY newest.created_at DESC, newest.id DESC LIMIT 1
-    )
-$$;
-
 -- Tells every replica, at commit, whose inbox changed. 200 ids fit the 8000-byte limit of a payload.
 CREATE FUNCTION announce_inbox_changes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

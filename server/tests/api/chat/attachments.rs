@@ -100,6 +100,20 @@ async fn private_group_post_has_a_card_for_members_only() {
 }
 
 #[actix_web::test]
+async fn shared_location_has_a_card_with_its_city_and_day_rate() {
+    let market = spawn_test_market().await;
+    let location = market.create_live_location(json!({})).await;
+
+    let message = share_subject(&market.server, &market.buyer, &market.seller, "location", &location).await;
+
+    let card = &message["sharedCard"];
+    assert_eq!(
+        json!([card["title"], card["subtitle"], card["priceMinor"], card["isPricePerDay"]]),
+        json!(["Brick loft", "Los Angeles", 85000, true])
+    );
+}
+
+#[actix_web::test]
 async fn shared_listing_has_a_card_with_its_price() {
     let market = spawn_test_market().await;
     let listing = market.create_live_listing(json!({ "title": "LED softbox pair" })).await;

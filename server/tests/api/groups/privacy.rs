@@ -3,7 +3,7 @@ use serde_json::json;
 use super::fixtures::{
     TestGroup, build_group_request, create_group_photo_post, get_group, join_group, spawn_server_with_group,
 };
-use crate::support::get_id;
+use crate::support::{get_id, pluck};
 
 #[tokio::test]
 async fn private_group_shows_a_requester_its_name_but_no_members() {
@@ -59,4 +59,17 @@ async fn former_member_receives_nothing_of_a_private_post() {
         let body = member.get(read_path).await.body.to_string();
         assert!(!body.contains("Budget") && !body.contains("/media/"), "{read_path} returned {body}");
     }
+}
+
+#[tokio::test]
+async fn former_member_loses_the_notifications_about_a_private_post() {
+    let TestGroup { server: _server, id, path, owner, member, .. } = spawn_server_with_group("private").await;
+    let post = create_group_photo_post(&member, &id).await;
+    owner.create_comment(get_id(&post), "Budget comment").await;
+    assert_eq!(pluck(&member.get("/notifications").await.body, "/kind"), ["comment", "group"]);
+
+    member.delete(&format!("{path}/membership")).await.expect_success();
+
+    assert_eq!(pluck(&member.get("/notifications").await.body, "/kind"), ["group"]);
+    assert_eq!(member.get("/notifications/unread-count").await.body["count"], 1);
 }
