@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -38,6 +38,15 @@ function CommentsHeader({ post }: { post: Post }) {
   );
 }
 
+/** Chat cards, mentions and links name a story by its post id, and lead here. */
+function StoryRedirect({ story: { id, author } }: { story: Post }) {
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    navigation.replace('StoryViewer', { userId: author.id, storyId: id });
+  }, [navigation, author.id, id]);
+  return <PostSkeleton count={1} />;
+}
+
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   const { postId } = route.params;
   const goBack = useGoBack();
@@ -55,6 +64,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   }
 
   function renderPost(post: Post) {
+    if (post.kind === 'story' && post.status === 'published') return <StoryRedirect story={post} />;
     const card = (
       <PostCard post={post} isExpanded onCommentPress={() => inputRef.current?.focus()} onDeleted={goBack} />
     );

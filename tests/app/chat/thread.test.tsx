@@ -104,6 +104,18 @@ test('a shared listing shows its price and opens its screen', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'ListingDetail', params: { listingId: 'listing-1' } });
 });
 
+test.each([
+  ['location', { name: 'LocationDetail', params: { locationId: 'subject-1' } }],
+  ['casting_call', { name: 'CastingCallDetail', params: { castingCallId: 'subject-1' } }],
+])('a shared %s opens its screen', async (subjectType, expectedRoute) => {
+  const sharedSubject = { subjectType, subjectId: 'subject-1' };
+  const { user } = await renderThreadWith({ sharedSubject, sharedCard: { ...CARD, title: 'Salt Road' } });
+
+  await user.press(await screen.findByText('Salt Road'));
+
+  expect(getCurrentRoute()).toEqual(expectedRoute);
+});
+
 test('a cached card of an expired story shows as unavailable', async () => {
   const sharedCard = { ...CARD, postKind: 'story', expiresAt: '2020-01-01T00:00:00Z' };
 

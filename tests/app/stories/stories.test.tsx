@@ -107,6 +107,29 @@ test('holding pauses a video', async () => {
   expect(getPlayingUris()).toEqual([]);
 });
 
+test("a story's post id opens the viewer at that story", async () => {
+  const stories = [buildStory('Morning'), buildStory('Evening')];
+  const api = createApi(stories).on('GET /posts/{postId}', stories[1]);
+
+  await renderScreen('PostDetail', { api, params: { postId: 'Evening' } });
+
+  expect(await screen.findByLabelText('Story 2 of 2')).toBeOnTheScreen();
+});
+
+test('Report opens the report form for the story', async () => {
+  const { user } = await openFromStrip(createApi([buildStory('Morning')]));
+
+  await pressButton(user, 'Story options');
+  await chooseDialogAction(user, 'Report');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({
+      name: 'Report',
+      params: { subjectType: 'post', subjectId: 'Morning' },
+    }),
+  );
+});
+
 test('blocking the author closes the viewer', async () => {
   const { user } = await openFromStrip(
     createApi([buildStory('Morning')]).on('PUT /users/{userId}/block', null),
