@@ -31,6 +31,15 @@ function assignPlayers(): void {
   }
 }
 
+/** iOS runs `replaceAsync` calls concurrently, so an unfinished clear could cancel the next lease's load. */
+async function releaseLease(lease: Lease, player: VideoPlayer): Promise<void> {
+  player.pause();
+  configurePlayer(player, { timeUpdateEventInterval: 0 });
+  await Promise.allSettled([player.replaceAsync(null)]);
+  leases.delete(lease);
+  assignPlayers();
+}
+
 /** Calls `onAcquired` with a player as soon as one is idle. Returns the function that releases it. */
 export function acquirePlayer(onAcquired: (player: VideoPlayer) => void): () => void {
   const lease: Lease = { player: null, onAcquired };
@@ -38,12 +47,8 @@ export function acquirePlayer(onAcquired: (player: VideoPlayer) => void): () => 
   assignPlayers();
 
   return () => {
-    leases.delete(lease);
-    if (!lease.player) return;
-    lease.player.pause();
-    configurePlayer(lease.player, { timeUpdateEventInterval: 0 });
-    void lease.player.replaceAsync(null);
-    assignPlayers();
+    if (lease.player) void releaseLease(lease, lease.player);
+    else leases.delete(lease);
   };
 }
 

@@ -8,6 +8,17 @@ const MAX_SOURCE_BYTES = 1024 ** 3;
 const MAX_SOURCE_DURATION_MS = 20 * 60_000;
 const FRAME_CACHE_TIME_MS = 60_000;
 
+let lastExtraction: Promise<unknown> = Promise.resolve();
+
+/** Extracts one frame at a time. Android opens a decoder and holds a full-size bitmap for each running request. */
+function extractFrame(videoUri: string, timeMs: number): Promise<string> {
+  const extraction = lastExtraction.then(() =>
+    getServices().videoThumbnails.createThumbnail(videoUri, timeMs),
+  );
+  lastExtraction = Promise.allSettled([extraction]);
+  return extraction;
+}
+
 /** Refuses a video as the server would, before minutes of copying and uploading. */
 function assertWithinLimits({ sizeBytes, durationMs }: PickedMedia): void {
   if ((sizeBytes ?? 0) > MAX_SOURCE_BYTES) {
@@ -24,7 +35,7 @@ function assertWithinLimits({ sizeBytes, durationMs }: PickedMedia): void {
 /** The picker can swap a rotated video's sides, so a frame is measured. An undecodable video can still upload. */
 async function measureVideo(video: PickedMedia): Promise<PickedMedia> {
   try {
-    const frameUri = await getServices().videoThumbnails.createThumbnail(video.uri, 0);
+    const frameUri = await extractFrame(video.uri, 0);
     const { width, height } = await Image.loadAsync({ uri: frameUri });
     return { ...video, width, height };
   } catch {
@@ -47,7 +58,7 @@ export function useFrameUri(file: PickedMedia | undefined, timeMs: number): stri
   const videoUri = file?.kind === 'video' ? file.uri : '';
   const frameQuery = useQuery({
     queryKey: ['videoFrame', videoUri, timeMs],
-    queryFn: () => getServices().videoThumbnails.createThumbnail(videoUri, timeMs),
+    queryFn: () => extractFrame(videoUri, timeMs),
     enabled: videoUri !== '',
     networkMode: 'always',
     staleTime: 'static',

@@ -52,7 +52,7 @@ type TrimFieldProps = {
   onScrub: (timeMs: number | null) => void;
 };
 
-/** Spans the screen's width, without a gutter. */
+/** Spans the screen's width, and adds its own gutter. */
 export function TrimField({ kind, video, value, onChange, onScrub }: TrimFieldProps) {
   const [trackWidth, setTrackWidth] = useState(1);
   const [isDragging, setIsDragging] = useState(false);
@@ -112,7 +112,8 @@ export function TrimField({ kind, video, value, onChange, onScrub }: TrimFieldPr
           {`${formatDuration(startMs)} – ${formatDuration(endMs)} · ${Math.ceil(durationMs / 1000)} s of ${maxDurationMs / 1000} s`}
         </Text>
       </View>
-      <View className="h-[52px]">
+      {/* The margin keeps the handles out of the screen's edges, where a drag is Android's back gesture. */}
+      <View className="mx-5 h-[52px]">
         <View
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
           style={{ marginHorizontal: TRACK_INSET }}

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseFiles } from '../../scripts/support/browser';
 import { swipeElement } from '../../scripts/support/gestures';
-import type { Scene, SceneContext } from '../scene';
+import { type Scene, type SceneContext, scrollDown } from '../scene';
 
 const PORTRAIT_CLIP = 'video/tailor-marking-fabric-portrait.mp4';
 const SETTLE_DELAY_MS = 1200;
@@ -30,10 +30,18 @@ async function openDetails(page: Page, context: SceneContext): Promise<void> {
   await page.getByRole('textbox', { name: 'Caption' }).fill('Chalk first, scissors later. #costume');
 }
 
+async function scrollToVideoCard(page: Page): Promise<void> {
+  const video = page.getByRole('button', { name: 'Play video' }).first();
+  while (!(await video.isVisible())) await scrollDown(page, 500);
+  await video.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
 const viewer = { user: 'tobi', path: '/reels' } as const;
 const composer = { user: 'meher', path: '/create/reel' } as const;
 
 const scenes: Scene[] = [
+  { name: 'feed-card', user: 'meher', path: '/feed', actions: scrollToVideoCard },
   { ...viewer, name: 'viewer', actions: (page) => page.waitForTimeout(SETTLE_DELAY_MS) },
   {
     ...viewer,

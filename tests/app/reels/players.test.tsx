@@ -18,14 +18,17 @@ function renderCards() {
   );
 }
 
-test('a fourth request waits for a released player', () => {
+test('a fourth request waits until a released player is cleared', async () => {
   const callbacks = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
   const [releaseFirst, ...otherReleases] = callbacks.map((callback) => acquirePlayer(callback));
-  expect(callbacks[3]).not.toHaveBeenCalled();
+  const [firstPlayer] = callbacks[0].mock.calls[0];
 
   releaseFirst();
 
-  expect(callbacks[3].mock.calls[0][0]).toBe(callbacks[0].mock.calls[0][0]);
+  expect(firstPlayer.replaceAsync).toHaveBeenLastCalledWith(null);
+  expect(callbacks[3]).not.toHaveBeenCalled();
+  await waitFor(() => expect(callbacks[3]).toHaveBeenCalled());
+  expect(callbacks[3].mock.calls[0][0]).toBe(firstPlayer);
   otherReleases.forEach((release) => release());
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { buildComment } from '../posts/builders';
 import { buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
@@ -72,6 +73,17 @@ test('following an author shows on their other reels', async () => {
   await scrollToPage(1);
 
   expect(await screen.findByRole('button', { name: 'Following Lena Ortiz' })).toBeOnTheScreen();
+});
+
+test('Comment opens the comments over the playing reel', async () => {
+  const api = new FakeApi().on('GET /posts/{postId}/comments', buildPage([buildComment()]));
+  const { user } = await openViewer(api);
+
+  await pressButton(user, /^Comment,/);
+
+  expect(await screen.findByText('This is the poster.')).toBeOnTheScreen();
+  expect(api.getLastRequest('GET /posts/{postId}/comments').params).toEqual({ postId: 'a' });
+  expect(getPlayingUris()).toEqual(['http://api.test/media/a/display']);
 });
 
 test('Share opens the chat picker and stops the video', async () => {

@@ -19,8 +19,8 @@ test('a 100 s video is published as a reel only after trimming to 90 s or less',
   await expect(page.getByText('Trim your reel to 90 seconds or less to publish it.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
 
-  // The filmstrip is 330 points wide, so 66 points are 20 s.
-  await swipeElement(page.getByRole('slider', { name: 'Trim end' }), { x: -66 });
+  // The filmstrip is 290 points wide, so 58 points are 20 s.
+  await swipeElement(page.getByRole('slider', { name: 'Trim end' }), { x: -58 });
   await expect(page.getByText('0:00 – 1:20 · 80 s of 90 s')).toBeVisible();
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('button', { name: 'Publish reel' }).click();
