@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { OutstandingFundsBanners } from '@/app/account/outstanding-funds';
 import { ContactSupportRow, SignOutRow } from '@/app/settings/account-rows';
 import { SettingsSection } from '@/app/settings/settings-section';
 import { Banner } from '@/components/ui/banner';
@@ -47,9 +48,13 @@ export function RestrictedAccountScreen() {
     <Screen header="large" title={title}>
       <ScrollBody
         className="gap-4 px-4 pt-1"
-        onRefresh={() => invalidateOperations('getAccount', 'getOwnSuspension')}
+        onRefresh={() => invalidateOperations('getAccount', 'getOwnSuspension', 'getOutstandingFunds')}
       >
-        {isSuspended && <SuspensionReason />}
+        {isSuspended ? (
+          <SuspensionReason />
+        ) : (
+          <OutstandingFundsBanners settledMessage="Nothing is outstanding. Your account is about to be erased." />
+        )}
         <Text tone="muted">{message}</Text>
         <SettingsSection>
           <ListRow icon="receipt-outline" title="Orders" onPress={() => navigate('Orders')} />

@@ -1,3 +1,4 @@
+import { accountRoutes } from '@/app/account/routes';
 import { legalRoutes } from '@/app/legal/routes';
 import { RestrictedAccountScreen, RestrictedRouteScreen } from '@/app/moderation/restricted-screens';
 import { notificationsRoutes } from '@/app/notifications/routes';
@@ -9,6 +10,7 @@ import type { NamedRoute } from './route-definition';
 import { type AppParamList, signedInRoutes } from './routes';
 
 const PERMITTED_AREA_ROUTES = {
+  ...accountRoutes,
   ...legalRoutes,
   ...notificationsRoutes,
   ...ordersRoutes,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams, ParamListBase, RouteProp } from '@react-navigation/native';
 
+import { type AccountParamList, accountRoutes } from '@/app/account/routes';
 import { type AdsParamList, adsRoutes } from '@/app/ads/routes';
 import { type AuthParamList, authRoutes } from '@/app/auth/routes';
 import { type CastingParamList, castingRoutes } from '@/app/casting/routes';
@@ -25,7 +26,8 @@ import { type WalletParamList, walletRoutes } from '@/app/wallet/routes';
 
 import { listRoutes } from './route-definition';
 
-export type AppParamList = { Tabs: NavigatorScreenParams<ParamListBase> | undefined } & AdsParamList &
+export type AppParamList = { Tabs: NavigatorScreenParams<ParamListBase> | undefined } & AccountParamList &
+  AdsParamList &
   AuthParamList &
   CastingParamList &
   ChatParamList &
@@ -61,9 +63,10 @@ declare global {
 
 export const signedOutRoutes = listRoutes({ ...authRoutes, ...legalRoutes });
 
-export const onboardingStageRoutes = listRoutes(onboardingRoutes);
+export const onboardingStageRoutes = listRoutes({ ...onboardingRoutes, ...accountRoutes });
 
 export const signedInRoutes = listRoutes({
+  ...accountRoutes,
   ...adsRoutes,
   ...castingRoutes,
   ...chatRoutes,

@@ -4,13 +4,16 @@ import { FormProvider } from 'react-hook-form';
 import { confirmSignOut } from '@/app/auth/sign-out';
 import { IdentityFields, identitySchema } from '@/components/form/identity-fields';
 import { SubmitBar } from '@/components/form/submit-bar';
+import { Button } from '@/components/ui/button';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { TextAction } from '@/components/ui/section';
 import { useAppForm } from '@/hooks/use-app-form';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createProfile } from '@/lib/api/generated';
 import { getAccountQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 export function OnboardingScreen() {
+  const { navigate } = useAppNavigation();
   const queryClient = useQueryClient();
   const form = useAppForm({
     schema: identitySchema,
@@ -43,6 +46,12 @@ export function OnboardingScreen() {
         <FormProvider {...form}>
           <IdentityFields />
         </FormProvider>
+        <Button
+          label="Delete account"
+          variant="ghost"
+          size="small"
+          onPress={() => navigate('DeleteAccount')}
+        />
       </FormBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { ExportDataRow } from '@/app/account/export-data-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
@@ -68,6 +69,17 @@ export function SettingsScreen() {
             onChange={setPreference}
             className="m-3"
           />
+        </SettingsSection>
+        <SettingsSection title="Your data">
+          <ExportDataRow />
+          {status !== 'deleting' && (
+            <ListRow
+              icon="trash-outline"
+              title="Delete account"
+              isDestructive
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          )}
         </SettingsSection>
         <SettingsSection title="About">
           <ListRow

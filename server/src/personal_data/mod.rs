@@ -1,9 +1,18 @@
-//! Account deletion and data export.
+//! Account deletion and data export, composed from the `personal_data` module of each feature.
+
+mod account;
+mod deletion;
+mod erasure;
+mod export;
+mod outstanding_funds;
+
+pub use erasure::erase_settled_accounts as run_timers;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
-
-pub async fn run_timers(_state: &crate::state::AppState) -> anyhow::Result<()> {
-    Ok(())
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(export::export_personal_data)
+        .service(outstanding_funds::get_outstanding_funds)
+        .service(deletion::delete_account);
 }

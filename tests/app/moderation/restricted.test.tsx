@@ -25,7 +25,10 @@ test('a restricted account cannot open a profile', async () => {
 });
 
 test('an account that is being deleted reaches its orders and wallet', async () => {
-  await renderScreen('Feed', { account: buildAccount({ status: 'deleting' }) });
+  const funds = { hasActivePromotions: false, hasOpenOrders: true, hasWalletFunds: true };
+  const api = new FakeApi().on('GET /me/outstanding-funds', funds);
+
+  await renderScreen('Feed', { api, account: buildAccount({ status: 'deleting' }) });
 
   expect(await screen.findByText('Deleting your account')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^(Orders|Wallet)$/ })).toHaveLength(2);

@@ -1,1 +1,5 @@
-
+mod deletion;
+mod erasure;
+mod export;
+mod fixtures;
+mod footprint;

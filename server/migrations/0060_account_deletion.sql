@@ -1,0 +1,1 @@
+CREATE INDEX users_deleting ON users (id) WHERE status = 'deleting';
