@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::fixtures::spawn_server_with_pair;
 use crate::{
+    casting::fixtures::spawn_test_casting,
     listings::fixtures::spawn_test_market,
     support::{TestServer, TestUser, get_id},
 };
@@ -122,4 +123,16 @@ async fn shared_listing_has_a_card_with_its_price() {
 
     let card = &message["sharedCard"];
     assert_eq!((&card["title"], &card["priceMinor"]), (&json!("LED softbox pair"), &json!(2000)));
+}
+
+#[actix_web::test]
+async fn shared_casting_call_has_a_card_with_its_city() {
+    let casting = spawn_test_casting().await;
+
+    let message =
+        share_subject(&casting.server, &casting.artist, &casting.creator, "casting_call", &casting.call)
+            .await;
+
+    let card = &message["sharedCard"];
+    assert_eq!((&card["title"], &card["subtitle"]), (&json!("Lead"), &json!("Los Angeles")));
 }
