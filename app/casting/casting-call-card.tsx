@@ -12,6 +12,7 @@ import { formatCount } from '@/lib/format/counts';
 
 import {
   APPLICATION_STATUS_LABELS,
+  describeApplicationCount,
   describeCallAge,
   describeCallStatus,
   describePay,
@@ -34,14 +35,14 @@ export function CallOverline({ call }: { call: CastingCall }) {
 }
 
 function CallActivity({ call }: { call: CastingCall }) {
-  const { ownApplication, applicantCounts, applicationCount } = call;
+  const { ownApplication, applicantCounts } = call;
   if (ownApplication) return <StatusPill {...APPLICATION_STATUS_LABELS[ownApplication.status]} />;
   if (call.isInvited) return <StatusPill label="Invited" tone="info" />;
   if (call.status === 'draft') return null;
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="secondary" tone="muted">
-        {applicationCount === 0 ? 'No applicants yet' : `${formatCount(applicationCount)} applied`}
+        {describeApplicationCount(call)}
       </Text>
       {applicantCounts?.new ? (
         <StatusPill label={`${formatCount(applicantCounts.new)} new`} tone="primary" />
@@ -79,7 +80,7 @@ export function CastingCallCard({ call, onPress }: CastingCallCardProps) {
       <TagList labels={[...new Set(labels)]} />
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-2">
         <Text weight="bold" tone={call.pay ? 'success' : 'muted'}>
-          {describePay(call.pay, currency)}
+          {describePay(call, currency)}
         </Text>
         <CallActivity call={call} />
       </View>

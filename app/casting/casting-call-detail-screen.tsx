@@ -15,13 +15,12 @@ import { UserRow } from '@/components/user-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrency } from '@/hooks/use-config';
 import type { CastingCall } from '@/lib/api/generated';
-import { formatCount } from '@/lib/format/counts';
 import { formatDate, formatDateRange } from '@/lib/format/dates';
 
 import { CallActionBar } from './call-action-bar';
 import { CallOverline } from './casting-call-card';
 import { CastingCallView } from './casting-call-view';
-import { APPLICATION_STATUS_LABELS, describePay } from './casting-labels';
+import { APPLICATION_STATUS_LABELS, describeApplicationCount, describePay } from './casting-labels';
 import { useCallActions } from './use-call-actions';
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }) {
@@ -44,7 +43,7 @@ function CallFacts({ call }: { call: CastingCall }) {
   return (
     <Card isPadded={false} className="flex-row flex-wrap px-3.5 py-1.5">
       <Fact icon="person-outline" label="Role" value={call.roleNeeded} />
-      <Fact icon="cash-outline" label="Pay" value={describePay(call.pay, currency)} />
+      <Fact icon="cash-outline" label="Pay" value={describePay(call, currency)} />
       <Fact
         icon="happy-outline"
         label="Playing age"
@@ -102,9 +101,7 @@ function CallDetail({ call, onRefresh }: { call: CastingCall; onRefresh: () => P
         <CallFacts call={call} />
         <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="secondary" tone="muted">
-            {call.applicationCount === 0
-              ? 'No applicants yet'
-              : `${formatCount(call.applicationCount)} applied`}
+            {describeApplicationCount(call)}
           </Text>
           {call.ownApplication && <StatusPill {...APPLICATION_STATUS_LABELS[call.ownApplication.status]} />}
           {canApply && call.isMatch && (

@@ -5,11 +5,10 @@ import type {
   ApplicantStage,
   ApplicationStatus,
   CastingCall,
-  CastingPay,
   PayUnit,
   ProductionType,
 } from '@/lib/api/generated';
-import { pluralize } from '@/lib/format/counts';
+import { formatCount, pluralize } from '@/lib/format/counts';
 import { type Currency, formatMoney } from '@/lib/format/money';
 
 export type StatusLabel = { label: string; tone: StatusTone };
@@ -52,8 +51,8 @@ export const CALL_NOT_FOUND_TITLE = "This casting call isn't available";
 export const DELETED_REEL_MESSAGE = 'The demo reel sent with this application was deleted.';
 
 /** "$350 / day", "$500 flat" or "Unpaid". */
-export function describePay(pay: CastingPay | null, currency: Currency): string {
-  if (!pay) return 'Unpaid';
+export function describePay({ pay, status }: CastingCall, currency: Currency): string {
+  if (!pay) return status === 'draft' ? 'Pay not set' : 'Unpaid';
   return `${formatMoney(pay.amountMinor, currency, { omitsZeroFraction: true })} ${PAY_SUFFIXES[pay.unit]}`;
 }
 
@@ -74,4 +73,8 @@ export function describeCallStatus({
 
 export function describeCallAge({ ageMin, ageMax }: CastingCall): string {
   return describePlayingAge(ageMin, ageMax) ?? 'Any age';
+}
+
+export function describeApplicationCount({ applicationCount }: CastingCall): string {
+  return applicationCount === 0 ? 'No applicants yet' : `${formatCount(applicationCount)} applied`;
 }
