@@ -110,7 +110,7 @@ export function CreditCard({
   const isOwner = useCurrentUser().id === credit.owner.id;
   const subtitle = isProjectHidden ? credit.role : `${credit.role} · ${credit.project?.title}`;
   return (
-    <Card isPadded={false} className="px-3.5 pb-2 pt-1.5" testID="credit">
+    <Card isPadded={false} className="gap-1 px-3.5 pb-3 pt-1.5" testID="credit">
       {isOwner ? (
         <UserRow user={credit.user} subtitle={subtitle} className="py-2" />
       ) : (

@@ -98,7 +98,7 @@ function FileField({ value, onChange, error }: FileFieldProps) {
           {value?.name ?? 'Choose a file'}
         </Text>
         <Text variant="secondary" tone="muted" className="text-center">
-          {value ? 'Tap to choose another' : 'Fountain, plain text, Final Draft or PDF, up to 10 MB'}
+          {value ? 'Tap to choose another' : 'Fountain, text, Final Draft or PDF. 10 MB at most.'}
         </Text>
       </Card>
       {error && <Note icon="alert-circle" tone="danger" message={error} />}
