@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { AdQueue } from '@/app/ads/ad-queue';
 import { LocationQueue } from '@/app/locations/location-queue';
 import { ListingQueue } from '@/app/market/listing-queue';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -15,7 +16,7 @@ import { ModeratorScreen } from './moderator-screen';
 import { ReportQueue } from './report-queue';
 import { VerificationQueue } from './verification-queue';
 
-/** `name` is the tab's field in the response of `getQueueCounts`. */
+/** `name` is the tab's field in the response of `getQueueCounts`. A tab without one shows no count. */
 const QUEUES = [
   { name: 'reports', label: 'Reports', Queue: ReportQueue },
   { name: 'verifications', label: 'Verifications', Queue: VerificationQueue },
@@ -23,13 +24,14 @@ const QUEUES = [
   { name: 'locations', label: 'Locations', Queue: LocationQueue },
   { name: 'disputes', label: 'Disputes', Queue: DisputeQueue },
   { name: 'transfers', label: 'Transfers', Queue: TransferQueue },
+  { name: 'ads', label: 'Ads', Queue: AdQueue },
 ] as const;
 
 export type QueueName = (typeof QUEUES)[number]['name'];
 
 function QueueTabs({ initialName }: { initialName: QueueName | undefined }) {
   const [selectedName, setSelectedName] = useState(initialName);
-  const counts = useQuery(getQueueCountsOptions()).data;
+  const counts: Partial<Record<QueueName, number>> | undefined = useQuery(getQueueCountsOptions()).data;
   const selected = QUEUES.find(({ name }) => name === selectedName) ?? QUEUES[0];
   const options = QUEUES.map(({ name, label }) => ({ value: name, label, count: counts?.[name] }));
   return (

@@ -25,7 +25,7 @@ export function listReportDecisions({ id, subjectType, author, authorHistory }: 
       label: 'Remove',
       variant: 'danger',
       title: isProfile ? "Remove this profile's photo and details?" : `Remove this ${subjectName}?`,
-      message: "This can't be undone. The author reads your note.",
+      message: author ? "This can't be undone. The author reads your note." : "This can't be undone.",
       isNoteRequired: true,
       successMessage: 'Removed.',
       submit: createSubmit('remove'),

@@ -162,6 +162,25 @@ pub async fn find_casting_call(
     .await
 }
 
+pub async fn find_ad(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    ad_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Option<SubjectContent>> {
+    sqlx::query_as!(
+        SubjectContent,
+        r#"SELECT NULL::uuid AS author_id, advertiser || ': ' || headline AS "title!",
+                  concat_ws(E'\n', nullif(description, ''), url) AS "text!", ARRAY[(image).key] AS "media_keys!"
+           FROM deliverable_ads($1, $3) WHERE id = $2"#,
+        viewer_id,
+        ad_id,
+        now.date_naive(),
+    )
+    .fetch_optional(pool)
+    .await
+}
+
 pub async fn find_review(
     pool: &PgPool,
     viewer_id: Uuid,

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::content::{self, SubjectContent};
 use crate::{
-    casting,
+    ads, casting,
     catalog::{self, CatalogItemType},
     chat,
     error::{ApiError, ApiResult},
@@ -31,6 +31,7 @@ pub enum ReportSubjectType {
     Listing,
     Location,
     CastingCall,
+    Ad,
     Review,
 }
 
@@ -46,6 +47,7 @@ impl From<ReportSubjectType> for SubjectType {
             ReportSubjectType::Listing => Self::Listing,
             ReportSubjectType::Location => Self::Location,
             ReportSubjectType::CastingCall => Self::CastingCall,
+            ReportSubjectType::Ad => Self::Ad,
             ReportSubjectType::Review => Self::Review,
         }
     }
@@ -64,6 +66,7 @@ impl ReportSubjectType {
             Self::Listing => "listing",
             Self::Location => "location",
             Self::CastingCall => "casting call",
+            Self::Ad => "ad",
             Self::Review => "review text",
         }
     }
@@ -91,6 +94,7 @@ pub async fn get_visible_content(
             content::find_item(pool, viewer_id, subject_id, CatalogItemType::Location).await
         }
         ReportSubjectType::CastingCall => content::find_casting_call(pool, viewer_id, subject_id).await,
+        ReportSubjectType::Ad => content::find_ad(pool, viewer_id, subject_id, now).await,
         ReportSubjectType::Review => content::find_review(pool, viewer_id, subject_id).await,
     };
     content?.ok_or_else(|| ApiError::not_found("subject", subject_id))
@@ -114,6 +118,7 @@ pub async fn remove_content(
             catalog::remove_item(transaction, subject_id, now).await
         }
         ReportSubjectType::CastingCall => casting::remove_casting_call(transaction, subject_id, now).await,
+        ReportSubjectType::Ad => ads::remove_ad(transaction, subject_id, now).await,
         ReportSubjectType::Review => remove_review_text(transaction, subject_id).await,
     }
 }

@@ -134,3 +134,14 @@ async fn removed_review_keeps_only_its_stars() {
     let review = get_review().await;
     assert_eq!((&review["stars"], &review["text"]), (&json!(1), &json!("")));
 }
+
+#[actix_web::test]
+async fn removed_ad_is_no_longer_visible() {
+    let community = spawn_test_community().await;
+    let ad = community.moderator.post_ad(json!({})).await.expect_success();
+    let case = community.open_report_case("ad", get_id(&ad)).await;
+
+    community.moderator.decide_report_case(&case, "remove", "Misleading.").await.expect_success();
+
+    community.viewer.report_as_spam("ad", get_id(&ad)).await.assert_error(404, "not_found");
+}
