@@ -36,7 +36,7 @@ const scenes: Scene[] = [
       await scrollDown(page, 3000);
     },
   },
-  createTabScene('All', 'xylophone', 'all-empty'),
+  createTabScene('All', 'qwxz', 'all-empty'),
   { ...createTabScene('All', 'light', 'all-error'), failingEndpoint: '/search' },
   createTabScene('People', 'dance'),
   createTabScene('Auditions', ''),

@@ -80,8 +80,8 @@ export const PROMOTIONS: SeedPromotion[] = [
   },
   {
     author: 'tobi',
-    caption: 'The cinema package is back from service, with new batteries and a full set of primes. #camera',
-    image: 'gear/camera-cinema-rig.jpg',
+    caption: 'New on the shelf: a full-frame body with two batteries, cards and a cage. #camera',
+    image: 'gear/camera-sony-fx3.jpg',
     ageDays: 5,
     terms: { budgetMinor: 200, days: 10 },
   },
@@ -102,7 +102,7 @@ export const PROMOTIONS: SeedPromotion[] = [
   {
     author: 'walt',
     caption: 'The loft gets this light from three until sunset. Weekdays are open next month. #locations',
-    image: 'locations/loft-tall-windows.jpg',
+    image: 'locations/loft-industrial.jpg',
     ageDays: 2,
     terms: { budgetMinor: 3000, days: 21, roles: ['Director', 'Photographer', 'Creator', 'Crew'] },
   },

@@ -1,5 +1,5 @@
 //! Applies seeded random operations, and checks the ledger after each. A feature that moves money adds a
-//! variant to `Operation`, its weight to `OPERATIONS` and its arm to `apply_operation`.
+//! variant to `Operation`, its weight to a list of operations and its arm to `apply_operation`.
 
 use chrono::{Days, TimeDelta};
 use rand::{prelude::*, rngs::StdRng};
@@ -13,7 +13,6 @@ use crate::{
 };
 
 const SEED: u64 = 1;
-const OPERATION_COUNT: usize = 1200;
 
 #[derive(Clone, Copy, Debug)]
 enum Operation {
@@ -24,6 +23,9 @@ enum Operation {
     TakeOfferedAction,
     TryAnyAction,
     DecideDispute,
+    PromotePost,
+    ViewFeed,
+    EndPromotion,
     AdvanceClock,
     AdvanceClockWithoutTimers,
 }
@@ -39,8 +41,22 @@ const OPERATIONS: [(Operation, u32); 9] = [
     (Operation::AdvanceClock, 1),
     (Operation::AdvanceClockWithoutTimers, 1),
 ];
+const PROMOTION_OPERATIONS: [(Operation, u32); 3] =
+    [(Operation::PromotePost, 8), (Operation::ViewFeed, 8), (Operation::EndPromotion, 4)];
 const ACTIONS: [&str; 7] =
     ["accept", "decline", "pay", "dispatch", "confirm_receipt", "cancel", "open_dispute"];
+
+/// An active promotion's budget is held. An ended one's spend pays for its impressions, and with the refund it
+/// equals the budget.
+const UNBALANCED_PROMOTIONS_QUERY: &str = "
+    SELECT id::text FROM promotions, LATERAL (
+        SELECT coalesce(sum(amount_minor) FILTER (WHERE account = 'promotion_budgets'), 0) AS held_minor,
+               coalesce(sum(amount_minor) FILTER (WHERE account = 'platform'), 0) AS spent_minor,
+               coalesce(sum(amount_minor) FILTER (WHERE account = 'wallet' AND amount_minor > 0), 0) AS refunded_minor
+        FROM ledger_entries WHERE subject_id = promotions.id
+    ) totals
+    WHERE NOT CASE status WHEN 'active' THEN held_minor = budget_minor
+              ELSE spent_minor + refunded_minor = budget_minor AND spent_minor = impression_count * impression_price_minor END";
 
 struct Simulation {
     market: TestMarket,
@@ -102,6 +118,21 @@ impl Simulation {
                 let dispute = self.choose_item(&moderator, "/admin/disputes").await?;
                 Some(moderator.decide_dispute(&dispute, ["buyer", "seller"].choose(&mut self.random)?).await)
             }
+            Operation::PromotePost => {
+                let terms = json!({ "budgetMinor": self.random.random_range(7..200), "days": self.random.random_range(1..=7) });
+                Some(user.post_promotion(&user.create_text_post("Hire me").await, terms).await)
+            }
+            Operation::ViewFeed => {
+                user.view_placements().await;
+                None
+            }
+            Operation::EndPromotion => {
+                let promotion = self.choose_item(&user, "/promotions?limit=1").await?;
+                match promotion["post"]["id"].as_str().filter(|_| self.random.random_bool(0.5)) {
+                    Some(post_id) => Some(user.delete(&format!("/posts/{post_id}")).await),
+                    None => Some(user.stop_promotion(&promotion).await),
+                }
+            }
             Operation::AdvanceClock => {
                 self.market.server.advance_clock(duration).await;
                 None
@@ -135,6 +166,9 @@ impl Simulation {
             sqlx::query_scalar("SELECT coalesce(sum(amount_minor), 0)::bigint FROM ledger_entries");
         let ledger_sum: i64 = ledger_sum.fetch_one(&server.pool).await.unwrap();
         assert_eq!(ledger_sum, 0, "{context}");
+        let unbalanced_ids: Vec<String> =
+            sqlx::query_scalar(UNBALANCED_PROMOTIONS_QUERY).fetch_all(&server.pool).await.unwrap();
+        assert_eq!(unbalanced_ids, [""; 0], "{context}");
         for user in &self.users {
             let available_minor = get_available_balance(&server.pool, user.id, server.state.clock.now());
             assert!(available_minor.await.unwrap() >= 0, "{context}");
@@ -150,25 +184,36 @@ async fn send_action(user: &TestUser, order: &Value, action: &str) -> ApiRespons
     }
 }
 
-/// Returns the transaction types that occurred.
-async fn run_simulation(seed: u64) -> Vec<String> {
-    let mut simulation = Simulation::start(seed).await;
-    for index in 0..OPERATION_COUNT {
+async fn run_simulation(operations: &[(Operation, u32)], operation_count: usize) -> Simulation {
+    let mut simulation = Simulation::start(SEED).await;
+    for index in 0..operation_count {
         let (operation, _) =
-            *OPERATIONS.choose_weighted(&mut simulation.random, |(_, weight)| *weight).unwrap();
-        let context = format!("seed {seed}, operation {index}: {operation:?}");
+            *operations.choose_weighted(&mut simulation.random, |(_, weight)| *weight).unwrap();
+        let context = format!("seed {SEED}, operation {index}: {operation:?}");
         if let Some(response) = simulation.apply_operation(operation).await {
             assert!(matches!(response.status, 200 | 204 | 403 | 409), "{context}: {response:?}");
         }
         simulation.check_invariants(&context).await;
     }
-    let txn_types = sqlx::query_scalar("SELECT DISTINCT txn_type::text FROM ledger_entries ORDER BY 1");
-    txn_types.fetch_all(&simulation.market.server.pool).await.unwrap()
+    simulation
 }
 
 #[actix_web::test]
 async fn random_operations_keep_the_ledger_sound() {
-    let txn_types = run_simulation(SEED).await;
+    let simulation = run_simulation(&OPERATIONS, 1200).await;
 
+    let txn_types = sqlx::query_scalar("SELECT DISTINCT txn_type::text FROM ledger_entries ORDER BY 1");
+    let txn_types: Vec<String> = txn_types.fetch_all(&simulation.market.server.pool).await.unwrap();
     assert_eq!(txn_types, ["payment", "payout_hold", "refund", "release", "topup", "withdraw"]);
+}
+
+#[actix_web::test]
+async fn spend_plus_refund_equals_the_budget_of_each_random_promotion() {
+    let simulation = run_simulation(&[&OPERATIONS[..], &PROMOTION_OPERATIONS].concat(), 600).await;
+
+    let reasons = sqlx::query_scalar(
+        "SELECT DISTINCT end_reason::text FROM promotions WHERE status = 'ended' ORDER BY 1",
+    );
+    let reasons: Vec<String> = reasons.fetch_all(&simulation.market.server.pool).await.unwrap();
+    assert_eq!(reasons, ["completed", "post_unavailable", "stopped"]);
 }
