@@ -10,6 +10,7 @@ import { Photo } from '@/components/ui/photo';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useSafetyActions } from '@/hooks/use-safety-actions';
 import { type Ad, recordAdTap } from '@/lib/api/generated';
 
 const AD_ASPECT_RATIO = 1.91;
@@ -26,6 +27,8 @@ function getHostName(url: string): string {
 }
 
 export const AdCard = memo(function AdCard({ ad, offerToken }: { ad: Ad; offerToken: string }) {
+  const safetyActions = useSafetyActions({ subjectType: 'ad', subjectId: ad.id });
+
   function openLink(): void {
     // A lost count is no concern of the viewer's.
     recordAdTap({ path: { adId: ad.id }, body: { offerToken } }).catch(() => undefined);
@@ -33,7 +36,7 @@ export const AdCard = memo(function AdCard({ ad, offerToken }: { ad: Ad; offerTo
   }
 
   function showMenu(): void {
-    showActionSheet({ title: 'Why you see this ad', message: explainAd(ad), actions: [] });
+    showActionSheet({ title: 'Why you see this ad', message: explainAd(ad), actions: safetyActions });
   }
 
   return (

@@ -106,7 +106,7 @@ export function AdQueue() {
           icon="add"
           size="medium"
           onPress={() => navigation.navigate('CreateAd')}
-          className="mx-4 mb-3"
+          className="mx-4 my-3"
         />
       }
       renderItem={(campaign) => <CampaignCard campaign={campaign} />}

@@ -6,8 +6,9 @@ import { AdQueue } from '@/app/ads/ad-queue';
 
 import { buildFeedPage, buildPost } from '../posts/builders';
 import { buildAccount, buildMedia, buildPage } from '../support/builders';
+import { chooseDialogAction } from '../support/dialogs';
 import { FakeApi } from '../support/fake-api';
-import { renderComponent, renderScreen } from '../support/render';
+import { getCurrentRoute, renderComponent, renderScreen } from '../support/render';
 
 const ad = {
   id: 'ad-1',
@@ -78,6 +79,18 @@ test("an ad's button opens its link and counts the tap", async () => {
   await waitFor(() =>
     expect(api.getLastRequest('POST /ads/{adId}/taps').body).toEqual({ offerToken: 'token' }),
   );
+});
+
+test('an ad says why it is shown and can be reported', async () => {
+  const { user } = await renderComponent(<AdCard ad={ad} offerToken="token" />);
+
+  await user.press(await screen.findByLabelText('About this ad'));
+  expect(
+    await screen.findByText(/chosen by the role and the city \(London\) on your profile/),
+  ).toBeOnTheScreen();
+  await chooseDialogAction(user, 'Report');
+
+  await waitFor(() => expect(getCurrentRoute().params).toEqual({ subjectType: 'ad', subjectId: 'ad-1' }));
 });
 
 test('a moderator pauses an ad', async () => {
