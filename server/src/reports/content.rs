@@ -134,8 +134,10 @@ pub async fn find_item(
 ) -> sqlx::Result<Option<SubjectContent>> {
     sqlx::query_as!(
         SubjectContent,
-        r#"SELECT owner_id AS author_id, title AS "title!", description AS "text!", photo_keys AS "media_keys!"
-           FROM visible_catalog_items($1) WHERE id = $2 AND item_type = $3"#,
+        r#"SELECT owner_id AS "author_id?", title AS "title!", photo_keys AS "media_keys!",
+                  concat_ws(E'\n', nullif(description, ''), nullif(area, ''), nullif(array_to_string(tags, ', '), ''),
+                            nullif(house_rules, '')) AS "text!"
+           FROM visible_catalog_items($1) LEFT JOIN locations USING (id) WHERE id = $2 AND item_type = $3"#,
         viewer_id,
         item_id,
         item_type as CatalogItemType,

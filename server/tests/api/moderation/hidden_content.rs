@@ -51,6 +51,7 @@ async fn create_marked_content(community: &TestCommunity) -> MarkedContent {
     let location = author.post_location(json!({ "title": "markedlocation" })).await.expect_success();
     moderator.decide_item(&location, true, "").await.expect_success();
     let call_id = publish_casting_call(community, "markedcall").await;
+    let project = author.create_project(json!({ "title": "markedproject" })).await;
     share_in_chat(community, "location", get_id(&location)).await;
     share_in_chat(community, "casting_call", &call_id).await;
     share_in_chat(community, "post", &post_id).await;
@@ -66,6 +67,7 @@ async fn create_marked_content(community: &TestCommunity) -> MarkedContent {
         ("listing", get_id(&listing).to_owned(), "markedlisting"),
         ("location", get_id(&location).to_owned(), "markedlocation"),
         ("casting_call", call_id, "markedcall"),
+        ("project", get_id(&project).to_owned(), "markedproject"),
     ];
     let subjects = subjects.map(|(subject_type, id, marker)| MarkedSubject { subject_type, id, marker });
     let mut path_values =

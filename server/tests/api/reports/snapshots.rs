@@ -3,12 +3,26 @@ use serde_json::{Value, json};
 use setfolk::reports::{erase_user_data, export_user_data};
 
 use crate::{
+    listings::fixtures::spawn_test_market,
     moderation::fixtures::{get_media_status, spawn_test_community},
     support::get_id,
 };
 
 fn list_snapshot_texts(case: &Value) -> Vec<&Value> {
     case["snapshots"].as_array().unwrap().iter().map(|snapshot| &snapshot["text"]).collect()
+}
+
+#[actix_web::test]
+async fn location_snapshot_holds_its_public_text_without_the_address() {
+    let market = spawn_test_market().await;
+    let text_fields =
+        json!({ "description": "North light.", "tags": ["brick", "loft"], "houseRules": "Pay in cash." });
+    let location = market.create_live_location(text_fields).await;
+
+    market.buyer.report_as_spam("location", get_id(&location)).await.expect_success();
+
+    let cases = market.moderator.list_report_cases().await;
+    assert_eq!(list_snapshot_texts(&cases[0]), ["North light.\nArts District\nbrick, loft\nPay in cash."]);
 }
 
 #[actix_web::test]
