@@ -17,7 +17,7 @@ import { PointMap } from './map/point-map';
 
 const PIN_SIZE = 44;
 
-type PinPickerProps = { initialRegion: MapRegion; onMove: (point: MapPoint) => void };
+type PinPickerProps = { initialRegion: MapRegion; onMove: (region: MapRegion) => void };
 
 /** The pin stays in the centre, and the map moves under it. */
 function PinPicker({ initialRegion, onMove }: PinPickerProps) {
@@ -25,7 +25,7 @@ function PinPicker({ initialRegion, onMove }: PinPickerProps) {
     <View className="flex-1 overflow-hidden rounded-card bg-surface-muted">
       <MapFrame
         initialRegion={initialRegion}
-        onRegionChange={({ latitude, longitude }) => onMove({ latitude, longitude })}
+        onRegionChange={onMove}
         fallback={
           <EmptyState title="The map isn't available" message="Choose a suggested address to set the pin." />
         }
@@ -48,8 +48,10 @@ type PinFieldProps = { value: MapPoint | null; error: string | undefined; onChan
 export function PinField({ value, error, onChange }: PinFieldProps) {
   const { city } = useCurrentAccount();
   const [isOpen, setIsOpen] = useState(false);
-  const [movedPin, setMovedPin] = useState<MapPoint>();
+  const [movedRegion, setMovedRegion] = useState<MapRegion>();
   const initialRegion = value ? createRegion(value, MAP_SPANS.street) : createStartRegion(city);
+  const region = movedRegion ?? initialRegion;
+  const isZoomedIn = region.longitudeDelta <= MAP_SPANS.neighbourhood;
   const closeSheet = (): void => setIsOpen(false);
 
   function applyPin({ latitude, longitude }: MapPoint): void {
@@ -91,16 +93,25 @@ export function PinField({ value, error, onChange }: PinFieldProps) {
         title="Set the pin"
         isOpen={isOpen}
         onClose={closeSheet}
-        onDismissed={() => setMovedPin(undefined)}
+        onDismissed={() => setMovedRegion(undefined)}
         isFullHeight
         isScrollable={false}
         className="gap-2 px-4 pb-3"
         footer={
-          <Button label="Save pin" onPress={() => applyPin(movedPin ?? initialRegion)} className="flex-1" />
+          <Button
+            label="Save pin"
+            isDisabled={!isZoomedIn}
+            onPress={() => applyPin(region)}
+            className="flex-1"
+          />
         }
       >
-        <Text tone="muted">Move the map until the pin is on the entrance.</Text>
-        <PinPicker initialRegion={initialRegion} onMove={setMovedPin} />
+        <Text tone="muted">
+          {isZoomedIn
+            ? 'Move the map until the pin is on the entrance.'
+            : 'Zoom in to the street to set the pin.'}
+        </Text>
+        <PinPicker initialRegion={initialRegion} onMove={setMovedRegion} />
       </Sheet>
     </Field>
   );

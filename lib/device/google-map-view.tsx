@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { type ComponentType, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { MapMarker, MapViewProps } from '@/lib/maps/types';
@@ -26,7 +26,8 @@ function ContentMarker({ marker }: { marker: MapMarker }) {
       stopPropagation
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* The marker is sized from its native children, and a flattened root would lose its padding. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

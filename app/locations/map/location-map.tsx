@@ -150,9 +150,13 @@ export function LocationMap({ search, dates, origin, onShowList }: LocationMapPr
           onPress={deviceOrigin.locate}
           className="absolute right-3 top-3"
         />
-        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-4 gap-3">
-          {selectedPin && <PinCard pin={selectedPin} dates={dates} />}
-          <ViewSwitch label="List" icon="list" onPress={onShowList} />
+        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-4">
+          {/* Both together would cover half of the map on a small phone. */}
+          {selectedPin ? (
+            <PinCard pin={selectedPin} dates={dates} />
+          ) : (
+            <ViewSwitch label="List" icon="list" onPress={onShowList} />
+          )}
         </View>
       </MapFrame>
     </View>

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { LocationBrowser } from '@/app/locations/location-browser';
+import { PinField } from '@/app/locations/pin-field';
 import { PermissionDeniedError } from '@/lib/device/errors';
 import { getDeviceMapView, GoogleMapView } from '@/lib/device/google-map-view';
 import { getBounds } from '@/lib/maps/regions';
@@ -76,6 +77,19 @@ test('a price pin shows a card that opens the location', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'LocationDetail', params: { locationId: 'location-1' } });
 });
 
+test('a tap beside the pins replaces the card with the List button', async () => {
+  await openReadyMap();
+  await fireEvent.press(await screen.findByLabelText('Brick loft, $850 a day'), {
+    stopPropagation: jest.fn(),
+  });
+  await screen.findByTestId('pin-card');
+
+  await fireEvent.press(screen.getByTestId('google-map'), { nativeEvent: { action: 'press' } });
+
+  expect(screen.queryByTestId('pin-card')).toBeNull();
+  expect(screen.getByRole('button', { name: 'List' })).toBeOnTheScreen();
+});
+
 test('pins that would overlap form a cluster', async () => {
   await openReadyMap([buildLocation(), buildLocation({ id: 'location-2', latitude: 34.047 })]);
 
@@ -111,6 +125,34 @@ test('a map that throws leads back to the list', async () => {
 
   expect(await screen.findByText('Brick loft')).toBeOnTheScreen();
   errorSpy.mockRestore();
+});
+
+async function openPinPicker(onChange) {
+  const { user } = await renderComponent(<PinField value={null} error={undefined} onChange={onChange} />, {
+    account: buildAccount({ city: HOME_CITY }),
+    services: { MapView: GoogleMapView },
+  });
+  await user.press(await screen.findByRole('button', { name: 'Set the pin on the map' }));
+  return user;
+}
+
+test('a pin cannot be saved from a map of the whole city', async () => {
+  await openPinPicker(jest.fn());
+
+  expect(await screen.findByRole('button', { name: 'Save pin' })).toBeDisabled();
+});
+
+test('a pin is saved at the centre of a street-level map', async () => {
+  const onChange = jest.fn();
+  const user = await openPinPicker(onChange);
+  const region = { latitude: 34.1, longitude: -118.2, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+
+  await fireEvent(await screen.findByTestId('google-map'), 'regionChangeComplete', {
+    nativeEvent: { region },
+  });
+  await user.press(screen.getByRole('button', { name: 'Save pin' }));
+
+  expect(onChange).toHaveBeenCalledWith({ latitude: 34.1, longitude: -118.2 });
 });
 
 test.each([
