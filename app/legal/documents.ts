@@ -67,6 +67,7 @@ export const PRIVACY: LegalDocument = {
       paragraphs: [
         'Your email address, a one-way hash of your password and the devices you are signed in on. Your profile, and what you post, send, list, apply for, order and review. Your wallet history, and the bank details you give for a withdrawal.',
         'Who you follow, connect with and block, the groups you join, what you like, your poll votes, the stories you view and when you read a message. Notifications are kept for 180 days.',
+        'Your projects, with their scenes, characters, budgets and credits, and the private notes you keep on applicants.',
         'The reports you send, and the decisions that moderators make about you, with their notes.',
         'Our server logs requests and uses network addresses to limit abuse.',
       ],
@@ -75,6 +76,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'What other members see',
       paragraphs: [
         'Your profile, posts, listings and reviews are visible to signed-in members, except people you block. Posts in a private group are visible to its members. Your email address is not shown.',
+        'A project is private until you make it public, and only you see its scenes and budget. A credit shows on your profile once both sides have confirmed it.',
         'People can see that you liked their post, viewed their story or read their message.',
         'An application and its self-tape go only to the owner of the casting call. A delivery address goes to the other side of the order. A location shows its approximate area until a booking is paid and can no longer be cancelled for free.',
       ],
