@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
+import { InlineVerifiedBadge } from '@/components/ui/badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -74,7 +75,13 @@ export function NotificationRow({
       <NotificationAvatar notification={notification} />
       <View className="flex-1 gap-0.5">
         <Text variant="label" weight="regular">
-          <Text weight="bold">{actorNames}</Text>
+          {actor && (
+            <Text weight="bold">
+              {actor.displayName}
+              {actor.verified && <InlineVerifiedBadge />}
+              {`${others} `}
+            </Text>
+          )}
           {text}
         </Text>
         <Text variant="caption" tone={isRead ? 'muted' : 'info'} weight={isRead ? 'regular' : 'semibold'}>

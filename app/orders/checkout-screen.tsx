@@ -86,7 +86,7 @@ function ItemCard({ checkout: { item, kind, seller, deliveryDays }, dates }: Che
   const deliveryTime = deliveryDays === null ? undefined : `Ready in ${pluralize(deliveryDays, 'day')}`;
   return (
     <Card>
-      <OrderItemRow item={item} subtitle={`${formatOrderTerms({ kind, ...dates })} · ${seller.displayName}`}>
+      <OrderItemRow item={item} subtitle={formatOrderTerms({ kind, ...dates })} counterpart={seller}>
         <Rating
           average={item.ratingAvg}
           count={item.ratingCount}

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { OrderAction, OrderDetail } from '@/lib/api/generated';
 
 import { OrderItemRow } from './order-item-row';
-import { formatOrderSubtitle } from './order-labels';
+import { formatOrderTerms, getCounterpart } from './order-labels';
 import { applyOrderChange, useOrderQuery } from './order-queries';
 
 type OrderActionScreenProps = {
@@ -67,7 +67,7 @@ export function useOpenChangedOrder(): (order: OrderDetail) => void {
 export function OrderSubjectCard({ order }: { order: OrderDetail }) {
   return (
     <Card>
-      <OrderItemRow item={order} subtitle={formatOrderSubtitle(order)} />
+      <OrderItemRow item={order} subtitle={formatOrderTerms(order)} counterpart={getCounterpart(order)} />
     </Card>
   );
 }

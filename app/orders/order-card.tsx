@@ -13,7 +13,7 @@ import { describeNextStep } from './next-step';
 import { OrderActionButtons } from './order-action-buttons';
 import { sortActions } from './order-actions';
 import { OrderItemRow } from './order-item-row';
-import { formatOrderSubtitle, ORDER_STATUSES } from './order-labels';
+import { formatOrderTerms, getCounterpart, ORDER_STATUSES } from './order-labels';
 
 function RequestSummary({ order: { purpose, crewSize, note } }: { order: OrderSummary }) {
   return (
@@ -37,7 +37,8 @@ export function OrderCard({ order }: { order: OrderSummary }) {
     <Card className="gap-2.5" testID="order-card">
       <OrderItemRow
         item={order}
-        subtitle={formatOrderSubtitle(order)}
+        subtitle={formatOrderTerms(order)}
+        counterpart={getCounterpart(order)}
         onPress={() => navigation.push('OrderDetail', { orderId: order.id })}
       >
         <View className="flex-row items-center justify-between gap-2 pt-0.5">

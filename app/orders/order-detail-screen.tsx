@@ -20,7 +20,7 @@ import { OrderActionButtons } from './order-action-buttons';
 import { sortActions } from './order-actions';
 import { OrderFactsCard, OrderPriceCard, OrderReviewCards } from './order-detail-cards';
 import { OrderItemRow } from './order-item-row';
-import { formatOrderSubtitle, getCounterpart, ORDER_STATUSES } from './order-labels';
+import { formatOrderTerms, getCounterpart, ORDER_STATUSES } from './order-labels';
 import { useOrderQuery } from './order-queries';
 import { createTimelineSteps } from './order-timeline';
 
@@ -41,7 +41,8 @@ function ItemCard({ order }: { order: OrderDetail }) {
     <Card>
       <OrderItemRow
         item={order}
-        subtitle={formatOrderSubtitle(order)}
+        subtitle={formatOrderTerms(order)}
+        counterpart={counterpart}
         onPress={isActive ? openItem : undefined}
         trailing={
           isActive && (

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import type { Order } from '@/lib/api/generated';
+import { UserName } from '@/components/user-name';
+import type { Order, UserSummary } from '@/lib/api/generated';
 
 type OrderItemRowProps = {
   item: Pick<Order, 'title' | 'coverPhoto'>;
   subtitle: string;
+  /** The other side of the order. */
+  counterpart?: UserSummary;
   onPress?: () => void;
   /** A control beside the row. */
   trailing?: ReactNode;
@@ -19,7 +22,14 @@ type OrderItemRowProps = {
 const ROW_CLASS_NAME = 'flex-1 flex-row items-center gap-3';
 
 /** What an order or a checkout is for. */
-export function OrderItemRow({ item, subtitle, onPress, trailing, children }: OrderItemRowProps) {
+export function OrderItemRow({
+  item,
+  subtitle,
+  counterpart,
+  onPress,
+  trailing,
+  children,
+}: OrderItemRowProps) {
   const content = (
     <>
       <Photo photo={item.coverPhoto} variant="thumbnail" className="h-[68px] w-[68px] rounded-input" />
@@ -30,6 +40,9 @@ export function OrderItemRow({ item, subtitle, onPress, trailing, children }: Or
         <Text variant="secondary" tone="muted" numberOfLines={2}>
           {subtitle}
         </Text>
+        {counterpart && (
+          <UserName user={counterpart} variant="secondary" tone="muted" weight="regular" badgeSize={13} />
+        )}
         {children}
       </View>
     </>

@@ -39,8 +39,3 @@ export function getDispatchLabel({ kind, fulfillment }: Order): string {
   if (kind === 'service') return 'Delivered';
   return fulfillment === 'delivery' ? 'Sent' : 'Handed over';
 }
-
-/** "Rental · 9–11 Jun · Tobi Ade". */
-export function formatOrderSubtitle(order: OrderSummary): string {
-  return `${formatOrderTerms(order)} · ${getCounterpart(order).displayName}`;
-}

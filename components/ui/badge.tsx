@@ -83,6 +83,16 @@ export function OverlayBadge(props: PillProps) {
   return <Pill {...props} tone="onPhoto" backgroundClassName="bg-scrim/70" />;
 }
 
+/** The badge after a name in running text. Put it inside the Text. */
+export function InlineVerifiedBadge() {
+  return (
+    <Text role="img" aria-label="Verified">
+      {'\u00a0'}
+      <Icon name="checkmark-circle" size={13} tone="accent" />
+    </Text>
+  );
+}
+
 export function VerifiedBadge({ size = 15 }: { size?: number }) {
   return (
     <View accessible role="img" aria-label="Verified">

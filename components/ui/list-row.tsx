@@ -11,6 +11,8 @@ import { Text } from './text';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Inline content after the subtitle. */
+  subtitleSuffix?: ReactNode;
   icon?: IconName;
   /** Replaces the icon, for example with an Avatar. */
   leading?: ReactNode;
@@ -29,6 +31,7 @@ type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  subtitleSuffix,
   icon,
   leading,
   value,
@@ -61,6 +64,7 @@ export function ListRow({
         {subtitle ? (
           <Text variant="secondary" tone="muted">
             {subtitle}
+            {subtitleSuffix}
           </Text>
         ) : null}
       </View>

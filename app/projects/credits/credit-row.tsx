@@ -1,3 +1,4 @@
+import { InlineVerifiedBadge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Photo } from '@/components/ui/photo';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -9,7 +10,8 @@ export function CreditRow({ credit: { role, project, owner, createdAt } }: { cre
   return (
     <ListRow
       title={`${role} · ${project?.title ?? 'Private project'}`}
-      subtitle={`${owner.displayName} · ${new Date(createdAt).getFullYear()}`}
+      subtitle={`${new Date(createdAt).getFullYear()} · ${owner.displayName}`}
+      subtitleSuffix={owner.verified && <InlineVerifiedBadge />}
       leading={
         <Photo
           photo={project?.cover}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { formatFullDate, getMonthRange, getTodayDate } from '@/lib/format/dates';
 
 import { buildOrder } from '../orders/builders';
-import { buildPage } from '../support/builders';
+import { buildPage, buildUser } from '../support/builders';
 import { FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
 
@@ -28,6 +28,15 @@ test("the list holds the requests for the owner's locations", async () => {
     targetType: 'location',
     status: 'requested',
   });
+});
+
+test('a request names its verified guest with the badge', async () => {
+  const request = buildOrder({ role: 'seller', status: 'requested', buyer: buildUser({ verified: true }) });
+
+  await renderScreen('BookingRequests', { api: new FakeApi().on('GET /orders', buildPage([request])) });
+
+  expect(await screen.findByText('Lena Ortiz')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Verified')).toBeOnTheScreen();
 });
 
 test('a booked date from any page narrows the calendar to its bookings', async () => {

@@ -26,6 +26,16 @@ test('grouped likes name the latest user and count the others', async () => {
   expect(await screen.findByText('Lena Ortiz and 2 others liked your post.')).toBeOnTheScreen();
 });
 
+test('a verified actor has the badge', async () => {
+  const notification = { ...LIKE, actor: buildUser({ verified: true }) };
+
+  await renderScreen('Notifications', {
+    api: new FakeApi().on('GET /notifications', buildPage([notification])),
+  });
+
+  expect(await screen.findByLabelText('Verified')).toBeOnTheScreen();
+});
+
 test('a tap marks the notification read and opens its subject', async () => {
   const { user, api } = await renderInbox();
 
