@@ -14,6 +14,7 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { createScene, deleteScene, updateScene } from '@/lib/api/generated';
 import { createTextSchema } from '@/lib/forms/text-rules';
+import { invalidateOperations } from '@/lib/query/cache-updates';
 
 import { cacheBreakdown, type OwnProject } from '../project-queries';
 import { OwnProjectView } from '../project-query-view';
@@ -44,6 +45,8 @@ function SceneForm({ project, sceneId }: { project: OwnProject; sceneId: string 
         ? await updateScene({ path: { projectId, sceneId }, body })
         : await sendIdempotently(body, (headers) => createScene({ path: { projectId }, body, headers }));
       cacheBreakdown(projectId, data);
+      // A new location name can move the scene's bookings.
+      void invalidateOperations('getProject');
       showToast('Scene saved.');
       goBack();
     },

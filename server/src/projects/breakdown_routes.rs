@@ -86,13 +86,27 @@ pub async fn update_scene(
     ValidJson(request): ValidJson<SceneRequest>,
 ) -> ApiResult<Json<ProjectBreakdown>> {
     let (project_id, scene_id) = *path;
+    let scene = request.build_scene(scene_id)?;
+    let new_location_name = scene.location_name.clone();
+    let mut old_location_name = String::new();
     let mut transaction = state.pool.begin().await?;
     let breakdown = edit_breakdown(&mut transaction, user, project_id, |breakdown| {
-        breakdown.find_scene_index(scene_id)?;
-        breakdown.put_scene(request.build_scene(scene_id)?);
+        old_location_name.clone_from(&breakdown.scenes[breakdown.find_scene_index(scene_id)?].location_name);
+        breakdown.put_scene(scene);
         Ok(())
     })
     .await?;
+    // A location's orders follow its last scene to the new name.
+    if breakdown.scenes.iter().all(|scene| scene.location_name != old_location_name) {
+        sqlx::query!(
+            "UPDATE project_orders SET location_name = $3 WHERE project_id = $1 AND location_name = $2",
+            project_id,
+            old_location_name,
+            new_location_name,
+        )
+        .execute(&mut *transaction)
+        .await?;
+    }
     transaction.commit().await?;
     Ok(Json(breakdown))
 }

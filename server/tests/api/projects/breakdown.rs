@@ -131,3 +131,27 @@ async fn suggestions_match_are_near_and_are_free() {
 
     assert_eq!(pluck(&suggestions, "/title"), ["Free warehouse"]);
 }
+
+#[actix_web::test]
+async fn order_follows_the_last_scene_of_a_corrected_location() {
+    let (market, project, _) = spawn_breakdown().await;
+    let screenplay = "INT. WARHOUSE - DAY\n\nEmpty.\n\nINT. WARHOUSE - NIGHT\n\nDark.\n";
+    let breakdown = market.buyer.post_screenplay(&project, screenplay, "").await.expect_success();
+    let order = market.create_requested_rental().await;
+    let path = format_project_path(&project, &format!("/attachments/{}", get_id(&order)));
+    market
+        .buyer
+        .put(&path, json!({ "itemType": "order", "breakdownName": "WARHOUSE" }))
+        .await
+        .expect_success();
+
+    for (scene_index, expected_name) in [(0, "WARHOUSE"), (1, "WAREHOUSE")] {
+        let scene_id = get_id(&breakdown["scenes"][scene_index]);
+        let path = format_project_path(&project, &format!("/scenes/{scene_id}"));
+        let body = json!({ "heading": "INT. WAREHOUSE - DAY", "characterNames": [] });
+        market.buyer.put(&path, body).await.expect_success();
+
+        let detail = market.buyer.get_project(&project).await;
+        assert_eq!(detail["workspace"]["orders"][0]["locationName"], expected_name);
+    }
+}
