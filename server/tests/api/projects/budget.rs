@@ -63,6 +63,43 @@ async fn payment_of_an_outdated_total_is_refused() {
 }
 
 #[actix_web::test]
+async fn concurrent_payments_with_different_keys_pay_once() {
+    let (market, project) = spawn_project_with_orders().await;
+    market.buyer.top_up(30000).await;
+    let path = format_project_path(&project, "/payment");
+    let post_payment = |key| market.buyer.post_with_key(&path, json!({ "totalMinor": 12600 }), key);
+
+    let (first, second) = tokio::join!(post_payment("first"), post_payment("second"));
+
+    let mut statuses = [first.status, second.status];
+    statuses.sort();
+    assert_eq!(statuses, [204, 409]);
+    assert_eq!(market.buyer.get_balance().await, 17400);
+}
+
+#[actix_web::test]
+async fn one_expired_order_prevents_the_payment_of_the_others() {
+    let market = spawn_test_market().await;
+    let project = market.buyer.create_project(json!({})).await;
+    market.buyer.top_up(30000).await;
+    let valid_order = market.create_requested_rental().await;
+    let expiring_order = market.create_accepted_rental().await;
+    market.server.clock.advance(TimeDelta::hours(24));
+    market.seller.perform_order_action(&valid_order, "accept").await;
+    for order in [&valid_order, &expiring_order] {
+        market.buyer.attach_item(&project, "order", order).await.expect_success();
+    }
+    market.server.clock.advance(TimeDelta::hours(25));
+
+    let response =
+        market.buyer.post(&format_project_path(&project, "/payment"), json!({ "totalMinor": 12600 })).await;
+
+    response.assert_error(409, "order_action_unavailable");
+    assert_eq!(get_budget_totals(&market, &project).await, json!([0, 6300, 0]));
+    assert_eq!(market.buyer.get_balance().await, 30000);
+}
+
+#[actix_web::test]
 async fn expired_orders_leave_the_budget_before_the_timer_runs() {
     let (market, project) = spawn_project_with_orders().await;
 
