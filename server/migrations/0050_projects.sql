@@ -119,7 +119,10 @@ CREATE FUNCTION update_credit_offers(target_project_id uuid) RETURNS void LANGUA
     DELETE FROM notifications WHERE subject_id IN (SELECT id FROM withdrawn);
 
     INSERT INTO credits (project_id, user_id, offered_role, role, created_at)
-    SELECT project_id, user_id, role, role, earned_at FROM credit_sources WHERE project_id = target_project_id
+    SELECT project_id, user_id, credit_sources.role, credit_sources.role, earned_at
+    FROM credit_sources JOIN users ON users.id = user_id
+    -- An erased seller's completed orders remain.
+    WHERE project_id = target_project_id AND users.status <> 'deleted'
     ON CONFLICT DO NOTHING;
 $$;
 

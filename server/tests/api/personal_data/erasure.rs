@@ -124,3 +124,20 @@ async fn ad_keeps_the_image_that_an_erased_moderator_uploaded() {
 
     assert_eq!(market.server.list_media_files(), file_names);
 }
+
+#[actix_web::test]
+async fn erased_seller_is_not_offered_a_credit_again() {
+    let market = spawn_test_market().await;
+    let project = market.buyer.create_project(json!({})).await;
+    market.create_credit_offer(&project).await;
+    let withdrawal = market.seller.withdraw_balance("Seller").await;
+    market.moderator.decide_transfer(&withdrawal, true).await.expect_success();
+    assert!(market.seller.delete_account().await);
+
+    // Each attachment recalculates the project's offers.
+    market.create_project_call(&project).await;
+
+    let credit_count: i64 =
+        sqlx::query_scalar("SELECT count(*) FROM credits").fetch_one(&market.server.pool).await.unwrap();
+    assert_eq!(credit_count, 0);
+}
