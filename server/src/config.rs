@@ -12,7 +12,7 @@ pub struct DatabaseConfig {
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
 
-    /// Connections for requests. Background jobs use up to ten more.
+    /// Connections for requests. Background jobs use up to ten more, and sockets up to eight.
     #[arg(long, env, default_value_t = 16, value_parser = clap::value_parser!(u32).range(2..))]
     pub database_pool_size: u32,
 }

@@ -10,6 +10,9 @@ use serde::Serialize;
 use serde_json::{Value, json};
 use utoipa::ToSchema;
 
+/// datetime_field_overflow and character_not_in_repertoire: valid in Rust, but not in PostgreSQL.
+const UNSTORABLE_VALUE_SQL_STATES: [&str; 2] = ["22008", "22021"];
+
 pub type ApiResult<T> = Result<T, ApiError>;
 
 /// A feature's enum of stable error codes.
@@ -141,6 +144,11 @@ impl From<anyhow::Error> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
+        let sql_state = error.as_database_error().and_then(|error| error.code());
+        if sql_state.is_some_and(|sql_state| UNSTORABLE_VALUE_SQL_STATES.contains(&sql_state.as_ref())) {
+            let message = "a date or text in the request is outside the supported range";
+            return Self::unprocessable(CommonErrorCode::InvalidRequest, message);
+        }
         if !matches!(error, sqlx::Error::PoolTimedOut | sqlx::Error::Io(_)) {
             return anyhow::Error::from(error).into();
         }

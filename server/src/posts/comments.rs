@@ -150,7 +150,8 @@ pub async fn delete_comment(
     let mut transaction = state.pool.begin().await?;
     let comment_id = sqlx::query_scalar!(
         "SELECT comments.id FROM comments JOIN posts ON posts.id = post_id
-         WHERE comments.id = $1 AND $2 IN (comments.author_id, posts.author_id)",
+         WHERE comments.id = $1 AND $2 IN (comments.author_id, posts.author_id)
+         FOR NO KEY UPDATE OF posts",
         *comment_id,
         user.id,
     )

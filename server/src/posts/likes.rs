@@ -59,6 +59,10 @@ pub async fn unlike_post(
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
     let author_id = get_post_author_id(&mut *transaction, user.id, *post_id, state.clock.now()).await?;
+    // Deleting a post locks it before its likes; the opposite order here would deadlock with that.
+    sqlx::query!("SELECT id FROM posts WHERE id = $1 FOR NO KEY UPDATE", *post_id)
+        .fetch_optional(&mut *transaction)
+        .await?;
     retract_notifications(&mut transaction, NotificationKind::Like, user.id, *post_id, author_id).await?;
     sqlx::query!("DELETE FROM post_likes WHERE post_id = $1 AND user_id = $2", *post_id, user.id)
         .execute(&mut *transaction)

@@ -89,8 +89,7 @@ impl TestServer {
 
     fn remove_token_expiry(&self, token: &str) -> String {
         let secret = self.state.config.secret_key.as_bytes();
-        let mut validation = Validation::default();
-        validation.validate_exp = false;
+        let validation = Validation { validate_exp: false, ..Validation::default() };
         let mut claims: Value =
             jsonwebtoken::decode(token, &DecodingKey::from_secret(secret).unwrap(), &validation)
                 .unwrap()
