@@ -21,7 +21,9 @@ RETURN (nullif(plainto_tsquery('simple', normalize_search_text(value))::text, ''
 CREATE FUNCTION matches_search_name(search_name text, query text) RETURNS boolean
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT search_name LIKE '%' || escape_like_pattern(normalize_search_text(query)) || '%'
-        OR normalize_search_text(query) <% search_name
+        OR (normalize_search_text(query) <% search_name
+            -- <% alone accepts a shared word ending. One wrong letter in five scores 1/3 against whole words.
+            AND strict_word_similarity(normalize_search_text(query), search_name) >= 0.33)
 $$;
 
 -- Ranks a name that starts with query first, then one that contains it, then a keyword match, then a typo.

@@ -75,6 +75,14 @@ async fn text_ignores_case_accents_and_a_typo() {
 }
 
 #[actix_web::test]
+async fn shared_word_ending_is_not_a_typo() {
+    let market = spawn_test_market().await;
+    market.create_live_listing(json!({ "title": "Studio microphone" })).await;
+
+    assert!(search_titles(&market, "query=xylophone").await.is_empty());
+}
+
+#[actix_web::test]
 async fn percent_sign_is_literal() {
     let market = spawn_stocked_market().await;
 
