@@ -1,7 +1,11 @@
-import { type InfiniteData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+} from '@tanstack/react-query';
 
 import { showErrorToast } from '@/components/error-toast';
-import type { PaginatedQuery } from '@/components/paginated-list';
 import { playHaptic } from '@/components/ui/haptics';
 import { showToast } from '@/components/ui/toast';
 import {
@@ -26,8 +30,10 @@ const MOVE_DESCRIPTIONS: Record<ApplicantStage, string> = {
   rejected: 'rejected',
 };
 
+export type ApplicantsQuery = UseInfiniteQueryResult<InfiniteData<Page<Applicant>>>;
+
 /** Loaded for each visit and not in between, because a refetch would reorder the list during a review. */
-export function useApplicantsQuery(castingCallId: string, stage?: ApplicantStage): PaginatedQuery<Applicant> {
+export function useApplicantsQuery(castingCallId: string, stage?: ApplicantStage): ApplicantsQuery {
   return useInfiniteQuery({
     ...listApplicantsInfiniteOptions({ path: { castingCallId }, query: { stage, limit: PAGE_SIZE } }),
     ...cursorPagination,

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import type { PaginatedQuery } from '@/components/paginated-list';
+import { showErrorToast } from '@/components/error-toast';
 import { QueryView } from '@/components/query-view';
 import { showActionSheet, useDialogStore } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -18,12 +18,19 @@ import { formatCount } from '@/lib/format/counts';
 import { flattenPages } from '@/lib/query/pagination';
 
 import { ApplicantPanel } from './applicant-panel';
-import { updateCachedApplicants, useApplicantMove, useApplicantsQuery } from './applicant-queries';
+import {
+  type ApplicantsQuery,
+  updateCachedApplicants,
+  useApplicantMove,
+  useApplicantsQuery,
+} from './applicant-queries';
 import { ApplicantVideos } from './applicant-videos';
 import { PrivateNoteSheet } from './private-note-sheet';
 import { StageButtons } from './stage-buttons';
 
 const PREFETCH_APPLICANT_COUNT = 10;
+/** Without it, fetchNextPage restarts a request that is in flight. */
+const REUSE_PENDING_REQUEST = { cancelRefetch: false };
 
 function useViewReceipt({ id, isViewed }: Applicant): void {
   // A failure is not shown: the receipt is sent again when the applicant is next opened.
@@ -38,10 +45,11 @@ function useViewReceipt({ id, isViewed }: Applicant): void {
 
 type ApplicantReviewProps = {
   castingCallId: string;
-  query: PaginatedQuery<Applicant>;
+  query: ApplicantsQuery;
   applicants: Applicant[];
   applicant: Applicant;
-  onSelect: (applicationId: string) => void;
+  /** Sets the id of the application on screen. */
+  onSelect: Dispatch<SetStateAction<string>>;
 };
 
 function ApplicantReview({ castingCallId, query, applicants, applicant, onSelect }: ApplicantReviewProps) {
@@ -62,11 +70,20 @@ function ApplicantReview({ castingCallId, query, applicants, applicant, onSelect
   useViewReceipt(applicant);
 
   useEffect(() => {
-    if (hasNextPage && index >= applicants.length - PREFETCH_APPLICANT_COUNT) void fetchNextPage();
+    if (hasNextPage && index >= applicants.length - PREFETCH_APPLICANT_COUNT)
+      void fetchNextPage(REUSE_PENDING_REQUEST);
   }, [index, applicants.length, hasNextPage, fetchNextPage]);
+
+  async function loadNextApplicant(): Promise<void> {
+    const { data, error } = await fetchNextPage(REUSE_PENDING_REQUEST);
+    const loadedId = flattenPages(data)[index + 1]?.id;
+    if (loadedId) onSelect((currentId) => (currentId === applicant.id ? loadedId : currentId));
+    else if (error) showErrorToast(error);
+  }
 
   function showNextApplicant(): void {
     if (nextApplicant) onSelect(nextApplicant.id);
+    else if (hasNextPage) void loadNextApplicant();
   }
 
   function moveApplicant(stage: ApplicantStage): void {
@@ -88,7 +105,7 @@ function ApplicantReview({ castingCallId, query, applicants, applicant, onSelect
           <IconButton
             icon="arrow-forward"
             accessibilityLabel="Next applicant"
-            isDisabled={!nextApplicant}
+            isDisabled={!nextApplicant && !hasNextPage}
             onPress={showNextApplicant}
           />
           <IconButton

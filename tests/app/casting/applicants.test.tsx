@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getPlayers } from '../reels/support';
 import { buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
@@ -17,6 +18,16 @@ function createApi(applicants = [buildApplicant('Isa'), buildApplicant('Nina', {
     .on(STAGES_ROUTE, buildOwnCall({ applicantCounts: { new: 0, shortlisted: 0, hired: 0, rejected: 2 } }))
     .on(NOTE_ROUTE, {})
     .on(VIEW_ROUTE, {});
+}
+
+function buildApplicants(count: number) {
+  return Array.from({ length: count }, (_, index) => buildApplicant(`Actor ${index + 1}`));
+}
+
+/** Serves Isa and Nina, and then each of `nextPageReplies`. */
+function createPagedApi(...nextPageReplies) {
+  const firstPage = buildPage([buildApplicant('Isa'), buildApplicant('Nina')], 'next');
+  return createApi().on(LIST_ROUTE, firstPage, ...nextPageReplies);
 }
 
 function renderReview(api = createApi()) {
@@ -134,4 +145,54 @@ test('a private note is saved and shown', async () => {
 
   expect(await screen.findByText('Call back.')).toBeOnTheScreen();
   expect(api.getLastRequest(NOTE_ROUTE).body).toEqual({ privateNote: 'Call back.' });
+});
+
+test('a decision made while the next page loads is kept, and does not restart the request', async () => {
+  const nextPage = Promise.withResolvers();
+  const { api, user } = await renderReview(createPagedApi(() => nextPage.promise));
+  await pressButtons(user, 'Shortlist');
+  await screen.findByText('2 of 2+');
+
+  await act(() => nextPage.resolve(buildPage([buildApplicant('Zoya')])));
+  await screen.findByText('2 of 3');
+  await pressButtons(user, 'Previous applicant');
+
+  expect(await screen.findByText('Shortlisted')).toBeOnTheScreen();
+  expect(api.getRequests(LIST_ROUTE)).toHaveLength(2);
+});
+
+test('Next reports a failed page, and retries it', async () => {
+  const { api, user } = await renderReview(createPagedApi(apiError(400, 'internal_error')));
+  await pressButtons(user, 'Next applicant', 'Next applicant');
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+
+  api.on(LIST_ROUTE, buildPage([buildApplicant('Zoya')]));
+  await pressButtons(user, 'Next applicant');
+
+  expect(await screen.findByText('Note from Zoya')).toBeOnTheScreen();
+});
+
+test('the grid of 2,000 applicants mounts under 50 tiles and moves all in one request', async () => {
+  const { api, user } = await renderScreen('Applicants', {
+    api: createApi(buildApplicants(2000)),
+    params: CALL_PARAMS,
+  });
+  expect((await screen.findAllByText(/^Actor \d+$/)).length).toBeLessThan(50);
+
+  await pressButtons(user, 'Select', 'Select all', 'Reject');
+
+  expect(await screen.findByText('2,000 applicants rejected.')).toBeOnTheScreen();
+  expect(getSentStages(api).map((stages) => stages.length)).toEqual([2000]);
+});
+
+test('the review of 2,000 applicants holds two players', async () => {
+  const { user } = await renderScreen('ApplicantReview', {
+    api: createApi(buildApplicants(2000)),
+    params: { ...CALL_PARAMS, applicationId: 'application-Actor 1500' },
+  });
+
+  await pressButtons(user, 'Shortlist');
+
+  expect(await screen.findByText('1,501 of 2,000')).toBeOnTheScreen();
+  await waitFor(() => expect(getPlayers()).toHaveLength(2));
 });

@@ -2,6 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPost } from '../posts/builders';
 import { buildProfile } from '../profile/builders';
+import {
+  buildOwnReel,
+  buildPickedVideo,
+  createComposerApi,
+  pressButton,
+  publishReel,
+} from '../reels/support';
 import { buildPage, buildPickedMedia } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
 import { apiError, FakeApi, networkError } from '../support/fake-api';
@@ -11,7 +18,7 @@ import { buildApplication, buildCall, buildVideo, CALL_PARAMS } from './builders
 const APPLY_ROUTE = 'POST /casting-calls/{castingCallId}/applications';
 
 async function renderApply(demoReel = buildPost({ media: [buildVideo('reel')] })) {
-  const api = new FakeApi()
+  const api = createComposerApi()
     .on('GET /casting-calls/{castingCallId}', buildCall())
     .on('GET /users/{userId}', buildProfile({ demoReel }))
     .on('GET /users/{userId}/posts', buildPage([]))
@@ -55,6 +62,23 @@ test('without a demo reel, the user is led to add one', async () => {
   await user.press(addButton);
 
   expect(getCurrentRoute().name).toBe('DemoReel');
+});
+
+test('publishing a new demo reel returns to the application, which keeps its note', async () => {
+  const { api, services, user } = await renderApply(null);
+  const demoReel = buildOwnReel({ isDemoReel: true });
+  services.mediaPicker.pickMedia.mockResolvedValue([buildPickedVideo()]);
+  await user.paste(screen.getByLabelText('Note (optional)'), 'Free in June.');
+  await pressButton(user, 'Add a demo reel');
+  await pressButton(user, 'Make a new reel');
+  await pressButton(user, 'Choose from library');
+  api.on('GET /posts/{postId}', demoReel).on('GET /users/{userId}', buildProfile({ demoReel }));
+
+  await publishReel(user);
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send application' })).toBeEnabled());
+  expect(getCurrentRoute().name).toBe('Apply');
+  expect(screen.getByDisplayValue('Free in June.')).toBeOnTheScreen();
 });
 
 test('a self-tape over 5 minutes is refused before it is uploaded', async () => {
