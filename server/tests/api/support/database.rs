@@ -2,7 +2,7 @@ use std::hash::{DefaultHasher, Hash, Hasher};
 
 use reqwest::Url;
 use setfolk::database::{MIGRATOR, connect_pool, run_migrations};
-use sqlx::{AssertSqlSafe, Connection, PgConnection};
+use sqlx::{AssertSqlSafe, PgConnection, PgPool};
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/setfolk";
@@ -68,8 +68,10 @@ async fn create_template_once(connection: &mut PgConnection) -> String {
     name
 }
 
+/// A pool, unlike a single connection, retries while PostgreSQL is at its connection limit.
 async fn connect_to_maintenance_database() -> PgConnection {
-    PgConnection::connect(&build_database_url("postgres")).await.expect("PostgreSQL answers at DATABASE_URL")
+    let pool = PgPool::connect(&build_database_url("postgres")).await;
+    pool.expect("PostgreSQL answers at DATABASE_URL").acquire().await.unwrap().detach()
 }
 
 async fn execute(connection: &mut PgConnection, statement: String) {
