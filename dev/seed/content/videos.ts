@@ -19,12 +19,14 @@ export interface SeedVideoBatch {
 }
 
 const DEMO_REEL = { isDemoReel: true, isPortfolio: true };
+const COVER_AFTER_TITLE_CARD_MS = 4500;
 
 function createActorReel(
   author: Handle,
   caption: string,
   templateId: string,
   photos: string[] = [],
+  coverMs?: number,
 ): SeedVideo {
   const person = PEOPLE[author];
   const subtitle = 'disciplines' in person ? person.disciplines.join(' · ') : person.role;
@@ -34,7 +36,7 @@ function createActorReel(
     author,
     caption,
     files: [...photos, ...portraits],
-    options: { ...DEMO_REEL, templateId, titleCard },
+    options: { ...DEMO_REEL, templateId, titleCard, coverMs },
   };
 }
 
@@ -43,9 +45,13 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
     age: { hours: 9 },
     videos: [
       {
-        ...createActorReel('meher', 'A year on stage and on set. #dance #showreel', 'showreel', [
-          'sets/dancer-on-stage.jpg',
-        ]),
+        ...createActorReel(
+          'meher',
+          'A year on stage and on set. #dance #showreel',
+          'showreel',
+          ['sets/dancer-on-stage.jpg'],
+          COVER_AFTER_TITLE_CARD_MS,
+        ),
         comments: [
           ['kenji', 'That opening frame. We need to talk about Salt Road.'],
           ['jade.moves', 'Teach me the spins next time you’re at the studio.'],
