@@ -12,7 +12,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runQuery<Result>(
+export async function runQuery<Result>(
   query: (sql: postgres.Sql) => Promise<Result>,
   databaseName = MAINTENANCE_DATABASE_NAME,
 ): Promise<Result> {
@@ -36,9 +36,16 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 }
 
 /** Replaces the database with a copy of `templateName`, or with an empty one. */
-export async function recreateDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
+export async function recreateDatabase(
+  databaseName: string,
+  templateName = 'template0',
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
+): Promise<void> {
   await dropDatabase(databaseName);
-  await runQuery((sql) => sql`CREATE DATABASE ${sql(databaseName)} TEMPLATE ${sql(templateName)}`);
+  await runQuery(
+    (sql) =>
+      sql`CREATE DATABASE ${sql(databaseName)} TEMPLATE ${sql(templateName)} STRATEGY ${sql(strategy)}`,
+  );
 }
 
 /** Returns the database's comment: '' when it has none, and undefined when the database does not exist. */

@@ -6,13 +6,18 @@ import { DATABASE_URL, getPostgresMajorVersion } from './database';
 const MIN_NODE_VERSION = 24;
 const MIN_POSTGRES_VERSION = 15;
 
+const SQLX_INSTRUCTIONS =
+  'Run "cargo install sqlx-cli --version ^0.9 --locked --no-default-features -F postgres,rustls".';
+
 const INSTALL_INSTRUCTIONS = {
   cargo: 'Install Rust 1.95 or later from https://rustup.rs.',
-  'cargo-sqlx':
-    'Run "cargo install sqlx-cli --version ^0.9 --locked --no-default-features -F postgres,rustls".',
+  'cargo-sqlx': SQLX_INSTRUCTIONS,
   exiftool: 'Run "brew install exiftool" or "apt install libimage-exiftool-perl".',
   ffmpeg: 'Run "brew install ffmpeg" or "apt install ffmpeg".',
+  pgbench: "Add the directory of PostgreSQL's programs to PATH.",
+  sqlx: SQLX_INSTRUCTIONS,
   vips: 'Run "brew install vips" or "apt install libvips-tools".',
+  wrk: 'Run "brew install wrk" or "apt install wrk".',
 };
 
 type Program = keyof typeof INSTALL_INSTRUCTIONS;
