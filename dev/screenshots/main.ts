@@ -7,20 +7,16 @@ import { getLaunchOptions } from '../scripts/support/browser';
 import { checkPrerequisites, SERVER_PROGRAMS } from '../scripts/support/prerequisites';
 import { buildPreview, startPreviewServer } from '../scripts/support/preview';
 import { runScript } from '../scripts/support/processes';
-import { buildServer } from '../scripts/support/server';
-import { prepareSnapshot, startServerFromSnapshot } from '../scripts/support/snapshots';
-import { hashFiles, loadModules } from '../scripts/support/source-files';
+import { prepareSeedSnapshot, SEED_SNAPSHOT } from '../scripts/support/seed-snapshot';
+import { startServerFromSnapshot } from '../scripts/support/snapshots';
+import { loadModules } from '../scripts/support/source-files';
 import { createSeedContext } from '../seed/context';
-import { runSeed } from '../seed/run-seed';
 import { type CaptureEnvironment, captureScene, getScreenshotPath } from './capture';
 import { writeContactSheets } from './contact-sheets';
-import { parseOptions, type ScreenshotOptions } from './options';
+import { parseOptions } from './options';
 import type { Scene } from './scene';
 
-const SEED_SNAPSHOT = 'seeded';
 const SCENE_CONCURRENCY = 2;
-/** Seeded stories and deadlines expire, so a snapshot is reused only within one such period. */
-const SNAPSHOT_PERIOD_MS = 6 * 60 * 60 * 1000;
 
 interface Area {
   name: string;
@@ -38,16 +34,6 @@ function selectAreas(filters: string[]): Area[] {
     .filter((area) => area.scenes.length > 0);
   if (areas.length === 0) throw new Error(`No scene matches filters [${filters.join(', ')}]`);
   return areas;
-}
-
-async function prepareSeedSnapshot({ seedSteps, shouldReseed }: ScreenshotOptions): Promise<void> {
-  await buildServer();
-  const period = Math.floor(Date.now() / SNAPSHOT_PERIOD_MS);
-  await prepareSnapshot(SEED_SNAPSHOT, {
-    version: [hashFiles(['dev/seed/**']), seedSteps, process.env.SEED_MEDIA_DIRECTORY, period].join(' '),
-    isForced: shouldReseed,
-    populate: (server) => runSeed(server.apiUrl, seedSteps),
-  });
 }
 
 /** Captures an area's scenes and writes its contact sheets. Returns the number of scenes that failed. */
