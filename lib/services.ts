@@ -40,10 +40,12 @@ export type DocumentPicker = {
 };
 
 export type FileStore = {
-  /** Rejects with `MissingFileError` when `file` no longer exists. */
-  appendToForm: (form: FormData, fieldName: string, file: LocalFile) => Promise<void>;
+  /** Returns the body that `httpAdapter` sends as a multipart upload of `file`. Rejects with `MissingFileError`. */
+  createUploadBody: (file: LocalFile) => Promise<FormData | Blob>;
   /** Copies a picked file out of the system's cache, so that it survives a restart. Use the returned `uri`. */
   keepFile: <File extends LocalFile>(file: File) => Promise<File>;
+  /** Returns where a kept file is now: iOS moves the app's directories on every update. */
+  resolveUri: (storedUri: string) => string;
   /** Deletes a copy now. Otherwise it is deleted at the first start on which no account store refers to it. */
   releaseFile: (file: LocalFile) => Promise<void>;
   releaseUnusedFiles: (isInUse: (fileName: string) => boolean) => Promise<void>;
@@ -58,7 +60,7 @@ export type VideoThumbnails = {
   createThumbnail: (videoUri: string, timeMs: number) => Promise<string>;
 };
 
-export type Coordinates = { lat: number; lng: number };
+type Coordinates = { lat: number; lng: number };
 
 export type DeviceLocation = {
   /** Asks for access if needed. Rejects with `PermissionDeniedError` when it is denied. */

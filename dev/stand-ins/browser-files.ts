@@ -1,4 +1,5 @@
 import { MissingFileError } from '@/lib/device/errors';
+import { createUploadForm } from '@/lib/media/upload';
 import type {
   DocumentPicker,
   FileSharing,
@@ -83,11 +84,12 @@ export const browserDocumentPicker: DocumentPicker = {
 
 /** Files are object URLs, so one that has not been uploaded is lost when the page reloads. */
 export const browserFileStore: FileStore = {
-  async appendToForm(form, fieldName, file) {
+  async createUploadBody(file) {
     const response = await fetch(file.uri).catch(() => Promise.reject(new MissingFileError(file.uri)));
-    form.append(fieldName, await response.blob(), file.name);
+    return createUploadForm(await response.blob());
   },
   keepFile: async (file) => file,
+  resolveUri: (storedUri) => storedUri,
   releaseFile: async () => undefined,
   releaseUnusedFiles: async () => undefined,
 };

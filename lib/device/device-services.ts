@@ -1,22 +1,17 @@
-import NetInfo from '@react-native-community/netinfo';
-import { getAdapter } from 'axios';
 import * as Location from 'expo-location';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { createSocketIoSocket } from '@/lib/chat/socket';
-import type { Connectivity, DeviceLocation, Services, VideoThumbnails } from '@/lib/services';
+import type { DeviceLocation, Services, VideoThumbnails } from '@/lib/services';
 
 import { getApiUrl } from './api-url';
+import { createDeviceConnectivity } from './connectivity';
 import { PermissionDeniedError } from './errors';
 import { deviceDocumentPicker, deviceFileSharing, deviceFileStore } from './files';
 import { getDeviceMapView } from './google-map-view';
+import { deviceHttpAdapter } from './http-adapter';
 import { deviceMediaPicker } from './media-picker';
 import { secureTokenStore } from './token-store';
-
-const connectivity: Connectivity = {
-  // isConnected is null until the first reading, which must not block requests.
-  subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
-};
 
 const deviceLocation: DeviceLocation = {
   async getCurrentPosition() {
@@ -35,14 +30,11 @@ const videoThumbnails: VideoThumbnails = {
 };
 
 export function createDeviceServices(): Services {
-  // NetInfo otherwise polls a third-party URL for isInternetReachable, which the app does not read.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-
   return {
     apiUrl: getApiUrl(),
-    httpAdapter: getAdapter('xhr'),
+    httpAdapter: deviceHttpAdapter,
     createChatSocket: createSocketIoSocket,
-    connectivity,
+    connectivity: createDeviceConnectivity(),
     tokenStore: secureTokenStore,
     mediaPicker: deviceMediaPicker,
     documentPicker: deviceDocumentPicker,

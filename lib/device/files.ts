@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { DocumentPicker, FileSharing, FileStore, LocalFile } from '@/lib/services';
+import type { DocumentPicker, FileSharing, FileStore } from '@/lib/services';
 
 import { MissingFileError } from './errors';
 
@@ -13,21 +13,15 @@ function getKeptDirectory(): Directory {
   return new Directory(Paths.document, KEPT_DIRECTORY_NAME);
 }
 
-function isKept(file: LocalFile): boolean {
-  return file.uri.includes(`/${KEPT_DIRECTORY_NAME}/`);
-}
-
-/** iOS moves the app's container on every update, so a kept file is found by name, not by its stored URI. */
-function resolveFile(file: LocalFile): File {
-  return isKept(file) ? new File(getKeptDirectory(), Paths.basename(file.uri)) : new File(file.uri);
+function isKept(uri: string): boolean {
+  return uri.includes(`/${KEPT_DIRECTORY_NAME}/`);
 }
 
 export const deviceFileStore: FileStore = {
-  async appendToForm(form, fieldName, file) {
-    const { exists, uri } = resolveFile(file);
-    if (!exists) throw new MissingFileError(uri);
-    // React Native streams a part of this shape from disk; the DOM's FormData type does not describe it.
-    form.append(fieldName, { uri, name: file.name, type: file.mimeType } as unknown as Blob);
+  async createUploadBody({ uri }) {
+    const file = new File(uri);
+    if (!file.exists) throw new MissingFileError(uri);
+    return file;
   },
 
   async keepFile(file) {
@@ -39,9 +33,13 @@ export const deviceFileStore: FileStore = {
     return { ...file, uri: copy.uri };
   },
 
-  async releaseFile(file) {
-    const copy = resolveFile(file);
-    if (isKept(file) && copy.exists) copy.delete();
+  resolveUri: (storedUri) =>
+    isKept(storedUri) ? new File(getKeptDirectory(), Paths.basename(storedUri)).uri : storedUri,
+
+  async releaseFile({ uri }) {
+    if (!isKept(uri)) return;
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
   },
 
   async releaseUnusedFiles(isInUse) {

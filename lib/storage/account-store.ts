@@ -1,10 +1,17 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { getServices } from '@/lib/services';
+
 import { accountStorage } from './account-storage';
 
 const accountStores: { getState: () => object; reset: () => void; restore: () => Promise<void> | void }[] =
   [];
+
+/** A store refers to a kept file by the `uri` of a `LocalFile`. */
+function resolveFileUri(key: string, value: unknown): unknown {
+  return key === 'uri' && typeof value === 'string' ? getServices().fileStore.resolveUri(value) : value;
+}
 
 /**
  * Creates a zustand store that belongs to the signed-in account: it survives a restart, is loaded before the
@@ -16,7 +23,11 @@ export function createAccountStore<State extends object>(
   initialState: State,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
-    persist(() => initialState, { name, storage: createJSONStorage(() => accountStorage) }),
+    persist(() => initialState, {
+      name,
+      storage: createJSONStorage(() => accountStorage, { reviver: resolveFileUri }),
+      skipHydration: true,
+    }),
   );
   accountStores.push({
     getState: store.getState,

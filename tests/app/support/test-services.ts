@@ -1,6 +1,7 @@
 import { AdjustableConnectivity } from '@/dev/stand-ins/adjustable-connectivity';
 import { InMemoryChatServer } from '@/dev/stand-ins/in-memory-chat-server';
 import { InMemoryTokenStore } from '@/dev/stand-ins/in-memory-token-store';
+import { createUploadForm } from '@/lib/media/upload';
 import type { Services, Tokens } from '@/lib/services';
 
 import { CURRENT_USER_ID } from './builders';
@@ -19,8 +20,9 @@ export function createTestServices(api: FakeApi, tokens: Tokens | null = TEST_TO
     mediaPicker: { pickMedia: jest.fn(async () => []) },
     documentPicker: { pickDocument: jest.fn(async () => null) },
     fileStore: {
-      appendToForm: jest.fn(async (form, fieldName, file) => form.append(fieldName, file.uri)),
+      createUploadBody: jest.fn(async (file) => createUploadForm(file.uri)),
       keepFile: jest.fn(async (file) => file),
+      resolveUri: (storedUri) => storedUri,
       releaseFile: jest.fn(async () => undefined),
       releaseUnusedFiles: jest.fn(async () => undefined),
     },
