@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
@@ -12,6 +11,7 @@ import type { z } from 'zod';
 
 import { ApiError, type ApiErrorCode, hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage, getFieldErrorMessages } from '@/lib/api/error-messages';
+import { createSchemaResolver } from '@/lib/forms/schema-resolver';
 import { deleteDraft, loadDraft, saveDraft } from '@/lib/storage/drafts';
 
 import { useDiscardGuard } from './use-discard-guard';
@@ -55,7 +55,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   const isSubmittingRef = useRef(false);
   const isTransferredRef = useRef(false);
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: { ...defaultValues, ...draft } as DefaultValues<Input>,
     mode: 'onTouched',
   });

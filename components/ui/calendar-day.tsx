@@ -1,9 +1,7 @@
 import { clsx } from 'clsx';
-import { createContext, use } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
-import { formatFullDate, getTodayDate, type DateRange } from '@/lib/format/dates';
+import { formatFullDate, getDayOfMonth, getTodayDate, type DateRange } from '@/lib/format/dates';
 
 import { Pressable } from './pressable';
 import { COMPACT_FONT_SCALE, Text } from './text';
@@ -19,15 +17,8 @@ export type CalendarDayState = {
   onDatePress?: (date: string) => void;
 };
 
-/** The library memoises its day cells, so the selection reaches them through context. */
-export const CalendarDayContext = createContext<CalendarDayState>({ selectedDates: [] });
-
-export function CalendarDay({ date: dateData }: { date?: DateData }) {
-  const { selectedDates, range, unavailableDates, bookedDates, minDate, maxDate, onDatePress } =
-    use(CalendarDayContext);
-  if (!dateData) return null;
-
-  const date = dateData.dateString;
+export function CalendarDay({ date, state }: { date: string; state: CalendarDayState }) {
+  const { selectedDates, range, unavailableDates, bookedDates, minDate, maxDate, onDatePress } = state;
   const isSelected = selectedDates.includes(date);
   const isInRange = range !== undefined && date >= range.startDate && date <= range.endDate;
   const isUnavailable = unavailableDates?.includes(date) ?? false;
@@ -65,7 +56,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className={clsx(isUnavailable && 'line-through')}
           >
-            {dateData.day}
+            {getDayOfMonth(date)}
           </Text>
           {date === getTodayDate() && <View className="absolute bottom-0.5 h-1 w-1 rounded-full bg-accent" />}
         </View>

@@ -1,21 +1,17 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Calendar as MonthGrid, type CalendarProps as MonthGridProps } from 'react-native-calendars';
 
-import { getTodayDate } from '@/lib/format/dates';
+import { getTodayDate, listMonthWeeks } from '@/lib/format/dates';
 
-import { CalendarDay, CalendarDayContext, type CalendarDayState } from './calendar-day';
+import { CalendarDay, type CalendarDayState } from './calendar-day';
 import { selectRangeDate, toDateRange, type DateRangeSelection } from './calendar-selection';
 import { IconButton } from './icon-button';
 import { toggleValue } from './option';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
-const MONDAY = 1;
 const MONTH_FORMAT = 'YYYY-MM';
-const GRID_THEME: MonthGridProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 /** Every date is a 'YYYY-MM-DD' string and is never converted between time zones. */
 export type CalendarLimits = Pick<CalendarDayState, 'minDate' | 'maxDate' | 'unavailableDates'>;
@@ -62,13 +58,10 @@ function getMonth(date: string): string {
   return date.slice(0, MONTH_FORMAT.length);
 }
 
-function EmptyHeader() {
-  return null;
-}
-
 export function Calendar(props: CalendarProps) {
   const { minDate, maxDate, unavailableDates, bookedDates } = props;
   const selectionState = getSelectionState(props);
+  const dayState = { ...selectionState, minDate, maxDate, unavailableDates, bookedDates };
   const [month, setMonth] = useState(() => {
     const selectedDate = props.mode === 'multiple' ? undefined : selectionState.selectedDates[0];
     const today = getTodayDate();
@@ -116,18 +109,15 @@ export function Calendar(props: CalendarProps) {
           </Text>
         ))}
       </View>
-      <CalendarDayContext value={{ ...selectionState, minDate, maxDate, unavailableDates, bookedDates }}>
-        <MonthGrid
-          key={month}
-          current={`${month}-15`}
-          firstDay={MONDAY}
-          hideExtraDays
-          customHeader={EmptyHeader}
-          dayComponent={CalendarDay}
-          theme={GRID_THEME}
-          style={GRID_STYLE}
-        />
-      </CalendarDayContext>
+      {listMonthWeeks(`${month}-01`).map((week, weekIndex) => (
+        <View key={weekIndex} className="flex-row">
+          {week.map((date, dayIndex) => (
+            <View key={dayIndex} className="flex-1">
+              {date && <CalendarDay key={date} date={date} state={dayState} />}
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

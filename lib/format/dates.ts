@@ -6,6 +6,7 @@ import { pluralize } from './counts';
 // A `timestamp` is an ISO 8601 instant and is shown in the device's time zone.
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_WEEK = 7;
 
 /** Both dates are included. */
 export type DateRange = { startDate: string; endDate: string };
@@ -46,6 +47,24 @@ export function countDays({ startDate, endDate }: DateRange): number {
 
 export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+}
+
+export function getDayOfMonth(date: string): number {
+  return parseDate(date).date();
+}
+
+/** Returns the month of `date` as weeks from Monday to Sunday, with null for each day of another month. */
+export function listMonthWeeks(date: string): (string | null)[][] {
+  const monthRange = getMonthRange(date);
+  const dates = listDates(monthRange);
+  const leadingDayCount = parseDate(monthRange.startDate).isoWeekday() - 1;
+  const weekCount = Math.ceil((leadingDayCount + dates.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_day, dayIndex) => dates[weekIndex * DAYS_PER_WEEK + dayIndex - leadingDayCount] ?? null,
+    ),
+  );
 }
 
 /** "12 Jun", with the year when it is not the current one. */

@@ -6,6 +6,7 @@ import {
   formatDaysLeft,
   formatRelativeTime,
   formatTimeLeft,
+  listMonthWeeks,
 } from '@/lib/format/dates';
 
 // Timestamps without an offset are local, so the results are equal in every time zone.
@@ -62,4 +63,12 @@ test.each([
   ['2027-06-12', '3 days left'],
 ])('formats the days until %s as %p', (date, expected) => {
   expect(formatDaysLeft(date, NOW)).toBe(expected);
+});
+
+test('a month is padded to weeks from Monday to Sunday', () => {
+  const weeks = listMonthWeeks('2027-08-15');
+
+  expect(weeks).toHaveLength(6);
+  expect(weeks[0]).toEqual([null, null, null, null, null, null, '2027-08-01']);
+  expect(weeks[5]).toEqual(['2027-08-30', '2027-08-31', null, null, null, null, null]);
 });
