@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
-export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+export const DEBOUNCE_DELAY_MS = 250;
+
+export function useDebouncedValue<Value>(value: Value, delayMs = DEBOUNCE_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { ApiError } from '@/lib/api/api-error';
 import type { TopUpReturnTarget, Wallet } from '@/lib/api/generated';
@@ -11,6 +11,11 @@ import type { SendIdempotently } from './use-idempotency-key';
 
 export function useWalletQuery(): UseQueryResult<Wallet> {
   return useQuery({ ...getWalletOptions(), staleTime: 0, meta: { persist: true } });
+}
+
+/** Starts loading the balance, which would otherwise wait for the price that it is compared with. */
+export function usePrefetchWallet(): void {
+  usePrefetchQuery(getWalletOptions());
 }
 
 /**

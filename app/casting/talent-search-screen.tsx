@@ -7,16 +7,15 @@ import { showErrorToast } from '@/components/error-toast';
 import { PaginatedList } from '@/components/paginated-list';
 import { PeopleResults } from '@/components/people/people-results';
 import { Button } from '@/components/ui/button';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { showToast } from '@/components/ui/toast';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { type CastingCall, inviteToCastingCall, type Person } from '@/lib/api/generated';
 
@@ -61,8 +60,7 @@ function OwnCallPicker({
 function TalentSearch({ call }: { call?: CastingCall }) {
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const [query, setQuery] = useState('');
   const [invitedIds, setInvitedIds] = useState<string[]>([]);
   const [picker, setPicker] = useState<{ person: Person; isOpen: boolean; opensEditor?: boolean }>();
   const closePicker = (opensEditor = false): void =>
@@ -118,12 +116,11 @@ function TalentSearch({ call }: { call?: CastingCall }) {
 
   return (
     <Screen title="Talent search" subtitle={call && `For “${call.title}”`}>
-      <SearchField
+      <DebouncedSearchField
         label="Search talent"
         placeholder="Names, skills, cities"
-        value={text}
-        onChangeText={setText}
-        maxLength={100}
+        query={query}
+        onQueryChange={setQuery}
         className="mx-4"
       />
       <PeopleResults

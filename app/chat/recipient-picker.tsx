@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { PaginatedList } from '@/components/paginated-list';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -10,7 +11,6 @@ import type { UserSummary } from '@/lib/api/generated';
 import { searchPeopleInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cursorPagination } from '@/lib/query/pagination';
 
-import { DebouncedSearchField } from './debounced-search-field';
 import { useThreadsQuery } from './queries';
 
 type RecipientListProps = { renderUser: (user: UserSummary) => ReactElement };
@@ -60,7 +60,12 @@ export function RecipientPicker({ renderUser }: RecipientListProps) {
   const [query, setQuery] = useState('');
   return (
     <>
-      <DebouncedSearchField label="Search people" onSearch={setQuery} />
+      <DebouncedSearchField
+        label="Search people"
+        query={query}
+        onQueryChange={setQuery}
+        className="mx-4 mb-2"
+      />
       {query ? <PeopleList query={query} renderUser={renderUser} /> : <RecentList renderUser={renderUser} />}
     </>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { PaginatedList } from '@/components/paginated-list';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Photo } from '@/components/ui/photo';
@@ -16,7 +17,6 @@ import { listListingsInfiniteOptions } from '@/lib/api/generated/@tanstack/react
 import { enqueueMessage } from '@/lib/chat/message-queue';
 import { cursorPagination } from '@/lib/query/pagination';
 
-import { DebouncedSearchField } from './debounced-search-field';
 import { formatCardPrice } from './shared-subjects';
 
 export function ShareListingScreen({ route }: ScreenProps<'ShareListing'>) {
@@ -45,7 +45,12 @@ export function ShareListingScreen({ route }: ScreenProps<'ShareListing'>) {
 
   return (
     <Screen header="close" title="Share listing" resizesForKeyboard>
-      <DebouncedSearchField label="Search listings" onSearch={setQuery} />
+      <DebouncedSearchField
+        label="Search listings"
+        query={query}
+        onQueryChange={setQuery}
+        className="mx-4 mb-2"
+      />
       <ChipRow className="pb-1">
         {sellerFilters.map(({ label, id }) => (
           <Chip

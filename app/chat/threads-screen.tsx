@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { PaginatedList } from '@/components/paginated-list';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-import { DebouncedSearchField } from './debounced-search-field';
 import { useThreadsQuery } from './queries';
 import { ThreadRow } from './thread-row';
 
@@ -57,7 +57,12 @@ export function ThreadsScreen() {
         <IconButton icon="create-outline" accessibilityLabel="Write a new message" onPress={openNewMessage} />
       }
     >
-      <DebouncedSearchField label="Search conversations" onSearch={setQuery} />
+      <DebouncedSearchField
+        label="Search conversations"
+        query={query}
+        onQueryChange={setQuery}
+        className="mx-4 mb-2"
+      />
       <ChipRow className="pb-1">
         <Chip label="Inbox" role="radio" isSelected={!isArchived} onPress={() => setIsArchived(false)} />
         <Chip label="Archived" role="radio" isSelected={isArchived} onPress={() => setIsArchived(true)} />

@@ -1,13 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import type { PaginatedQuery } from '@/components/paginated-list';
 import { PostList } from '@/components/posts/post-list';
 import { QueryView } from '@/components/query-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { SkeletonDetail } from '@/components/ui/skeleton';
 import { hasErrorStatus } from '@/lib/api/api-error';
-import type { Group } from '@/lib/api/generated';
+import type { Group, Post } from '@/lib/api/generated';
 import { listGroupPostsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cursorPagination } from '@/lib/query/pagination';
 
@@ -18,11 +19,12 @@ import { canReadGroup, isGroupMember } from './group-rules';
 
 type GroupBodyProps = { group: Group; onRefresh: () => Promise<unknown> };
 
+function useGroupPostsQuery(groupId: string): PaginatedQuery<Post> {
+  return useInfiniteQuery({ ...listGroupPostsInfiniteOptions({ path: { groupId } }), ...cursorPagination });
+}
+
 function ReadableGroup({ group, onRefresh }: GroupBodyProps) {
-  const postsQuery = useInfiniteQuery({
-    ...listGroupPostsInfiniteOptions({ path: { groupId: group.id } }),
-    ...cursorPagination,
-  });
+  const postsQuery = useGroupPostsQuery(group.id);
   return (
     <PostList
       query={postsQuery}
@@ -59,6 +61,8 @@ function LockedGroup({ group, onRefresh }: GroupBodyProps) {
 
 export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>) {
   const groupQuery = useGroupQuery(route.params.groupId);
+  // Starts loading the posts, which would otherwise wait for the group.
+  useGroupPostsQuery(route.params.groupId);
   const availableGroup = hasErrorStatus(groupQuery.error, 404) ? undefined : groupQuery.data;
   return (
     <Screen title="Group" actions={availableGroup && <GroupMenu group={availableGroup} />}>

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl, type TabOption } from '@/components/ui/tabs';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { GroupResults, type GroupScope } from './group-results';
 
@@ -19,8 +18,7 @@ const SCOPES: TabOption<GroupScope>[] = [
 export function GroupsScreen() {
   const navigation = useAppNavigation();
   const [selectedScope, setSelectedScope] = useState<GroupScope>('joined');
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const [query, setQuery] = useState('');
   const scope = query === '' ? selectedScope : undefined;
 
   return (
@@ -35,7 +33,7 @@ export function GroupsScreen() {
       }
     >
       <View className="gap-2 px-4 pb-1">
-        <SearchField label="Search groups" value={text} onChangeText={setText} maxLength={100} />
+        <DebouncedSearchField label="Search groups" query={query} onQueryChange={setQuery} />
         {scope && <SegmentedControl options={SCOPES} value={scope} onChange={setSelectedScope} />}
       </View>
       <GroupResults

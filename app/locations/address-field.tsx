@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { hasQueryFailed, QueryErrorState } from '@/components/query-error-state';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { PickerField } from '@/components/ui/picker-field';
-import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useCurrentAccount } from '@/hooks/use-current-user';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { Place, PlaceKind } from '@/lib/api/generated';
 import { searchAddressesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
@@ -25,9 +24,8 @@ const PLACE_KINDS: Record<PlaceKind, { label: string; icon: IconName }> = {
   street_address: { label: 'Street address', icon: 'location-outline' },
 };
 
-function AddressSuggestions({ text, onSelect }: { text: string; onSelect: (place: Place) => void }) {
+function AddressSuggestions({ query, onSelect }: { query: string; onSelect: (place: Place) => void }) {
   const { city } = useCurrentAccount();
-  const query = useDebouncedValue(text);
   const placesQuery = useQuery({
     ...searchAddressesOptions({ query: { query, latitude: city?.latitude, longitude: city?.longitude } }),
     placeholderData: keepPreviousData,
@@ -57,11 +55,10 @@ type AddressFieldProps = {
 
 export function AddressField({ value, error, onChange, onPlaceSelected }: AddressFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useState('');
-  const typedAddress = text.trim();
+  const [typedAddress, setTypedAddress] = useState('');
 
   function openSheet(): void {
-    setText(value);
+    setTypedAddress(value);
     setIsOpen(true);
   }
 
@@ -94,11 +91,11 @@ export function AddressField({ value, error, onChange, onPlaceSelected }: Addres
         isScrollable={false}
         className="gap-2"
       >
-        <SearchField
+        <DebouncedSearchField
           label="Search addresses"
           placeholder="Street, postal code or city"
-          value={text}
-          onChangeText={setText}
+          query={typedAddress}
+          onQueryChange={setTypedAddress}
           maxLength={LOCATION_LIMITS.address}
           autoComplete="street-address"
           autoFocus
@@ -116,7 +113,7 @@ export function AddressField({ value, error, onChange, onPlaceSelected }: Addres
                 hasChevron={false}
                 onPress={() => applyAddress(typedAddress)}
               />
-              <AddressSuggestions text={typedAddress} onSelect={applyPlace} />
+              <AddressSuggestions query={typedAddress} onSelect={applyPlace} />
             </>
           )}
         </ScrollView>

@@ -5,7 +5,6 @@ import { CatalogSearchBar } from '@/components/catalog/search-bar';
 import { ChipRow } from '@/components/ui/chip';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { DateRange } from '@/lib/format/dates';
 
 import { buildMapSearch } from './location-filters';
@@ -22,9 +21,8 @@ type LocationBrowserProps = { initialText?: string; initialDates?: DateRange | n
 /** The scene search, its filters, and the results as a list or a map. */
 export function LocationBrowser({ initialText = '', initialDates }: LocationBrowserProps) {
   const navigation = useAppNavigation();
-  const [text, setText] = useState(initialText);
+  const [query, setQuery] = useState(initialText);
   const [isMapShown, setIsMapShown] = useState(false);
-  const query = useDebouncedValue(text.trim()) || undefined;
   const { filters, search, ...controls } = useLocationFilters(initialDates);
 
   const emptyState: EmptyStateProps = query
@@ -32,7 +30,7 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
         artwork: 'search',
         title: `Nothing suits “${query}”`,
         message: 'Name the kind of place, as in “INT. WAREHOUSE - NIGHT” or “sunlit kitchen”.',
-        action: { label: 'Clear search', onPress: () => setText('') },
+        action: { label: 'Clear search', onPress: () => setQuery('') },
       }
     : {
         artwork: 'location',
@@ -46,8 +44,8 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
       <CatalogSearchBar
         label="Describe the scene"
         placeholder="Describe the scene…"
-        value={text}
-        onChangeText={setText}
+        query={query}
+        onQueryChange={setQuery}
         filterCount={controls.filterCount}
         onOpenFilters={controls.openSheet}
       />
@@ -56,7 +54,7 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
         <LocationMap
           // The key centres the map on a newly chosen place.
           key={JSON.stringify(filters.origin)}
-          search={{ ...buildMapSearch(filters), query }}
+          search={{ ...buildMapSearch(filters), query: query || undefined }}
           dates={filters.dates}
           origin={filters.origin}
           onShowList={() => setIsMapShown(false)}
@@ -64,7 +62,7 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
       ) : (
         <>
           <LocationList
-            search={{ ...search, query }}
+            search={{ ...search, query: query || undefined }}
             dates={filters.dates}
             emptyState={controls.filteredEmptyState ?? emptyState}
             endInset={VIEW_SWITCH_INSET}

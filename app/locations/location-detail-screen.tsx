@@ -7,7 +7,7 @@ import { OrderBar } from '@/components/catalog/order-bar';
 import { OrderCards } from '@/components/catalog/order-cards';
 import { OwnerRow } from '@/components/catalog/owner-row';
 import { useOrderDraft } from '@/components/catalog/use-order-draft';
-import { ItemReviews } from '@/components/reviews/item-reviews';
+import { ItemReviews, useItemReviewsQuery } from '@/components/reviews/item-reviews';
 import { TagList } from '@/components/ui/badge';
 import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
@@ -23,6 +23,8 @@ import { AmenitiesSection, AreaSection, HouseRulesSection } from './location-sec
 export function LocationDetailScreen({ route }: ScreenProps<'LocationDetail'>) {
   const { locationId, ...initialDates } = route.params;
   const locationQuery = useQuery(getLocationOptions({ path: { locationId } }));
+  // Starts loading the reviews, which would otherwise wait for the location.
+  useItemReviewsQuery(locationId);
   return (
     <ItemQueryView query={locationQuery} notFoundTitle="This location isn't available">
       {(location) => <LocationContent key={location.id} location={location} initialDates={initialDates} />}

@@ -5,7 +5,6 @@ import { CatalogSearchBar } from '@/components/catalog/search-bar';
 import { ChipRow } from '@/components/ui/chip';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { ListingGrid } from './listing-grid';
 import { CATEGORIES } from './listing-labels';
@@ -14,8 +13,7 @@ import { useListingFilters } from './use-listing-filters';
 /** The Market tab's pane for gear and services. */
 export function ListingBrowser() {
   const navigation = useAppNavigation();
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim()) || undefined;
+  const [query, setQuery] = useState('');
   const filters = useListingFilters(['sale', 'rent', 'service'], CATEGORIES);
 
   const emptyState: EmptyStateProps = query
@@ -23,7 +21,7 @@ export function ListingBrowser() {
         artwork: 'search',
         title: `Nothing for “${query}”`,
         message: 'Check the spelling, or try fewer words.',
-        action: { label: 'Clear search', onPress: () => setText('') },
+        action: { label: 'Clear search', onPress: () => setQuery('') },
       }
     : {
         artwork: 'market',
@@ -37,14 +35,14 @@ export function ListingBrowser() {
       <CatalogSearchBar
         label="Search gear and services"
         placeholder="Cameras, lights, editors…"
-        value={text}
-        onChangeText={setText}
+        query={query}
+        onQueryChange={setQuery}
         filterCount={filters.filterCount}
         onOpenFilters={filters.openSheet}
       />
       <ChipRow className="py-1.5">{filters.categoryChips}</ChipRow>
       <ListingGrid
-        search={{ ...filters.search, query }}
+        search={{ ...filters.search, query: query || undefined }}
         dates={filters.dates}
         emptyState={filters.filteredEmptyState ?? emptyState}
       />

@@ -9,7 +9,7 @@ import { OrderCards } from '@/components/catalog/order-cards';
 import { OwnerRow } from '@/components/catalog/owner-row';
 import { ItemPrice } from '@/components/catalog/price';
 import { useOrderDraft } from '@/components/catalog/use-order-draft';
-import { ItemReviews } from '@/components/reviews/item-reviews';
+import { ItemReviews, useItemReviewsQuery } from '@/components/reviews/item-reviews';
 import { TagList } from '@/components/ui/badge';
 import { Rating } from '@/components/ui/rating';
 import { Text } from '@/components/ui/text';
@@ -26,6 +26,8 @@ const ORDER_LABELS: Record<ListingMode, string> = { sale: 'Buy', rent: 'Rent', s
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   const { listingId, ...initialDates } = route.params;
   const listingQuery = useQuery(getListingOptions({ path: { listingId } }));
+  // Starts loading the reviews, which would otherwise wait for the listing.
+  useItemReviewsQuery(listingId);
   return (
     <ItemQueryView query={listingQuery} notFoundTitle="This listing isn't available">
       {(listing) => <ListingContent key={listing.id} listing={listing} initialDates={initialDates} />}

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { CaseCard } from '@/components/moderation/case-card';
-import { PaginatedList } from '@/components/paginated-list';
+import { PaginatedList, type PaginatedQuery } from '@/components/paginated-list';
 import { StatusPill, Tag } from '@/components/ui/badge';
 import { Note } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -36,11 +36,12 @@ type AuditLogListProps = {
   onRefresh?: () => Promise<unknown>;
 };
 
+export function useAuditLogQuery(userId: string | undefined): PaginatedQuery<AuditLogEntry> {
+  return useInfiniteQuery({ ...listAuditLogInfiniteOptions({ query: { userId } }), ...cursorPagination });
+}
+
 export function AuditLogList({ userId, ...listProps }: AuditLogListProps) {
-  const logQuery = useInfiniteQuery({
-    ...listAuditLogInfiniteOptions({ query: { userId } }),
-    ...cursorPagination,
-  });
+  const logQuery = useAuditLogQuery(userId);
   return (
     <PaginatedList
       query={logQuery}

@@ -15,7 +15,7 @@ import { useCurrentUser } from '@/hooks/use-current-user';
 import { revokeVerification, suspendUser, type UserOverview, type UserStatus } from '@/lib/api/generated';
 import { getUserOverviewOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
-import { AuditLogList } from './audit-log-list';
+import { AuditLogList, useAuditLogQuery } from './audit-log-list';
 import { HistoryNote } from './history-note';
 import { ModeratorScreen } from './moderator-screen';
 import { createBadgeRevocation, createRestoration, createSuspension } from './user-decisions';
@@ -65,6 +65,8 @@ function OverviewHeader({ overview }: { overview: UserOverview }) {
 
 function UserHistoryBody({ userId }: { userId: string }) {
   const overviewQuery = useQuery(getUserOverviewOptions({ path: { userId } }));
+  // Starts loading the decisions, which would otherwise wait for the overview.
+  useAuditLogQuery(userId);
   return (
     <QueryView query={overviewQuery} skeleton={<SkeletonCards />} notFoundTitle="This user doesn't exist">
       {(overview) => (

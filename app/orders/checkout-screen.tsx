@@ -16,7 +16,7 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMoneyFormat } from '@/hooks/use-money-format';
 import { useProjectAttachment } from '@/hooks/use-project-link';
-import { useWalletPayment } from '@/hooks/use-wallet';
+import { usePrefetchWallet, useWalletPayment } from '@/hooks/use-wallet';
 import { hasErrorCode, hasErrorStatus } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { type Checkout, createOrder, type CreateOrderRequest } from '@/lib/api/generated';
@@ -144,6 +144,7 @@ function CheckoutForm({ checkout, dates }: CheckoutProps) {
 }
 
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
+  usePrefetchWallet();
   const { targetId, startDate, endDate } = route.params;
   const dates = { startDate, endDate };
   const goBack = useGoBack();

@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { WalletPaymentCard } from '@/components/wallet/wallet-payment-card';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useMoneyFormat } from '@/hooks/use-money-format';
-import { useWalletPayment } from '@/hooks/use-wallet';
+import { usePrefetchWallet, useWalletPayment } from '@/hooks/use-wallet';
 import { type OrderDetail, payOrder } from '@/lib/api/generated';
 
 import { CheckoutPriceCard } from './checkout-price-card';
@@ -42,6 +42,7 @@ function PaymentForm({ order }: { order: OrderDetail }) {
 
 /** The checkout of a request that the seller has accepted. */
 export function OrderPaymentScreen({ route }: ScreenProps<'OrderPayment'>) {
+  usePrefetchWallet();
   return (
     <OrderActionScreen
       orderId={route.params.orderId}

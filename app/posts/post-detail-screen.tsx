@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { OfflineBanner } from '@/components/offline-banner';
 import { CommentInput } from '@/components/posts/comment-input';
-import { CommentList } from '@/components/posts/comment-list';
+import { CommentList, useCommentsQuery } from '@/components/posts/comment-list';
 import { PostCard } from '@/components/posts/post-card';
 import { PostSkeleton } from '@/components/posts/post-skeleton';
 import { usePostLike } from '@/components/posts/use-post-like';
@@ -51,6 +51,8 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   const { postId } = route.params;
   const goBack = useGoBack();
   const postQuery = usePostQuery(postId);
+  // Starts loading the comments, which would otherwise wait for the post.
+  useCommentsQuery(postId);
   const inputRef = useRef<TextInputHandle>(null);
   const listRef = useRef<FlashListRef<Comment>>(null);
   const headerHeightRef = useRef(0);

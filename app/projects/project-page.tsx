@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { CastingCallCard } from '@/app/casting/casting-call-card';
+import type { PaginatedQuery } from '@/components/paginated-list';
 import { PostGrid } from '@/components/posts/post-list';
 import { Banner } from '@/components/ui/banner';
 import type { SheetAction } from '@/components/ui/dialogs';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { UserRow } from '@/components/user-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSafetyActions } from '@/hooks/use-safety-actions';
-import type { ProjectDetail } from '@/lib/api/generated';
+import type { Post, ProjectDetail } from '@/lib/api/generated';
 import { listProjectPostsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '@/lib/query/cache-updates';
 import { cursorPagination } from '@/lib/query/pagination';
@@ -42,12 +43,19 @@ function TeamSection({ project: { owner, credits } }: { project: ProjectDetail }
   );
 }
 
+export function useProjectPostsQuery(projectId: string): PaginatedQuery<Post> {
+  return useInfiniteQuery({
+    ...listProjectPostsInfiniteOptions({ path: { projectId } }),
+    ...cursorPagination,
+  });
+}
+
 /** What anyone sees of a public project: its team, open calls and linked posts. */
 export function ProjectPage({ project }: { project: ProjectDetail }) {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const path = { projectId: project.id };
-  const postsQuery = useInfiniteQuery({ ...listProjectPostsInfiniteOptions({ path }), ...cursorPagination });
+  const postsQuery = useProjectPostsQuery(project.id);
   const safetyActions = useSafetyActions({
     subjectType: 'project',
     subjectId: project.id,

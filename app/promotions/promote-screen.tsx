@@ -19,7 +19,7 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrency } from '@/hooks/use-config';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useWalletPayment } from '@/hooks/use-wallet';
+import { usePrefetchWallet, useWalletPayment } from '@/hooks/use-wallet';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { createPromotion, type Post } from '@/lib/api/generated';
@@ -124,6 +124,7 @@ function AlreadyPromotedScreen({ promotionId }: { promotionId: string }) {
 }
 
 export function PromoteScreen({ route }: ScreenProps<'Promote'>) {
+  usePrefetchWallet();
   const { postId } = route.params;
   const goBack = useGoBack();
   const post = usePostQuery(postId).data;

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
 import { type TabOption, Tabs } from '@/components/ui/tabs';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { AllResults } from './all-results';
 import { saveRecentSearch } from './recent-searches';
@@ -16,9 +15,8 @@ const TAB_OPTIONS: TabOption<SearchTab>[] = [{ value: 'all', label: 'All' }, ...
 
 export function SearchScreen() {
   const navigation = useAppNavigation();
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   const [tab, setTab] = useState<SearchTab>('all');
-  const query = useDebouncedValue(text.trim());
 
   // Opening a result takes the focus away, and shows that the text was a finished search.
   useEffect(() => navigation.addListener('blur', () => saveRecentSearch(query)), [navigation, query]);
@@ -26,19 +24,18 @@ export function SearchScreen() {
   function renderContent(): ReactElement {
     const areaTab = AREA_TABS.find(({ value }) => value === tab);
     if (areaTab) return areaTab.renderResults(query);
-    if (query === '') return <SearchSuggestions onSearch={setText} onOpenTab={setTab} />;
+    if (query === '') return <SearchSuggestions onSearch={setQuery} onOpenTab={setTab} />;
     return <AllResults query={query} onOpenTab={setTab} />;
   }
 
   return (
     <Screen header="large" title="Search">
-      <SearchField
+      <DebouncedSearchField
         label="Search Setfolk"
         placeholder="People, auditions, gear, locations"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => saveRecentSearch(text.trim())}
-        maxLength={100}
+        query={query}
+        onQueryChange={setQuery}
+        onSubmitEditing={({ nativeEvent }) => saveRecentSearch(nativeEvent.text.trim())}
         className="mx-4"
       />
       <Tabs options={TAB_OPTIONS} value={tab} onChange={setTab} className="mt-1" />

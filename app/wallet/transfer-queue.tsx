@@ -7,9 +7,8 @@ import { DecisionButtons } from '@/components/moderation/decision-buttons';
 import type { Decision } from '@/components/moderation/decision-sheet';
 import { QueueList } from '@/components/moderation/queue-list';
 import { StatusPill } from '@/components/ui/badge';
-import { SearchField } from '@/components/ui/search-field';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { Text } from '@/components/ui/text';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useMoneyFormat } from '@/hooks/use-money-format';
 import { decideTransfer, type PendingTransfer } from '@/lib/api/generated';
@@ -18,8 +17,6 @@ import { cursorPagination } from '@/lib/query/pagination';
 
 import { BankDetailRows } from './bank-detail-rows';
 import { TRANSFER_KIND_LABELS } from './transfer-labels';
-
-const MAX_REFERENCE_LENGTH = 100;
 
 type DecisionText = Pick<Decision, 'label' | 'title' | 'message' | 'successMessage'>;
 
@@ -98,19 +95,17 @@ function TransferCase({ transfer }: { transfer: PendingTransfer }) {
 
 /** The Transfers tab of the Admin Queue. */
 export function TransferQueue() {
-  const [searchText, setSearchText] = useState('');
-  const reference = useDebouncedValue(searchText.trim());
+  const [reference, setReference] = useState('');
   const transfersQuery = useInfiniteQuery({
     ...listPendingTransfersInfiniteOptions({ query: { reference } }),
     ...cursorPagination,
   });
   return (
     <>
-      <SearchField
+      <DebouncedSearchField
         label="Search by reference"
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={MAX_REFERENCE_LENGTH}
+        query={reference}
+        onQueryChange={setReference}
         className="mx-4 mt-3"
       />
       <QueueList

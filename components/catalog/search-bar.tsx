@@ -2,8 +2,8 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { IconButton } from '@/components/ui/icon-button';
-import { SearchField } from '@/components/ui/search-field';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -14,10 +14,10 @@ export function CatalogSearchBar({
   filterCount,
   onOpenFilters,
   ...fieldProps
-}: ComponentProps<typeof SearchField> & FiltersControlProps) {
+}: ComponentProps<typeof DebouncedSearchField> & FiltersControlProps) {
   return (
     <View className="flex-row items-center gap-2 px-4">
-      <SearchField {...fieldProps} maxLength={MAX_QUERY_LENGTH} className="flex-1" />
+      <DebouncedSearchField {...fieldProps} maxLength={MAX_QUERY_LENGTH} className="flex-1" />
       <IconButton
         icon="options-outline"
         accessibilityLabel="Filters"

@@ -4,13 +4,12 @@ import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { hasQueryFailed, QueryErrorState } from '@/components/query-error-state';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { PickerField, type PickerOptions } from '@/components/ui/picker-field';
-import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { City } from '@/lib/api/generated';
 import { searchCitiesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
@@ -60,8 +59,7 @@ type CitySheetProps = {
 
 /** The sheet of a CityField, for a chip or button that opens it. */
 export function CitySheet({ isOpen, title = 'City', onClose, onSelect }: CitySheetProps) {
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const [searchText, setSearchText] = useState('');
 
   function handleSelect(city: City): void {
     onClose();
@@ -73,17 +71,16 @@ export function CitySheet({ isOpen, title = 'City', onClose, onSelect }: CityShe
       isOpen={isOpen}
       title={title}
       onClose={onClose}
-      onDismissed={() => setText('')}
+      onDismissed={() => setSearchText('')}
       isFullHeight
       isScrollable={false}
       className="gap-2"
     >
-      <SearchField
+      <DebouncedSearchField
         label="Search cities"
         placeholder="Search cities"
-        value={text}
-        onChangeText={setText}
-        maxLength={100}
+        query={searchText}
+        onQueryChange={setSearchText}
         autoFocus
         className="mx-4"
       />

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 
-import { PaginatedList } from '@/components/paginated-list';
+import { PaginatedList, type PaginatedQuery } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import type { Comment } from '@/lib/api/generated';
@@ -17,11 +17,12 @@ type CommentListProps = Pick<
   postId: string;
 };
 
+export function useCommentsQuery(postId: string): PaginatedQuery<Comment> {
+  return useInfiniteQuery({ ...listCommentsInfiniteOptions({ path: { postId } }), ...cursorPagination });
+}
+
 export function CommentList({ postId, ...listProps }: CommentListProps) {
-  const commentsQuery = useInfiniteQuery({
-    ...listCommentsInfiniteOptions({ path: { postId } }),
-    ...cursorPagination,
-  });
+  const commentsQuery = useCommentsQuery(postId);
   return (
     <PaginatedList
       query={commentsQuery}

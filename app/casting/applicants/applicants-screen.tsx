@@ -65,11 +65,17 @@ function NoApplicants({ call, onShowAll }: { call: CastingCall; onShowAll?: () =
   );
 }
 
-function ApplicantGrid({ call, onRefresh }: { call: CastingCall; onRefresh: () => Promise<unknown> }) {
+type ApplicantGridProps = {
+  call: CastingCall;
+  applicantsQuery: PaginatedQuery<Applicant>;
+  stage: ApplicantStage | undefined;
+  onStageChange: (stage: ApplicantStage | undefined) => void;
+  onRefresh: () => Promise<unknown>;
+};
+
+function ApplicantGrid({ call, applicantsQuery, stage, onStageChange, onRefresh }: ApplicantGridProps) {
   const navigation = useAppNavigation();
-  const [stage, setStage] = useState<ApplicantStage>();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
-  const applicantsQuery = useStageQuery(call.id, stage);
   const moveApplicants = useApplicantMove(call.id);
   const applicants = flattenPages(applicantsQuery.data);
   const selectedApplicants = applicants.filter(({ id }) => selectedIds?.has(id));
@@ -78,7 +84,7 @@ function ApplicantGrid({ call, onRefresh }: { call: CastingCall; onRefresh: () =
     : describeCallStatus(call).label.toLowerCase();
 
   function selectStage(newStage: ApplicantStage | undefined): void {
-    setStage(newStage);
+    onStageChange(newStage);
     setSelectedIds(undefined);
   }
 
@@ -162,9 +168,20 @@ function ApplicantGrid({ call, onRefresh }: { call: CastingCall; onRefresh: () =
 }
 
 export function ApplicantsScreen({ route }: ScreenProps<'Applicants'>) {
+  const { castingCallId } = route.params;
+  const [stage, setStage] = useState<ApplicantStage>();
+  const applicantsQuery = useStageQuery(castingCallId, stage);
   return (
-    <CastingCallView castingCallId={route.params.castingCallId}>
-      {(call, refetchCall) => <ApplicantGrid call={call} onRefresh={refetchCall} />}
+    <CastingCallView castingCallId={castingCallId}>
+      {(call, refetchCall) => (
+        <ApplicantGrid
+          call={call}
+          applicantsQuery={applicantsQuery}
+          stage={stage}
+          onStageChange={setStage}
+          onRefresh={refetchCall}
+        />
+      )}
     </CastingCallView>
   );
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -122,6 +122,7 @@ function ApplicationForm({ call }: { call: CastingCall }) {
 }
 
 export function ApplyScreen({ route }: ScreenProps<'Apply'>) {
+  usePrefetchQuery(getProfileOptions({ path: { userId: useCurrentUser().id } }));
   return (
     <CastingCallView castingCallId={route.params.castingCallId}>
       {(call) => <ApplicationForm call={call} />}

@@ -38,6 +38,8 @@ export const timeoutError = new Failure(
   (config) => new AxiosError('Timeout', AxiosError.ECONNABORTED, config),
 );
 
+export const noResponse = () => new Promise(() => undefined);
+
 function matchRoute(route: string, { method, path }: { method: string; path: string }) {
   const match = new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(`${method} ${path}`);
   return match && { ...match.groups };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/app/app-providers';
+import { createApp } from '@/app/create-app';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import { NavigationRoot } from '@/app/navigation/navigation-root';
 import { RootNavigator } from '@/app/navigation/root-navigator';
@@ -45,9 +46,9 @@ async function renderWithProviders(element: ReactElement, options: RenderOptions
   }
 
   const view = await render(
-    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+    <PhoneSafeArea>
       <AppProviders>{element}</AppProviders>
-    </SafeAreaProvider>,
+    </PhoneSafeArea>,
   );
   return { api, services, user: userEvent.setup(), unmount: view.unmount };
 }
@@ -94,6 +95,18 @@ export function renderComponent(element: ReactElement, options: RenderOptions = 
     </ConfigContext>,
     options,
   );
+}
+
+function PhoneSafeArea({ children }) {
+  return <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>;
+}
+
+/** Starts the root component as an entry point does. It knows only what AsyncStorage and `api` tell it. */
+export async function renderApp(api: FakeApi, { isOnline = true } = {}) {
+  const services = createTestServices(api);
+  services.connectivity.setOnline(isOnline);
+  const App = createApp(services, PhoneSafeArea);
+  await render(<App />);
 }
 
 export function getCurrentRoute() {

@@ -15,6 +15,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Metro compiles the stylesheet for the app; here compile-styles.js does.
+jest.mock('@/global.css', () => ({}));
 jest.mock('expo-video', () => jest.requireActual('./video-mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
