@@ -1,3 +1,4 @@
 mod configuration;
 mod input;
 mod mail_delivery;
+mod upgrade;

@@ -19,8 +19,21 @@ impl TestDatabase {
     pub async fn create() -> Self {
         let mut connection = connect_to_maintenance_database().await;
         let template_name = create_template_once(&mut connection).await;
+        Self::copy_template(&mut connection, &template_name).await
+    }
+
+    /// Applies the migrations up to `version` only, then runs `fixture_sql`.
+    pub async fn create_at_version(version: i64, fixture_sql: &str) -> Self {
+        let database = Self::copy_template(&mut connect_to_maintenance_database().await, "template1").await;
+        let mut connection = connect_to_database(&database.name).await;
+        MIGRATOR.run_to(version, &mut connection).await.unwrap();
+        execute(&mut connection, format!("{TEMPLATE_FIXTURES}{fixture_sql}")).await;
+        database
+    }
+
+    async fn copy_template(connection: &mut PgConnection, template_name: &str) -> Self {
         let name = format!("setfolk_test_{}", Uuid::new_v4().simple());
-        execute(&mut connection, format!("CREATE DATABASE {name} TEMPLATE {template_name}")).await;
+        execute(connection, format!("CREATE DATABASE {name} TEMPLATE {template_name}")).await;
         Self { url: build_database_url(&name), name }
     }
 
@@ -68,9 +81,13 @@ async fn create_template_once(connection: &mut PgConnection) -> String {
     name
 }
 
-/// A pool, unlike a single connection, retries while PostgreSQL is at its connection limit.
 async fn connect_to_maintenance_database() -> PgConnection {
-    let pool = PgPool::connect(&build_database_url("postgres")).await;
+    connect_to_database("postgres").await
+}
+
+/// A pool, unlike a single connection, retries while PostgreSQL is at its connection limit.
+async fn connect_to_database(name: &str) -> PgConnection {
+    let pool = PgPool::connect(&build_database_url(name)).await;
     pool.expect("PostgreSQL answers at DATABASE_URL").acquire().await.unwrap().detach()
 }
 

@@ -10,6 +10,6 @@ mod users;
 pub use client::{ApiClient, ApiResponse, get_id, pluck};
 pub use database::TestDatabase;
 pub use process::ServerProcess;
-pub use server::{TestServer, spawn_test_server, spawn_test_server_with, wait_until};
+pub use server::{TestServer, spawn_test_server, spawn_test_server_with, spawn_upgraded_server, wait_until};
 pub use smtp::SmtpServer;
 pub use users::{LONDON, LOS_ANGELES, MUMBAI, PASSWORD, TestUser};

@@ -48,10 +48,22 @@ pub async fn spawn_test_server() -> TestServer {
 }
 
 pub async fn spawn_test_server_with(customize: impl FnOnce(&mut Config, &mut Dependencies)) -> TestServer {
+    spawn_server_on(TestDatabase::create().await, customize).await
+}
+
+/// Applies the migrations up to `version`, runs `fixture_sql`, and starts a server, which applies the rest.
+pub async fn spawn_upgraded_server(version: i64, fixture_sql: &str) -> TestServer {
+    spawn_server_on(TestDatabase::create_at_version(version, fixture_sql).await, |_, _| {}).await
+}
+
+async fn spawn_server_on(
+    database: TestDatabase,
+    customize: impl FnOnce(&mut Config, &mut Dependencies),
+) -> TestServer {
     let clock = Arc::new(AdjustableClock::default());
     clock.set_time(START_TIME.parse().unwrap());
-    let database = Arc::new(TestDatabase::create().await);
-    TestServer::start(database, Arc::new(TempDir::new().unwrap()), clock, Arc::default(), customize).await
+    let media_directory = Arc::new(TempDir::new().unwrap());
+    TestServer::start(Arc::new(database), media_directory, clock, Arc::default(), customize).await
 }
 
 /// The settings of a test's server, as command-line arguments. Timers run only when the test runs them.
