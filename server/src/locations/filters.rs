@@ -19,13 +19,15 @@ use crate::{
     users::prepare_search_query,
 };
 
+pub(super) const MAX_QUERY_LENGTH: usize = 200;
+
 #[derive(Default, Deserialize, Validate, IntoParams)]
 #[serde(default, rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 #[garde(allow_unvalidated)]
 pub struct LocationFilters {
     /// A scene heading, a description or a title.
-    #[garde(length(chars, max = 200))]
+    #[garde(length(chars, max = MAX_QUERY_LENGTH))]
     pub query: Option<String>,
     /// Any of these.
     #[param(inline, required = false)]

@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::{
     LocationFeatures, LocationFilters, LocationSummary,
+    filters::MAX_QUERY_LENGTH,
     models::{LocationPin, LocationPinList},
 };
 use crate::{
@@ -63,6 +64,7 @@ pub async fn search_locations(
 }
 
 /// Returns up to `limit` locations that suit `scene`, the best first, within 100 km of `city` and free on `dates`.
+/// An imported heading can be longer than a query, so only the start of `scene` is matched.
 pub async fn suggest_scene_locations(
     state: &AppState,
     viewer_id: Uuid,
@@ -72,7 +74,7 @@ pub async fn suggest_scene_locations(
     limit: u64,
 ) -> ApiResult<Vec<LocationSummary>> {
     let filters = LocationFilters {
-        query: Some(scene.to_owned()),
+        query: Some(scene.chars().take(MAX_QUERY_LENGTH).collect()),
         latitude: city.map(|city| city.latitude),
         longitude: city.map(|city| city.longitude),
         radius_km: city.map(|_| SUGGESTION_RADIUS_KM),

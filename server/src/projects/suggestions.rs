@@ -24,7 +24,7 @@ const SUGGESTION_COUNT: u64 = 10;
 #[into_params(parameter_in = Query)]
 struct SuggestionQuery {
     /// A scene heading, or a location name.
-    #[garde(length(chars, min = 1, max = 200))]
+    #[garde(length(chars, min = 1))]
     heading: String,
 }
 

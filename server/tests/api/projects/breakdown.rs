@@ -133,6 +133,18 @@ async fn suggestions_match_are_near_and_are_free() {
 }
 
 #[actix_web::test]
+async fn heading_longer_than_a_search_query_gets_suggestions() {
+    let market = spawn_test_market().await;
+    market.create_live_location(json!({ "title": "Free warehouse" })).await;
+    let project = market.buyer.create_project(json!({})).await;
+
+    let suffix = format!("/location-suggestions?heading=INT. WAREHOUSE{}", " BY THE DOCKS".repeat(20));
+    let suggestions = market.buyer.get(&format_project_path(&project, &suffix)).await.expect_success();
+
+    assert_eq!(pluck(&suggestions, "/title"), ["Free warehouse"]);
+}
+
+#[actix_web::test]
 async fn order_follows_the_last_scene_of_a_corrected_location() {
     let (market, project, _) = spawn_breakdown().await;
     let screenplay = "INT. WARHOUSE - DAY\n\nEmpty.\n\nINT. WARHOUSE - NIGHT\n\nDark.\n";
