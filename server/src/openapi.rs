@@ -57,8 +57,11 @@ pub enum ErrorCode {
 
 pub fn build_openapi_document() -> anyhow::Result<Value> {
     let base_document = ApiDocument::openapi().merge_from(crate::chat::SocketSchemas::openapi());
-    let (_, document) =
-        App::new().into_utoipa_app().openapi(base_document).configure(configure_routes).split_for_parts();
+    let (_, document) = App::new()
+        .into_utoipa_app()
+        .openapi(base_document)
+        .configure(|config| configure_routes(config))
+        .split_for_parts();
     let mut document = serde_json::to_value(document)?;
     document["components"]["securitySchemes"] =
         json!({ "bearer": { "type": "http", "scheme": "bearer", "bearerFormat": "JWT" } });

@@ -1,7 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
 /// Actix tries routes in this order, so the most requested come first.
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .configure(crate::feed::configure_routes)
         .configure(crate::system::configure_routes)

@@ -13,7 +13,6 @@ use actix_web::{
 use anyhow::Context;
 use tokio::task::JoinHandle;
 use tokio_util::sync::CancellationToken;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
     chat::SocketServer,
@@ -166,7 +165,7 @@ fn create_http_server(
             .app_data(state.clone())
             .app_data(PathConfig::default().error_handler(|_, request| create_route_error(request).into()))
             .configure(|config| extra_routes(config))
-            .configure(|config| routes::configure_routes(&mut ServiceConfig::new(config)))
+            .configure(routes::configure_routes)
             .default_service(web::to(reject_unknown_route))
     });
     Ok(server

@@ -6,9 +6,8 @@ use actix_web::{
 };
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{error::ApiResult, state::AppState};
+use crate::{error::ApiResult, http::RouteRegistry, state::AppState};
 
 #[derive(Serialize, ToSchema)]
 struct Health {
@@ -30,7 +29,7 @@ struct ClientConfig {
     socket_url: String,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(get_health).service(get_config);
 }
 

@@ -19,9 +19,9 @@ pub use extractors::{AuthenticatedAccount, AuthenticatedUser, Moderator, authent
 pub use models::UserStatus;
 pub use passwords::require_current_password;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(sign_up_routes::sign_up)
         .service(sign_up_routes::resend_code)

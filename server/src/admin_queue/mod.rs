@@ -3,8 +3,8 @@
 mod counts;
 mod user_overview;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(counts::get_queue_counts).service(user_overview::get_user_overview);
 }

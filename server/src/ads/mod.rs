@@ -11,9 +11,9 @@ pub use events::{AdEvent, count_ad_event};
 pub use models::{Ad, AdRecord};
 pub use personal_data::{erase_user_data, export_user_data};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(queries::list_ad_campaigns)
         .service(queries::get_ad_campaign)

@@ -5,8 +5,8 @@ mod routes;
 
 pub use personal_data::{erase_user_data, export_user_data};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(routes::block_user).service(routes::unblock_user).service(routes::list_blocked_users);
 }

@@ -24,11 +24,10 @@ pub use removal::remove_casting_call;
 pub use search::{CastingCallFilters, find_casting_calls};
 
 use apalis::prelude::Monitor;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{jobs::register_worker, state::AppState};
+use crate::{http::RouteRegistry, jobs::register_worker, state::AppState};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(search::list_casting_calls)
         .service(search::list_own_casting_calls)

@@ -30,9 +30,9 @@ pub use queries::{OrderableItem, get_visible_item, lock_item, lock_orderable_ite
 pub use ratings::{add_item_rating, add_user_rating, calculate_rating_average};
 pub use search::CatalogSort;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::get_catalog_quote)
         .service(routes::get_catalog_calendar)

@@ -15,9 +15,9 @@ pub use messages::{get_message, remove_message};
 pub use models::MessageRecord;
 pub use socket::{SocketSchemas, SocketServer};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::list_threads)
         .service(routes::get_unread_thread_count)

@@ -4,9 +4,9 @@ mod offers;
 mod placements;
 mod routes;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::list_feed)
         .service(offers::record_promotion_impression)

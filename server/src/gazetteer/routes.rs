@@ -5,13 +5,12 @@ use actix_web::{
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{City, Place, Point, address_search, city_search, find_nearest_city};
 use crate::{
     accounts::AuthenticatedAccount,
     error::{ApiError, ApiResult},
-    http::{Page, ValidQuery},
+    http::{Page, RouteRegistry, ValidQuery},
     state::AppState,
     text::normalize_text,
 };
@@ -19,7 +18,7 @@ use crate::{
 const SUGGESTION_COUNT: i64 = 10;
 const MAX_QUERY_LENGTH: usize = 200;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(search_cities).service(get_nearest_city).service(search_addresses);
 }
 

@@ -6,8 +6,8 @@ mod personal_data;
 pub use deletion::remove_group;
 pub use personal_data::{erase_user_data, export_user_data};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(deletion::delete_group);
 }

@@ -14,9 +14,9 @@ pub use models::{Group, GroupMembership, GroupRecord, GroupVisibility};
 pub use queries::lock_owned_group;
 pub use search::{GroupFilters, GroupScope, find_groups};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(search::list_groups)
         .service(editing::create_group)

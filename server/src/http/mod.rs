@@ -4,6 +4,7 @@ mod idempotency;
 mod input;
 mod pagination;
 mod rate_limit;
+mod route_registry;
 
 pub use idempotency::{
     IdempotencyClaim, IdempotencyKeyHeader, IdempotentJson, OptionalIdempotencyKeyHeader,
@@ -12,6 +13,7 @@ pub use idempotency::{
 pub use input::{ValidJson, ValidQuery, parse_json_value};
 pub use pagination::{Page, PageQuery, TimeCursor};
 pub use rate_limit::{ClientAddress, RateLimit, delete_expired_rate_limit_windows};
+pub use route_registry::RouteRegistry;
 
 use actix_web::{HttpRequest, web::Data};
 

@@ -18,9 +18,9 @@ pub use stock::{decrement_quantity, increment_quantity};
 
 pub use crate::catalog::remove_item as remove_listing;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::list_listings)
         .service(routes::get_listing)

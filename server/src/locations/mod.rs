@@ -20,9 +20,9 @@ pub use search::{search_locations, suggest_scene_locations};
 
 pub use crate::catalog::remove_item as remove_location;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::list_locations)
         .service(routes::list_location_pins)

@@ -25,8 +25,8 @@ pub use models::{Media, MediaFailureCode, MediaKind, MediaRecord, UploadForm};
 pub use queries::{insert_media, list_media};
 pub use signing::MediaSigner;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(routes::get_media_file).service(routes::upload_media);
 }

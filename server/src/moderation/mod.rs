@@ -16,8 +16,8 @@ pub use history::UserHistory;
 pub use personal_data::export_user_data;
 pub use staff_guard::guard_staff_paths;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(audit_log::list_audit_log);
 }

@@ -12,13 +12,12 @@ pub use creation::{
 
 use apalis::prelude::Monitor;
 use chrono::TimeDelta;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{jobs::register_worker, state::AppState};
+use crate::{http::RouteRegistry, jobs::register_worker, state::AppState};
 
 const RETENTION_PERIOD: TimeDelta = TimeDelta::days(180);
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(inbox::list_notifications)
         .service(inbox::get_unread_notification_count)

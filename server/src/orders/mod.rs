@@ -35,9 +35,9 @@ pub use queries::has_funds_in_escrow;
 pub use record::{OrderKind, OrderRecord, OrderRole, OrderStatus};
 pub use unpaid::{cancel_unpaid_orders_between, cancel_unpaid_orders_of_item, cancel_unpaid_orders_of_user};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(checkout::get_checkout)
         .service(placement::create_order)

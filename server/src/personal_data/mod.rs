@@ -8,9 +8,9 @@ mod outstanding_funds;
 
 pub use erasure::erase_settled_accounts as run_timers;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(export::export_personal_data)
         .service(outstanding_funds::get_outstanding_funds)

@@ -22,11 +22,10 @@ pub use models::{Post, PostKind, PostStatus};
 pub use queries::{load_post, load_post_page, load_posts};
 
 use apalis::prelude::Monitor;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{jobs::register_worker, state::AppState};
+use crate::{http::RouteRegistry, jobs::register_worker, state::AppState};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(create::create_post)
         .service(rendering::retry_post)

@@ -2,8 +2,8 @@
 
 mod routes;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(routes::get_profile).service(routes::get_profile_by_handle);
 }

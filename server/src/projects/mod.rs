@@ -24,9 +24,9 @@ pub use models::Project;
 pub use personal_data::{erase_user_data, export_user_data};
 pub use search::{ProjectFilters, find_projects};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(search::list_projects)
         .service(search::list_own_projects)

@@ -13,9 +13,9 @@ pub use errors::PromotionErrorCode;
 pub use impressions::count_promotion_impression;
 pub use personal_data::{erase_user_data, export_user_data};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(purchase::estimate_promotion)
         .service(purchase::create_promotion)

@@ -13,9 +13,9 @@ pub use errors::RelationshipErrorCode;
 pub use personal_data::{erase_user_data, export_user_data};
 pub use user_pair::{delete_relationships_between, lock_user_pair};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(follows::follow_user)
         .service(follows::unfollow_user)

@@ -12,9 +12,9 @@ mod subjects;
 pub use errors::ReportErrorCode;
 pub use personal_data::{erase_user_data, export_user_data};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(creation::create_report)
         .service(queue::list_report_cases)

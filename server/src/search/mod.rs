@@ -3,8 +3,8 @@
 mod overview;
 mod posts;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(overview::search_all).service(posts::search_posts);
 }

@@ -4,9 +4,9 @@ mod lists;
 pub mod personal_data;
 mod views;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(lists::list_story_authors)
         .service(lists::list_user_stories)

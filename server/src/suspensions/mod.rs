@@ -7,9 +7,9 @@ mod personal_data;
 pub use decisions::apply_suspension;
 pub use personal_data::erase_user_data;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(lists::get_own_suspension)
         .service(lists::list_suspended_users)

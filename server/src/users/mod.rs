@@ -19,9 +19,9 @@ pub use personal_data::{erase_user_data, export_user_data};
 pub use search::{PeopleFilters, begin_search_transaction, find_people, prepare_search_query};
 pub use summary::{AccountType, UserRecord, UserRole, UserSummary, get_visible_user};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(account_routes::get_account)
         .service(account_routes::create_profile)

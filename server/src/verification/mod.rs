@@ -11,14 +11,13 @@ pub use errors::VerificationErrorCode;
 pub use personal_data::{erase_user_data, export_user_data};
 
 use chrono::TimeDelta;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::state::AppState;
+use crate::{http::RouteRegistry, state::AppState};
 
 /// Counts from the decision.
 const EVIDENCE_RETENTION: TimeDelta = TimeDelta::days(30);
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(requests::get_verification)
         .service(requests::request_verification)

@@ -21,11 +21,10 @@ pub use transcoding::attach_video;
 pub use validation::validate_edit;
 
 use apalis::prelude::Monitor;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{jobs::register_worker, state::AppState};
+use crate::{http::RouteRegistry, jobs::register_worker, state::AppState};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config.service(routes::list_reel_templates);
 }
 

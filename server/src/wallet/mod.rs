@@ -24,9 +24,9 @@ pub use promotion_budgets::{PromotionBudget, fund_promotion, settle_promotion};
 pub use top_up_provider::{BankTransferProvider, TopUpOutcome, TopUpProvider};
 pub use top_ups::cancel_stale_top_ups as run_timers;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
+pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(routes::get_wallet)
         .service(routes::list_wallet_txns)
