@@ -64,8 +64,11 @@ pub async fn list_threads(
                    WHERE threads.id = member.thread_id) AS "last_message!: MessageRecord"
            FROM thread_members member JOIN visible_users($1) other_user ON other_user.id = other_user_id
            WHERE user_id = $1 AND is_archived = $2 AND (last_message_at, other_user_id) < ($4, $5)
-             AND ($3::text IS NULL
-                  OR strpos(normalize_search_text(display_name || ' @' || handle), normalize_search_text($3)) > 0)
+             AND ($3::text IS NULL OR (
+                 SELECT strpos(search_name, (SELECT normalize_search_text($3))) > 0
+                     OR starts_with('@' || users.handle, (SELECT normalize_search_text($3)))
+                 FROM users WHERE users.id = other_user_id
+             ))
            ORDER BY last_message_at DESC, other_user_id DESC LIMIT $6"#,
         user.id,
         filter.is_archived.unwrap_or(false),

@@ -1,7 +1,5 @@
 //! Stores all waiting messages with one statement, so that they share a round trip and a commit.
 
-use std::slice;
-
 use actix_web::http::StatusCode;
 use anyhow::Context;
 use tokio::sync::{mpsc, oneshot};
@@ -87,14 +85,17 @@ async fn write_batches(state: AppState, mut receiver: mpsc::Receiver<WriteReques
 async fn write_batch(state: &AppState, messages: &[NewMessage]) -> Vec<ApiResult<WriteOutcome>> {
     match store_messages(state, messages).await {
         Ok(outcomes) => outcomes.into_iter().map(Ok).collect(),
-        // An id that occurs twice in the batch, or on two replicas at once, violates the primary key.
-        Err(sqlx::Error::Database(_)) => {
-            let mut outcomes = Vec::new();
-            for message in messages {
-                let result = store_messages(state, slice::from_ref(message)).await;
-                outcomes.push(result.map(|mut rows| rows.remove(0)).map_err(ApiError::from));
-            }
+        // An id that occurs twice in the batch violates the primary key. Bisection isolates such a message.
+        Err(sqlx::Error::Database(_)) if messages.len() > 1 => {
+            let (first_half, second_half) = messages.split_at(messages.len() / 2);
+            let mut outcomes = Box::pin(write_batch(state, first_half)).await;
+            outcomes.extend(Box::pin(write_batch(state, second_half)).await);
             outcomes
+        }
+        // If another replica stored the id concurrently, the second attempt finds it.
+        Err(sqlx::Error::Database(_)) => {
+            let result = store_messages(state, messages).await;
+            vec![result.map(|mut outcomes| outcomes.remove(0)).map_err(ApiError::from)]
         }
         Err(error) => {
             let create_error = |_| Err(anyhow::anyhow!("cannot store messages: {error}").into());

@@ -1,6 +1,7 @@
 //! Socket.IO is a tower service, which Actix cannot mount, so hyper serves it on its own port.
 
 mod access;
+mod batching_driver;
 mod database_events;
 mod handlers;
 mod payloads;
@@ -11,14 +12,21 @@ use std::{sync::Arc, time::Duration};
 
 use anyhow::Context;
 use futures_util::future::BoxFuture;
-use hyper::server::conn::http1;
+use hyper::{
+    Request,
+    body::Incoming,
+    header::HeaderValue,
+    server::conn::http1,
+    service::{Service, service_fn},
+};
 use hyper_util::rt::{TokioIo, TokioTimer};
 use socketioxide::{SocketIo, TransportType, adapter::Emitter, extract::SocketRef, handler::ConnectHandler};
-use socketioxide_postgres::{PostgresAdapterConfig, PostgresAdapterCtr, SqlxAdapter};
+use socketioxide_postgres::{CustomPostgresAdapter, PostgresAdapterConfig, PostgresAdapterCtr};
 use sqlx::postgres::PgListener;
 use tokio::net::{TcpListener, TcpStream};
 use tokio_util::sync::CancellationToken;
 
+use self::batching_driver::BatchingDriver;
 use super::writer::MessageWriter;
 use crate::state::AppState;
 
@@ -30,7 +38,7 @@ const ACCEPT_RETRY_DELAY: Duration = Duration::from_millis(100);
 /// The adapter wraps a packet after measuring it, so its default of 8000 overflows a NOTIFY payload.
 const MAX_INLINE_BROADCAST_BYTES: usize = 7800;
 
-type Adapter = SqlxAdapter<Emitter>;
+type Adapter = CustomPostgresAdapter<Emitter, BatchingDriver>;
 type Io = SocketIo<Adapter>;
 type Socket = SocketRef<Adapter>;
 
@@ -58,14 +66,15 @@ impl SocketServer {
             .ws_read_buffer_size(READ_BUFFER_BYTES)
             .connect_timeout(HANDSHAKE_TIMEOUT)
             .with_state(Arc::new(context))
-            .with_adapter::<Adapter>(PostgresAdapterCtr::new_with_sqlx_config(
-                state.pool.clone(),
+            .with_adapter::<Adapter>(PostgresAdapterCtr::new_with_driver(
+                BatchingDriver::spawn(state.pool.clone()),
                 adapter_config,
             ))
             .build_svc();
         io.ns("/", access::confirm_access.with(access::authenticate_socket))
             .await
             .context("cannot start the Socket.IO adapter")?;
+        let service = service_fn(move |request| service.call(copy_request_head(request)));
         listener.set_nonblocking(true)?;
         let database_listener = database_events::subscribe_to_channels(&state).await?;
         let accept_loop = accept_connections(TcpListener::from_std(listener)?, move |stream| {
@@ -86,6 +95,20 @@ impl SocketServer {
         self.io.close().await;
         Ok(())
     }
+}
+
+/// A socket keeps its request's URI and headers, which are slices of hyper's 8 KiB read buffer. With copies of
+/// them, that buffer is freed after the upgrade.
+fn copy_request_head(mut request: Request<Incoming>) -> Request<Incoming> {
+    if let Ok(uri) = request.uri().to_string().parse() {
+        *request.uri_mut() = uri;
+    }
+    for value in request.headers_mut().values_mut() {
+        if let Ok(copy) = HeaderValue::from_bytes(value.as_bytes()) {
+            *value = copy;
+        }
+    }
+    request
 }
 
 async fn accept_connections(listener: TcpListener, serve_connection: impl Fn(TcpStream)) {

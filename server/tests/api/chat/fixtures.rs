@@ -1,6 +1,6 @@
 //! A Socket.IO client that speaks the wire format over a WebSocket.
 
-use std::time::Duration;
+use std::{ops::RangeInclusive, time::Duration};
 
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
@@ -28,6 +28,10 @@ pub async fn spawn_server_with_pair() -> (TestServer, TestUser, TestUser) {
 
 pub fn build_message(recipient: &TestUser, text: &str) -> Value {
     json!({ "id": Uuid::new_v4(), "recipientId": recipient.id, "text": text })
+}
+
+pub fn get_statuses(acknowledgements: &[Value]) -> Vec<&str> {
+    acknowledgements.iter().map(|acknowledgement| acknowledgement["status"].as_str().unwrap()).collect()
 }
 
 impl TestServer {
@@ -79,14 +83,24 @@ impl TestSocket {
 
     /// Emits every payload before it waits for any acknowledgement.
     pub async fn emit_concurrently(&mut self, event_name: &str, payloads: &[Value]) -> Vec<Value> {
+        let acknowledgement_ids = self.emit_events(event_name, payloads).await;
+        self.receive_acknowledgements(acknowledgement_ids).await
+    }
+
+    /// Returns the ids of the acknowledgements to come.
+    pub async fn emit_events(&mut self, event_name: &str, payloads: &[Value]) -> RangeInclusive<u32> {
         let first_id = self.last_acknowledgement_id + 1;
         for payload in payloads {
             self.last_acknowledgement_id += 1;
             self.send_packet(format!("42{}{}", self.last_acknowledgement_id, json!([event_name, payload])))
                 .await;
         }
+        first_id..=self.last_acknowledgement_id
+    }
+
+    pub async fn receive_acknowledgements(&mut self, acknowledgement_ids: RangeInclusive<u32>) -> Vec<Value> {
         let mut acknowledgements = Vec::new();
-        for id in first_id..=self.last_acknowledgement_id {
+        for id in acknowledgement_ids {
             acknowledgements.push(self.receive_arguments(&format!("43{id}[")).await[0].take());
         }
         acknowledgements

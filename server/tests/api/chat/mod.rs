@@ -1,5 +1,6 @@
 mod access;
 mod attachments;
+mod batches;
 pub mod fixtures;
 mod sending;
 mod threads;

@@ -36,6 +36,15 @@ async fn search_ignores_case_and_accents_and_treats_percent_as_text() {
 }
 
 #[actix_web::test]
+async fn search_finds_a_handle_after_an_at_sign() {
+    let (server, ana, ben) = spawn_server_with_pair().await;
+    server.send_test_message(&ben, &ana, "Hello").await;
+
+    assert_eq!(pluck(&ana.get("/threads?query=@Be").await.body, "/user/handle"), ["ben"]);
+    assert_eq!(ana.get("/threads?query=@test").await.body["items"], json!([]));
+}
+
+#[actix_web::test]
 async fn messages_page_from_newest_to_oldest() {
     let (server, ana, ben) = spawn_server_with_pair().await;
     for text in ["One", "Two", "Three"] {

@@ -15,20 +15,9 @@ use super::{
 };
 use crate::{
     listings::fixtures::{TestMarket, spawn_test_market},
-    support::{get_id, wait_until},
+    support::get_id,
     wallet::fixtures::sort_statuses,
 };
-
-async fn wait_for_lock_waiters(market: &TestMarket, expected_count: i64) {
-    wait_until("the requests wait for the lock", async || {
-        let statement = sqlx::query_scalar(
-            "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        );
-        let waiter_count: i64 = statement.fetch_one(&market.server.pool).await.unwrap();
-        (waiter_count == expected_count).then_some(())
-    })
-    .await;
-}
 
 #[actix_web::test]
 async fn one_balance_is_spent_once() {
@@ -123,12 +112,12 @@ async fn dispute_that_gets_the_lock_before_the_timer_freezes_the_release() {
     let (dispute, ..) = tokio::join!(
         market.buyer.open_dispute(&order),
         async {
-            wait_for_lock_waiters(&market, 1).await;
+            market.server.wait_for_lock_waiters(1).await;
             market.server.clock.set_time(DISPUTE_WINDOW_END.parse().unwrap());
             run_timers(&market.server.state).await.unwrap();
         },
         async {
-            wait_for_lock_waiters(&market, 2).await;
+            market.server.wait_for_lock_waiters(2).await;
             lock_holder.rollback().await.unwrap();
         },
     );

@@ -2,6 +2,7 @@
 
 mod client;
 mod database;
+mod locks;
 mod process;
 mod server;
 mod smtp;
