@@ -123,6 +123,7 @@ pub async fn start_server(
     crate::wallet::check_stored_currency(&worker_pool, config.currency).await?;
     let state = AppState {
         pool: database::connect_pool(database_url, config.database.database_pool_size).await?,
+        like_limiter: Arc::new(crate::posts::LikeLimiter::new(config.database.database_pool_size)),
         config: Arc::new(config),
         clock: dependencies.clock.clone(),
         mailer: dependencies.mailer.clone(),
@@ -140,6 +141,7 @@ pub async fn start_server(
         RunningServer { state: worker_state.clone(), shutdown: shutdown.clone(), tasks: Vec::new() };
     server.spawn_task(run_http_server(http_server, shutdown.clone()));
     server.spawn_task(socket_server.run(shutdown.clone()));
+    server.spawn_task(crate::notifications::relay_inbox_changes(worker_state.clone(), shutdown.clone()));
     server.spawn_task(workers::run_workers(worker_state, shutdown));
     Ok(server)
 }

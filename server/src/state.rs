@@ -3,14 +3,15 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::{
-    clock::Clock, config::Config, mail::Mailer, media::MediaSigner, screenplay::ScreenplayParser,
-    wallet::TopUpProvider,
+    clock::Clock, config::Config, mail::Mailer, media::MediaSigner, posts::LikeLimiter,
+    screenplay::ScreenplayParser, wallet::TopUpProvider,
 };
 
 /// What every handler, job and timer works with.
 #[derive(Clone)]
 pub struct AppState {
     pub pool: PgPool,
+    pub like_limiter: Arc<LikeLimiter>,
     pub config: Arc<Config>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,

@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{emails::enqueue_emails, preferences::NotificationCategory};
+use super::preferences::NotificationCategory;
 use crate::{error::ApiResult, subject::SubjectType};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -54,19 +54,15 @@ pub async fn notify_users(
     let category = NotificationCategory::from_kind(notification.kind);
     let is_emailed = category.is_some_and(|category| category.get_email_subject().is_some());
     // Disabling a category stops its emails, or the notification itself if the category sends none.
-    let emailed_ids = sqlx::query_scalar!(
-        r#"WITH inserted AS (
-               INSERT INTO notifications
-                   (id, recipient_id, kind, actor_id, subject_type, subject_id, text, created_at, is_email_pending)
-               SELECT gen_random_uuid(), users.id, $2, $3, $4, $5, $6, $7, $9 AND disabled.user_id IS NULL
-               FROM users
-               LEFT JOIN disabled_notification_categories disabled
-                   ON disabled.user_id = users.id AND disabled.category = $8
-               WHERE users.id = ANY ($1) AND users.id IS DISTINCT FROM $3 AND status <> 'deleted'
-                 AND ($9 OR disabled.user_id IS NULL)
-               RETURNING id, is_email_pending
-           )
-           SELECT id AS "id!" FROM inserted WHERE is_email_pending"#,
+    sqlx::query!(
+        "INSERT INTO notifications
+             (id, recipient_id, kind, actor_id, subject_type, subject_id, text, created_at, is_email_pending)
+         SELECT gen_random_uuid(), users.id, $2, $3, $4, $5, $6, $7, $9 AND disabled.user_id IS NULL
+         FROM users
+         LEFT JOIN disabled_notification_categories disabled
+             ON disabled.user_id = users.id AND disabled.category = $8
+         WHERE users.id = ANY ($1) AND users.id IS DISTINCT FROM $3 AND status <> 'deleted'
+           AND ($9 OR disabled.user_id IS NULL)",
         recipient_ids,
         notification.kind as NotificationKind,
         notification.actor_id,
@@ -77,9 +73,9 @@ pub async fn notify_users(
         category as Option<NotificationCategory>,
         is_emailed,
     )
-    .fetch_all(&mut *transaction)
+    .execute(transaction)
     .await?;
-    Ok(enqueue_emails(transaction, &emailed_ids).await?)
+    Ok(())
 }
 
 /// Withdraws the notifications of an action that the actor undid, such as a like.

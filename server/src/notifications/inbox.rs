@@ -51,18 +51,8 @@ pub async fn list_notifications(
     page: PageQuery,
 ) -> ApiResult<Json<Page<Notification>>> {
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let rows = sqlx::query!(
-        r#"SELECT id AS "id!", kind AS "kind!: NotificationKind", subject_type AS "subject_type!: SubjectType",
-                  subject_id AS "subject_id!", text AS "text!", read_at, created_at AS "created_at!",
-                  (SELECT actor FROM user_records actor WHERE actor.id = actor_id) AS "actor: UserRecord",
-                  CASE WHEN kind = 'like' THEN (
-                      SELECT count(*) FROM visible_notifications($1) other
-                      WHERE other.kind = 'like' AND other.subject_id = inbox.subject_id
-                        AND other.actor_id <> inbox.actor_id
-                  ) ELSE 0 END AS "other_actor_count!"
-           FROM inbox_notifications($1) inbox
-           WHERE (created_at, id) < ($2, $3)
-           ORDER BY created_at DESC, id DESC LIMIT $4"#,
+    let rows = sqlx::query_file!(
+        "src/notifications/list_notifications.sql",
         account.id,
         cursor.time,
         cursor.id,

@@ -5,10 +5,12 @@ mod emails;
 mod inbox;
 pub mod personal_data;
 mod preferences;
+mod relay;
 
 pub use creation::{
     NewNotification, NotificationKind, delete_subject_notifications, notify_users, retract_notifications,
 };
+pub use relay::{INBOX_CHANGED_CHANNEL, relay_inbox_changes};
 
 use apalis::prelude::Monitor;
 use chrono::TimeDelta;

@@ -23,6 +23,7 @@ pub async fn like_post(
     user: AuthenticatedUser,
     post_id: Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
+    let _permit = state.like_limiter.acquire_permit().await?;
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let author_id = get_post_author_id(&mut *transaction, user.id, *post_id, now).await?;
@@ -57,6 +58,7 @@ pub async fn unlike_post(
     user: AuthenticatedUser,
     post_id: Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
+    let _permit = state.like_limiter.acquire_permit().await?;
     let mut transaction = state.pool.begin().await?;
     let author_id = get_post_author_id(&mut *transaction, user.id, *post_id, state.clock.now()).await?;
     // Deleting a post locks it before its likes; the opposite order here would deadlock with that.

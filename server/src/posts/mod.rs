@@ -5,6 +5,7 @@ mod create;
 mod deletion;
 mod edit;
 mod errors;
+mod like_limiter;
 mod likes;
 mod lists;
 mod markup;
@@ -18,6 +19,7 @@ mod rendering;
 pub use comments::remove_comment;
 pub use deletion::{delete_expired_stories as run_timers, delete_group_posts, remove_post};
 pub use errors::PostErrorCode;
+pub use like_limiter::LikeLimiter;
 pub use models::{Post, PostKind, PostStatus};
 pub use queries::{load_post, load_post_page, load_posts};
 

@@ -1,16 +1,14 @@
-//! Triggers announce revocations and inbox changes to every replica, so other features know nothing of sockets.
+//! Revocations and inbox changes reach every replica through NOTIFY, so other features know nothing of sockets.
 
 use std::time::Duration;
 
 use sqlx::postgres::{PgListener, PgNotification};
 
 use super::{Io, access::close_socket};
-use crate::state::AppState;
+use crate::{notifications::INBOX_CHANGED_CHANNEL, state::AppState};
 
 /// Its payload is the id of a login session or a user.
 const ACCESS_REVOKED_CHANNEL: &str = "access_revoked";
-/// Its payload is a comma-separated list of user ids.
-const INBOX_CHANGED_CHANNEL: &str = "inbox_changed";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 pub async fn subscribe_to_channels(state: &AppState) -> sqlx::Result<PgListener> {

@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 use setfolk::notifications::{
-    NotificationKind::{CastingMatch, Comment, Follow, Like, Order},
+    NotificationKind::{CastingMatch, Comment, Follow, Order},
     notify_users,
 };
 use uuid::Uuid;
@@ -19,8 +19,9 @@ async fn get_unread_count(user: &TestUser) -> Value {
 async fn spawn_server_with_two_likes() -> (TestServer, TestUser, TestUser) {
     let (server, ana, ben) = spawn_server_with_pair().await;
     let cleo = server.create_test_user("cleo").await;
+    let post_id = ana.create_text_post("Hello").await;
     for actor in [&ben, &cleo] {
-        notify_user(&server, &ana, build_notification(Like, Some(actor), "liked your post.")).await;
+        actor.like_post(&post_id).await;
     }
     (server, ana, cleo)
 }
@@ -45,6 +46,46 @@ async fn blocked_user_leaves_a_group_of_likes() {
     let page = ana.get("/notifications").await.expect_success();
     assert_eq!(pluck(&page, "/actor/handle"), ["ben"]);
     assert_eq!(pluck(&page, "/otherActorCount"), [0]);
+}
+
+#[actix_web::test]
+async fn own_like_is_not_counted_among_the_other_actors() {
+    let (_server, ana, _) = spawn_server_with_two_likes().await;
+    let like = &ana.get("/notifications").await.body["items"][0];
+
+    ana.like_post(like["subjectId"].as_str().unwrap()).await;
+
+    assert_eq!(pluck(&ana.get("/notifications").await.body, "/otherActorCount"), [1]);
+}
+
+#[actix_web::test]
+async fn suspended_user_leaves_a_group_of_likes() {
+    let (server, ana, cleo) = spawn_server_with_two_likes().await;
+    let statement = sqlx::query("UPDATE users SET status = 'suspended' WHERE id = $1");
+
+    statement.bind(cleo.id).execute(&server.pool).await.unwrap();
+
+    let page = ana.get("/notifications").await.expect_success();
+    assert_eq!(pluck(&page, "/actor/handle"), ["ben"]);
+    assert_eq!(pluck(&page, "/otherActorCount"), [0]);
+}
+
+#[actix_web::test]
+async fn pages_order_groups_of_likes_and_other_items_by_their_latest_event() {
+    let (server, ana, ben) = spawn_server_with_pair().await;
+    let cleo = server.create_test_user("cleo").await;
+    let post_ids = [ana.create_text_post("First").await, ana.create_text_post("Second").await];
+    ben.like_post(&post_ids[0]).await;
+    ben.like_post(&post_ids[1]).await;
+    notify_user(&server, &ana, build_notification(Follow, Some(&ben), "followed you.")).await;
+    cleo.like_post(&post_ids[0]).await;
+
+    let first_page = ana.get("/notifications?limit=2").await.expect_success();
+    let cursor = first_page["nextCursor"].as_str().unwrap();
+    let second_page = ana.get(&format!("/notifications?limit=2&cursor={cursor}")).await.expect_success();
+
+    assert_eq!(pluck(&first_page, "/kind"), ["like", "follow"]);
+    assert_eq!(pluck(&second_page, "/subjectId"), [post_ids[1].as_str()]);
 }
 
 #[actix_web::test]
