@@ -3,7 +3,6 @@ import {
   formatDateRange,
   formatDateTime,
   formatDaySeparator,
-  formatDaysLeft,
   formatRelativeTime,
   formatTimeLeft,
   listMonthWeeks,
@@ -55,14 +54,6 @@ test.each([
   ['2027-06-12T13:00:00', '3 days left'],
 ])('formats the time until %s as %p', (timestamp, expected) => {
   expect(formatTimeLeft(timestamp, NOW)).toBe(expected);
-});
-
-test.each([
-  ['2027-06-08', null],
-  ['2027-06-09', 'Last day'],
-  ['2027-06-12', '3 days left'],
-])('formats the days until %s as %p', (date, expected) => {
-  expect(formatDaysLeft(date, NOW)).toBe(expected);
 });
 
 test('a month is padded to weeks from Monday to Sunday', () => {

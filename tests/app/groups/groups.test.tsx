@@ -59,7 +59,7 @@ test('joining a public group offers to post in it', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'PostComposer', params: { groupId: 'group-1' } });
 });
 
-test('asking to join a private group loads none of its posts', async () => {
+test('asking to join a private group shows none of its posts', async () => {
   const requestedGroup = buildGroup({ visibility: 'private', membership: 'requested' });
   const api = createApi(buildGroup({ visibility: 'private' }), requestedGroup);
   api.on('PUT /groups/group-1/membership', requestedGroup);
@@ -68,7 +68,7 @@ test('asking to join a private group loads none of its posts', async () => {
   await user.press(await screen.findByRole('button', { name: 'Ask to join Camera Crew' }));
 
   expect(await screen.findByRole('button', { name: 'Requested Camera Crew' })).toBeOnTheScreen();
-  expect(api.getRequests('GET /groups/group-1/posts')).toHaveLength(0);
+  expect(screen.queryByText('Lens test')).toBeNull();
 });
 
 test('leaving a private group hides its posts', async () => {

@@ -24,6 +24,11 @@ function buildStory(caption: string, overrides = {}) {
   return { ...post, isSeen: false, viewCount: null, ...overrides };
 }
 
+/** On a busy machine, `user.press` lasts long enough to count as a hold. */
+function tapNextStory() {
+  return fireEvent.press(screen.getByRole('button', { name: 'Next story' }));
+}
+
 function createApi(stories) {
   const authors = [...new Set(stories.map(({ author }) => author.id))].map((id) => ({
     ...stories.find(({ author }) => author.id === id).author,
@@ -62,19 +67,19 @@ test('the viewer starts at the first unseen story', async () => {
 
 test('a tap moves to the next story, then to the next author', async () => {
   const stories = [buildStory('Morning'), buildStory('Evening'), buildStory('Wrap', { author: KENJI })];
-  const { user } = await openFromStrip(createApi(stories));
+  await openFromStrip(createApi(stories));
 
-  await pressButton(user, 'Next story');
+  await tapNextStory();
   expect(screen.getByText('Evening')).toBeOnTheScreen();
 
-  await pressButton(user, 'Next story');
+  await tapNextStory();
   expect(await screen.findByText('Wrap')).toBeOnTheScreen();
 });
 
 test('after the last story the viewer closes and the ring shows as seen', async () => {
-  const { user } = await openFromStrip(createApi([buildStory('Morning')]));
+  await openFromStrip(createApi([buildStory('Morning')]));
 
-  await pressButton(user, 'Next story');
+  await tapNextStory();
 
   expect(await screen.findByRole('button', { name: "Lena Ortiz's story, seen" })).toBeOnTheScreen();
 });

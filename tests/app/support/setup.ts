@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
+// The automatic cleanup first yields to the event loop, in which the app's timers would update state outside act().
+import '@testing-library/react-native/dont-cleanup-after-each';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
