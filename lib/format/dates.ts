@@ -125,10 +125,3 @@ export function formatTimeLeft(timestamp: string, now = new Date()): string | nu
   if (remaining.asHours() < 48) return `${pluralize(Math.floor(remaining.asHours()), 'hour')} left`;
   return `${pluralize(Math.floor(remaining.asDays()), 'day')} left`;
 }
-
-/** "3 days left" or "Last day"; null once `date` has passed on the device. */
-export function formatDaysLeft(date: string, now = new Date()): string | null {
-  const remainingDays = countDays({ startDate: getTodayDate(now), endDate: date }) - 1;
-  if (remainingDays < 0) return null;
-  return remainingDays === 0 ? 'Last day' : `${pluralize(remainingDays, 'day')} left`;
-}
