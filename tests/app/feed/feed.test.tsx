@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { listFeedQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/query/query-client';
