@@ -65,7 +65,7 @@ export const AdCard = memo(function AdCard({ ad, offerToken }: { ad: Ad; offerTo
         </View>
       </View>
       <Pressable role="link" aria-label={`Ad: ${ad.headline}`} onPress={openLink}>
-        <Photo photo={ad.image} variant="display" aspectRatio={AD_ASPECT_RATIO} />
+        <Photo photo={ad.image} variant="card" aspectRatio={AD_ASPECT_RATIO} />
       </Pressable>
       <View className="gap-1 px-4 py-3">
         <Text variant="cardTitle">{ad.headline}</Text>

@@ -26,7 +26,7 @@ export function GroupCard({ group }: { group: Group }) {
         aria-label={group.name}
         onPress={() => navigation.push('GroupDetail', { groupId: group.id })}
       >
-        <GroupCover group={group} variant="thumbnail" />
+        <GroupCover group={group} />
         <View className="gap-0.5 px-3.5 pt-3">
           <Text variant="cardTitle" numberOfLines={2}>
             {group.name}

@@ -19,7 +19,7 @@ export function GroupHeader({ group }: { group: Group }) {
   const params = { groupId: group.id };
   return (
     <View className="gap-3 px-4 pb-4 pt-1">
-      <GroupCover group={group} variant="display" className="rounded-card" />
+      <GroupCover group={group} className="rounded-card" />
       <View className="gap-1">
         <Text variant="detailTitle" role="heading">
           {group.name}

@@ -9,14 +9,14 @@ import { pluralize } from '@/lib/format/counts';
 
 export const COVER_ASPECT_RATIO = 2.39;
 
-type GroupCoverProps = { group: Group; variant: 'thumbnail' | 'display'; className?: string };
+type GroupCoverProps = { group: Group; className?: string };
 
-export function GroupCover({ group, variant, className }: GroupCoverProps) {
+export function GroupCover({ group, className }: GroupCoverProps) {
   const isPrivate = group.visibility === 'private';
   return (
     <Photo
       photo={group.cover}
-      variant={variant}
+      variant="card"
       aspectRatio={group.cover ? COVER_ASPECT_RATIO : 4}
       fallbackIcon="people"
       className={className}

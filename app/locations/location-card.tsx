@@ -36,7 +36,7 @@ export function LocationCard({ location, dates, className }: LocationCardProps) 
     >
       <Photo
         photo={location.coverPhoto}
-        variant="display"
+        variant="card"
         aspectRatio={LOCATION_ASPECT_RATIO}
         className="rounded-card"
       >

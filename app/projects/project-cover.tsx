@@ -17,12 +17,7 @@ export function ProjectCover({ project, height, isHero = false }: ProjectCoverPr
   return (
     <ThemeScope scheme="dark">
       <View className="absolute inset-0">
-        <Photo
-          photo={project.cover}
-          variant={isHero ? 'display' : 'thumbnail'}
-          fallbackIcon="film-outline"
-          className="h-full w-full"
-        />
+        <Photo photo={project.cover} variant="card" fallbackIcon="film-outline" className="h-full w-full" />
         <PhotoScrim edge="bottom" className="h-3/4" />
       </View>
       <View

@@ -28,7 +28,12 @@ function PostPhotos({ post, aspectRatio }: MediaProps) {
       >
         {heartOverlay}
       </PhotoCarousel>
-      <PhotoViewer photos={post.media} index={viewerIndex} onIndexChange={setViewerIndex} />
+      <PhotoViewer
+        photos={post.media}
+        index={viewerIndex}
+        onIndexChange={setViewerIndex}
+        placeholderVariant="card"
+      />
     </>
   );
 }

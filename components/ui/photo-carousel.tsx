@@ -59,7 +59,7 @@ function CarouselContent({
             onPress={() => (onPress ?? setViewerIndex)(pageIndex)}
             className="flex-1"
           >
-            <Photo photo={photo} variant="display" className="flex-1" />
+            <Photo photo={photo} variant="card" className="flex-1" />
           </Pressable>
         )}
       />
@@ -73,7 +73,12 @@ function CarouselContent({
           )}
         />
       )}
-      <PhotoViewer photos={photos} index={viewerIndex} onIndexChange={setViewerIndex} />
+      <PhotoViewer
+        photos={photos}
+        index={viewerIndex}
+        onIndexChange={setViewerIndex}
+        placeholderVariant="card"
+      />
     </View>
   );
 }

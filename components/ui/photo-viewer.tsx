@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayBadge } from './badge';
 import { IconButton } from './icon-button';
-import { Photo, type PhotoSource } from './photo';
+import { Photo, type PhotoSource, type PhotoVariant } from './photo';
 import { getPhotoLabel, PhotoPager } from './photo-pager';
 import { ThemeScope } from './theme-provider';
 import { ZoomableView } from './zoomable-view';
@@ -15,13 +15,20 @@ type PhotoViewerProps = {
   /** The photo shown, or null while the viewer is closed. */
   index: number | null;
   onIndexChange: (index: number | null) => void;
+  /** The variant on the screen that opens the viewer. It shows until the full image loads. */
+  placeholderVariant?: PhotoVariant;
 };
 
 export function PhotoViewer({ index, ...props }: PhotoViewerProps) {
   return index === null ? null : <ViewerModal index={index} {...props} />;
 }
 
-function ViewerModal({ photos, index, onIndexChange }: PhotoViewerProps & { index: number }) {
+function ViewerModal({
+  photos,
+  index,
+  onIndexChange,
+  placeholderVariant = 'thumbnail',
+}: PhotoViewerProps & { index: number }) {
   const insets = useSafeAreaInsets();
   const [zoomedIndexes, setZoomedIndexes] = useState<Record<number, boolean>>({});
   const closeViewer = (): void => onIndexChange(null);
@@ -50,6 +57,7 @@ function ViewerModal({ photos, index, onIndexChange }: PhotoViewerProps & { inde
                 <Photo
                   photo={photo}
                   variant="display"
+                  placeholderVariant={placeholderVariant}
                   contentFit="contain"
                   accessibilityLabel={getPhotoLabel(pageIndex, photos.length)}
                   className="flex-1"

@@ -10,6 +10,7 @@ const FADE_DURATION_MS = 180;
 export type PhotoSource = {
   key: string;
   url?: string | null;
+  cardUrl?: string | null;
   thumbnailUrl?: string | null;
   /** A base64 ThumbHash. */
   placeholder?: string | null;
@@ -17,15 +18,28 @@ export type PhotoSource = {
   height?: number | null;
 };
 
-type PhotoVariant = 'thumbnail' | 'display';
+export type PhotoVariant = 'thumbnail' | 'card' | 'display';
+
+/** In order of preference. A picked file has only `url`, and a stored copy of `Media` can lack `cardUrl`. */
+const VARIANT_CANDIDATES: Record<PhotoVariant, PhotoVariant[]> = {
+  thumbnail: ['thumbnail', 'display'],
+  card: ['card', 'display', 'thumbnail'],
+  display: ['display', 'thumbnail'],
+};
 
 /** Signed URLs change over time, so the cache key is the media key and the variant actually used. */
 export function getImageSource(photo: PhotoSource, variant: PhotoVariant): ImageSource | null {
-  const display = photo.url ? { uri: photo.url, cacheKey: `${photo.key}:display` } : null;
-  const thumbnail = photo.thumbnailUrl
-    ? { uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }
-    : null;
-  return variant === 'display' ? (display ?? thumbnail) : (thumbnail ?? display);
+  const urls = { thumbnail: photo.thumbnailUrl, card: photo.cardUrl, display: photo.url };
+  for (const candidate of VARIANT_CANDIDATES[variant]) {
+    const uri = urls[candidate];
+    if (uri) return { uri, cacheKey: `${photo.key}:${candidate}` };
+  }
+  return null;
+}
+
+function getPlaceholderSource(photo: PhotoSource, variant: PhotoVariant | undefined): ImageSource | null {
+  if (variant) return getImageSource(photo, variant);
+  return photo.placeholder ? { thumbhash: photo.placeholder } : null;
 }
 
 /** Returns width divided by height, limited to the range from `minRatio` to `maxRatio`. */
@@ -36,8 +50,13 @@ export function getAspectRatio(photo: PhotoSource, minRatio = 4 / 5, maxRatio = 
 
 type PhotoProps = {
   photo: PhotoSource | null | undefined;
-  /** Use `display` at the screen's full width. Use `thumbnail` below it, and for a video, whose `url` is not an image. */
+  /**
+   * Use `card` at about the screen's width, and `display` only in a full-screen viewer. Use `thumbnail` for
+   * anything smaller, and for a video, whose `url` is not an image.
+   */
   variant?: PhotoVariant;
+  /** A smaller variant that is already cached, to show instead of the ThumbHash until `variant` loads. */
+  placeholderVariant?: PhotoVariant;
   /** Reserves the height. Omit it when `className` sets the size. */
   aspectRatio?: number;
   contentFit?: 'cover' | 'contain';
@@ -53,6 +72,7 @@ type PhotoProps = {
 export function Photo({
   photo,
   variant = 'thumbnail',
+  placeholderVariant,
   aspectRatio,
   contentFit = 'cover',
   accessibilityLabel,
@@ -77,7 +97,7 @@ export function Photo({
         <Image
           source={source}
           recyclingKey={photo.key}
-          placeholder={photo.placeholder ? { thumbhash: photo.placeholder } : null}
+          placeholder={getPlaceholderSource(photo, placeholderVariant)}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           transition={FADE_DURATION_MS}

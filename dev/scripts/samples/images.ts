@@ -68,7 +68,7 @@ const suite: SampleSuite = {
         const media = feed.items[0]?.media[0];
         assert.ok(media?.key === key, `The follower's feed does not start with media ${key}`);
         assertAspectRatio(media, image);
-        for (const url of [media.url!, media.thumbnailUrl]) {
+        for (const url of [media.url!, media.cardUrl, media.thumbnailUrl]) {
           await inspectDownload(url, (servedPath) => checkServedImage(servedPath, image));
         }
       },

@@ -21,9 +21,19 @@ impl Dimensions {
     /// Scales down, never up, until both sides are within their limits.
     pub fn shrink_to_fit(self, max_long_side: i32, max_short_side: i32) -> Self {
         let factor = (f64::from(max_long_side) / f64::from(self.long_side()))
-            .min(f64::from(max_short_side) / f64::from(self.short_side()))
-            .min(1.0);
-        let scale_side = |side: i32| ((f64::from(side) * factor).round() as i32).max(1);
+            .min(f64::from(max_short_side) / f64::from(self.short_side()));
+        self.shrink_by(factor)
+    }
+
+    /// Scales down, never up, to the smallest size that still covers `area`.
+    pub fn shrink_to_cover(self, area: Self) -> Self {
+        let factor = (f64::from(area.width) / f64::from(self.width))
+            .max(f64::from(area.height) / f64::from(self.height));
+        self.shrink_by(factor)
+    }
+
+    fn shrink_by(self, factor: f64) -> Self {
+        let scale_side = |side: i32| ((f64::from(side) * factor.min(1.0)).round() as i32).max(1);
         Self { width: scale_side(self.width), height: scale_side(self.height) }
     }
 

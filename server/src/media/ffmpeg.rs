@@ -6,7 +6,7 @@ use tokio::process::Command;
 
 use super::{
     color::build_scale_and_color_filters,
-    image::{calculate_thumbhash, write_thumbnail},
+    image::write_thumbnail,
     probe::{INPUT_RESTRICTIONS, VideoProbe},
     process::{Priority, ProcessingError, ProcessingResult, build_command, run_command},
 };
@@ -50,7 +50,7 @@ pub async fn write_poster(
     if !tokio::fs::try_exists(&frame_path).await? {
         return Err(ProcessingError::Undecodable(format!("no frame decodes at position_ms {position_ms}")));
     }
-    write_thumbnail(directory, FRAME_FILE_NAME, POSTER_MAX_SIDE).await?;
+    let thumbhash = write_thumbnail(directory, FRAME_FILE_NAME, dimensions, POSTER_MAX_SIDE).await?;
     tokio::fs::remove_file(frame_path).await?;
-    calculate_thumbhash(directory, dimensions).await
+    Ok(thumbhash)
 }

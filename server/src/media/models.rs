@@ -47,9 +47,12 @@ pub struct Media {
     pub duration_ms: Option<i32>,
     /// A base64 ThumbHash.
     pub placeholder: String,
-    /// Null for a video that is not transcoded yet.
+    /// An image of up to 2048 pixels a side, or an MP4. Null for a video that is not transcoded yet.
     #[schema(required)]
     pub url: Option<String>,
+    /// An image about 1080 pixels wide, or a video's poster.
+    pub card_url: String,
+    /// An image of up to 720 pixels a side, or a video's poster.
     pub thumbnail_url: String,
     /// Present when the video's transcoding failed, so that it will never have a `url`.
     #[serde(skip_serializing_if = "Option::is_none")]
@@ -69,6 +72,7 @@ pub struct UploadForm {
 #[serde(rename_all = "snake_case")]
 pub enum MediaVariant {
     Display,
+    Card,
     Thumbnail,
 }
 

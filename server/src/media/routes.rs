@@ -16,7 +16,10 @@ use super::{
     process::ProcessingError,
     queries,
     receiving::{check_content_length, receive_file},
-    storage::{DISPLAY_FILE_NAME, MediaStorage, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME, VIDEO_FILE_NAME},
+    storage::{
+        CARD_FILE_NAME, DISPLAY_FILE_NAME, MediaStorage, SOURCE_FILE_NAME, THUMBNAIL_FILE_NAME,
+        VIDEO_FILE_NAME,
+    },
 };
 use crate::{
     accounts::AuthenticatedAccount,
@@ -86,15 +89,16 @@ pub async fn get_media_file(
     if signature.expires <= now.timestamp() {
         return Err(ApiError::forbidden(MediaErrorCode::InvalidMediaUrl, "the URL has expired"));
     }
+    let directory = MediaStorage::new(&state.config)?.get_directory(key);
     let file_name = match (variant, media.kind) {
-        (MediaVariant::Thumbnail, _) => THUMBNAIL_FILE_NAME,
-        (MediaVariant::Display, MediaKind::Image) => DISPLAY_FILE_NAME,
+        (MediaVariant::Thumbnail, _) | (MediaVariant::Card, MediaKind::Video) => THUMBNAIL_FILE_NAME,
+        (MediaVariant::Card, MediaKind::Image) if directory.join(CARD_FILE_NAME).exists() => CARD_FILE_NAME,
+        (MediaVariant::Card | MediaVariant::Display, MediaKind::Image) => DISPLAY_FILE_NAME,
         (MediaVariant::Display, MediaKind::Video) if media.is_ready => VIDEO_FILE_NAME,
         (MediaVariant::Display, MediaKind::Video) => return Err(create_not_found_error()),
     };
 
-    let file_path = MediaStorage::new(&state.config)?.get_directory(key).join(file_name);
-    let file = NamedFile::open(file_path).map_err(ProcessingError::from)?;
+    let file = NamedFile::open(directory.join(file_name)).map_err(ProcessingError::from)?;
     let cache_until =
         media.expires_at.map_or(signature.expires, |time| time.timestamp().min(signature.expires));
     let max_age_seconds = u32::try_from(cache_until - now.timestamp()).unwrap_or_default();

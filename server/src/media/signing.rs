@@ -42,6 +42,7 @@ impl<'a> MediaSigner<'a> {
             duration_ms,
             placeholder,
             url,
+            card_url: build_url("card"),
             thumbnail_url: build_url("thumbnail"),
             failure_code,
         }

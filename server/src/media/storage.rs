@@ -17,6 +17,8 @@ use crate::config::Config;
 /// The upload as it arrived. It is never served.
 pub const SOURCE_FILE_NAME: &str = "source";
 pub const DISPLAY_FILE_NAME: &str = "display.jpg";
+/// Optional: the display file stands in for it.
+pub const CARD_FILE_NAME: &str = "card.jpg";
 pub const THUMBNAIL_FILE_NAME: &str = "thumbnail.jpg";
 pub const VIDEO_FILE_NAME: &str = "video.mp4";
 

@@ -17,6 +17,7 @@ export function buildMedia(overrides: Partial<Media> = {}): Media {
     durationMs: null,
     placeholder: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
     url: `http://api.test/media/${key}/display`,
+    cardUrl: `http://api.test/media/${key}/card`,
     thumbnailUrl: `http://api.test/media/${key}/thumbnail`,
     ...overrides,
   };

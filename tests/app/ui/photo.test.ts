@@ -15,6 +15,12 @@ test('uses the thumbnail and its cache key when url is null', () => {
   expect(getImageSource(photo, 'display')).toEqual({ uri: '/thumbnail', cacheKey: 'a1:thumbnail' });
 });
 
+test('uses the display size for a card when cardUrl is missing', () => {
+  const photo = { key: 'a1', url: '/display', thumbnailUrl: '/thumbnail' };
+
+  expect(getImageSource(photo, 'card')).toEqual({ uri: '/display', cacheKey: 'a1:display' });
+});
+
 test('zooms around the midpoint of a pinch', () => {
   const transform = applyTouchMove(
     IDENTITY_TRANSFORM,

@@ -1,10 +1,12 @@
 use base64::{Engine, engine::general_purpose::STANDARD};
 use serde_json::{Value, json};
+use setfolk::media::storage::MediaStorage;
 
 use super::fixtures::{
     contains_bytes, convert_file, generate_png, generate_rotated_jpeg_with_gps, probe_file, read_color_name,
     read_pixels,
 };
+use super::support::get_key;
 use crate::support::{TestServer, spawn_test_server};
 
 async fn upload_to_new_server(file: Vec<u8>) -> (TestServer, Value) {
@@ -26,6 +28,39 @@ async fn large_image_gets_display_and_thumbnail_sizes() {
     assert_eq!(json!([media["kind"], media["width"], media["height"]]), json!(["image", 2048, 1024]));
     assert_eq!(download_size(&server, &media["url"]).await, json!([2048, 1024]));
     assert_eq!(download_size(&server, &media["thumbnailUrl"]).await, json!([720, 360]));
+}
+
+#[tokio::test]
+async fn portrait_card_is_1080_pixels_wide() {
+    let (server, media) = upload_to_new_server(generate_png("color=red:s=1536x2048").await).await;
+
+    assert_eq!(download_size(&server, &media["cardUrl"]).await, json!([1080, 1440]));
+}
+
+#[tokio::test]
+async fn wide_card_keeps_720_pixels_of_height() {
+    let (server, media) = upload_to_new_server(generate_png("color=red:s=2000x1000").await).await;
+
+    assert_eq!(download_size(&server, &media["cardUrl"]).await, json!([1440, 720]));
+}
+
+#[tokio::test]
+async fn small_image_is_its_own_card() {
+    let (server, media) = upload_to_new_server(generate_png("color=red:s=1000x1000").await).await;
+
+    assert_eq!(download_size(&server, &media["cardUrl"]).await, json!([1000, 1000]));
+    assert_eq!(server.list_media_files(), ["display.jpg", "thumbnail.jpg"]);
+}
+
+#[tokio::test]
+async fn large_image_stored_without_a_card_file_serves_the_display_size() {
+    let (server, media) = upload_to_new_server(generate_png("color=red:s=1536x2048").await).await;
+    let directory =
+        MediaStorage::new(&server.state.config).unwrap().get_directory(get_key(&media).parse().unwrap());
+
+    std::fs::remove_file(directory.join("card.jpg")).unwrap();
+
+    assert_eq!(download_size(&server, &media["cardUrl"]).await, json!([1536, 2048]));
 }
 
 #[tokio::test]

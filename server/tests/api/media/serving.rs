@@ -86,5 +86,6 @@ async fn released_media_is_not_found_before_the_timer_runs() {
     release_after(&server, &media, TimeDelta::zero()).await;
 
     assert_eq!(server.get_media_status(&media["url"]).await, 404);
+    assert_eq!(server.get_media_status(&media["cardUrl"]).await, 404);
     assert_eq!(server.get_media_status(&media["thumbnailUrl"]).await, 404);
 }

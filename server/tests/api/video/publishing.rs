@@ -106,3 +106,13 @@ async fn repeated_request_returns_the_same_post() {
 
     assert_eq!(second["id"], first["id"]);
 }
+
+#[tokio::test]
+async fn card_url_of_a_video_serves_its_cover() {
+    let (server, user) = spawn_server_with_user().await;
+    let post = user.publish_test_reel().await;
+
+    let card = server.download_media(&post["media"][0]["cardUrl"]).await;
+
+    assert_eq!(card, server.download_media(&post["media"][0]["thumbnailUrl"]).await);
+}
