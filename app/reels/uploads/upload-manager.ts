@@ -2,7 +2,14 @@ import { randomUUID } from 'expo-crypto';
 
 import { ApiError, hasErrorCode, hasErrorStatus } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { createPost, deletePost, getPost, type Post, retryPost } from '@/lib/api/generated';
+import {
+  cancelPostRequest,
+  createPost,
+  deletePost,
+  getPost,
+  type Post,
+  retryPost,
+} from '@/lib/api/generated';
 import { uploadMedia } from '@/lib/media/upload';
 import { removeCachedEntity } from '@/lib/query/cache-updates';
 import { getServices, type LocalFile } from '@/lib/services';
@@ -41,18 +48,39 @@ async function sendFiles(upload: Upload, { signal, setProgress }: AttemptContext
   return mediaKeys;
 }
 
+function getIdempotencyKey(upload: Upload): string {
+  return upload.idempotencyKey ?? upload.id;
+}
+
+/** A 5xx response can come from a proxy, or after the commit, so only a 4xx proves that nothing happened. */
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
+}
+
+/** Marks the upload before the request leaves, because the app can close before the response arrives. */
+async function sendPublishRequest(upload: Upload, sendRequest: () => Promise<{ data: Post }>): Promise<Post> {
+  updateUpload(upload.id, { isUnconfirmed: true });
+  try {
+    const { data: post } = await sendRequest();
+    updateUpload(upload.id, { postId: post.id, isUnconfirmed: false });
+    return post;
+  } catch (error) {
+    // A refusal says nothing about an earlier request that had no answer.
+    if (isRefusal(error)) updateUpload(upload.id, { isUnconfirmed: upload.isUnconfirmed });
+    throw error;
+  }
+}
+
 async function submitPost(upload: Upload, context: AttemptContext): Promise<Post> {
+  const { postId } = upload;
   // A retry returns a post that has not failed unchanged, so it also resumes waiting after a restart.
-  if (upload.postId) return (await retryPost({ path: { postId: upload.postId } })).data;
+  if (postId) return sendPublishRequest(upload, () => retryPost({ path: { postId } }));
 
   const mediaKeys = await sendFiles(upload, context);
   context.setProgress(null);
-  const { data: post } = await createPost({
-    body: buildPostRequest(upload.draft, upload.destination, mediaKeys),
-    headers: { 'Idempotency-Key': upload.id },
-  });
-  updateUpload(upload.id, { postId: post.id });
-  return post;
+  const body = buildPostRequest(upload.draft, upload.destination, mediaKeys);
+  const headers = { 'Idempotency-Key': getIdempotencyKey(upload) };
+  return sendPublishRequest(upload, () => createPost({ body, headers }));
 }
 
 /** The server carries on whatever happens to the connection, so only a refusal ends the wait. */
@@ -120,6 +148,7 @@ export function startUpload(draft: Draft, destination: Destination): string {
     destination,
     mediaKeys: [],
     postId: null,
+    isUnconfirmed: false,
     errorMessage: null,
   };
   addUpload(upload);
@@ -139,16 +168,36 @@ export function stopUpload(uploadId: string): void {
   useAttemptStore.setState({ [uploadId]: undefined });
 }
 
-/** Deletes an upload with its unpublished post and its files, except `keptFiles`. */
-export async function discardUpload(uploadId: string, keptFiles?: LocalFile[]): Promise<void> {
-  const upload = findUpload(uploadId);
-  if (!upload) return;
+/** Deletes the post that the server has made of `upload`, if any, and keeps it from making one later. */
+async function deleteSubmittedPost(upload: Upload): Promise<void> {
   if (upload.postId) {
     await deletePost({ path: { postId: upload.postId } }).catch((error: unknown) => {
       if (!hasErrorStatus(error, 404)) throw error;
     });
     removeCachedEntity(upload.postId);
+  } else if (upload.isUnconfirmed) {
+    const { data } = await cancelPostRequest({ body: { idempotencyKey: getIdempotencyKey(upload) } });
+    if (data.deletedPostId) removeCachedEntity(data.deletedPostId);
   }
+}
+
+/** Makes sure that an upload is not published, and keeps its draft. The server deletes its files with the post. */
+export async function withdrawUpload(upload: Upload): Promise<void> {
+  await deleteSubmittedPost(upload);
+  updateUpload(upload.id, {
+    idempotencyKey: randomUUID(),
+    mediaKeys: [],
+    postId: null,
+    isUnconfirmed: false,
+    errorMessage: null,
+  });
+}
+
+/** Deletes an upload with its post and its files, except `keptFiles`. */
+export async function discardUpload(uploadId: string, keptFiles?: LocalFile[]): Promise<void> {
+  const upload = findUpload(uploadId);
+  if (!upload) return;
+  await deleteSubmittedPost(upload);
   stopUpload(uploadId);
   deleteUpload(upload, keptFiles);
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -17,7 +18,7 @@ import { FrameImage } from '../composer/frame-image';
 import { getFileAspectRatio } from '../composer/source-files';
 import { fitFrame } from '../composer/timeline';
 import { getCoverMs, KIND_RULES } from '../draft';
-import { discardUpload, retryUpload, stopUpload } from './upload-manager';
+import { discardUpload, retryUpload, stopUpload, withdrawUpload } from './upload-manager';
 import { type Upload, useUploadStore } from './upload-store';
 import { type UploadStatus, useUploadStatus } from './use-upload-status';
 
@@ -28,13 +29,32 @@ type UploadProps = { upload: Upload; status: UploadStatus };
 function UploadActions({ upload, status }: UploadProps) {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const { id: uploadId, destination } = upload;
+  const { id: uploadId, destination, isUnconfirmed } = upload;
+  const { noun } = KIND_RULES[destination.kind];
 
   async function confirmDiscard(): Promise<void> {
-    const title = `Discard this ${KIND_RULES[destination.kind].noun}?`;
-    if (!(await confirmAction({ title, confirmLabel: 'Discard', isDestructive: true }))) return;
+    const title = `Discard this ${noun}?`;
+    const message = isUnconfirmed ? 'If it was published, this deletes it.' : undefined;
+    if (!(await confirmAction({ title, message, confirmLabel: 'Discard', isDestructive: true }))) return;
     await discardUpload(uploadId);
     if (navigation.isFocused()) goBack();
+  }
+
+  function openComposer(): void {
+    const composerName = destination.kind === 'story' ? 'StoryComposer' : 'ReelComposer';
+    if (navigation.isFocused()) navigation.replace(composerName, { uploadId });
+  }
+
+  const withdrawal = useMutation({
+    mutationFn: withdrawUpload,
+    onSuccess: openComposer,
+    onError: showErrorToast,
+  });
+
+  async function confirmWithdrawal(): Promise<void> {
+    const message = 'If it was published, it is removed until you publish it again.';
+    if (await confirmAction({ title: `Edit this ${noun}?`, message, confirmLabel: 'Edit' }))
+      withdrawal.mutate(upload);
   }
 
   const discardButton = (
@@ -42,14 +62,19 @@ function UploadActions({ upload, status }: UploadProps) {
   );
 
   if (status.stage === 'stopped') {
-    const composerName = destination.kind === 'story' ? 'StoryComposer' : 'ReelComposer';
     return (
       <>
-        <Button label="Retry" variant="accent" onPress={() => retryUpload(uploadId)} />
+        <Button
+          label="Retry"
+          variant="accent"
+          isDisabled={withdrawal.isPending}
+          onPress={() => retryUpload(uploadId)}
+        />
         <Button
           label="Edit draft"
           variant="secondary"
-          onPress={() => navigation.replace(composerName, { uploadId })}
+          isLoading={withdrawal.isPending}
+          onPress={isUnconfirmed ? () => void confirmWithdrawal() : openComposer}
         />
         {discardButton}
       </>

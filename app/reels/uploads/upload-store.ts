@@ -5,14 +5,17 @@ import { createAccountStore } from '@/lib/storage/account-store';
 import type { Destination, Draft } from '../draft';
 
 export type Upload = {
-  /** Also the `Idempotency-Key` of its post. */
   id: string;
+  /** The `Idempotency-Key` of its post, where that is not `id`: a cancelled key cannot be used again. */
+  idempotencyKey?: string;
   draft: Draft;
   destination: Destination;
   /** The keys of the files that the server has, in the order of `draft.files`. */
   mediaKeys: string[];
   /** Set once the server has accepted the post and is processing it. */
   postId: string | null;
+  /** A request to publish has had no answer, so the server may have carried it out. */
+  isUnconfirmed: boolean;
   /** Why the last attempt failed, in the user's words. */
   errorMessage: string | null;
 };

@@ -5,7 +5,7 @@ export type UploadStatus = { title: string; message: string } & (
   { stage: 'sending'; progress: number } | { stage: 'processing' } | { stage: 'stopped'; hasFailed: boolean }
 );
 
-export function useUploadStatus({ id, destination, errorMessage }: Upload): UploadStatus {
+export function useUploadStatus({ id, destination, isUnconfirmed, errorMessage }: Upload): UploadStatus {
   const attempt = useAttemptStore((attempts) => attempts[id]);
   const { noun } = KIND_RULES[destination.kind];
 
@@ -13,7 +13,7 @@ export function useUploadStatus({ id, destination, errorMessage }: Upload): Uplo
     return {
       stage: 'stopped',
       hasFailed: errorMessage !== null,
-      title: `Your ${noun} wasn't published`,
+      title: isUnconfirmed ? `Your ${noun} may not be published` : `Your ${noun} wasn't published`,
       message: errorMessage ?? 'The upload stopped. Your draft is saved.',
     };
   }

@@ -61,19 +61,7 @@ impl<T> IdempotentJson<T> {
         let key =
             self.key.as_ref().ok_or_else(|| ApiError::invalid_field(HEADER_NAME, "header is required"))?;
         let new_resource_id = Uuid::now_v7();
-        let stored = sqlx::query!(
-            "INSERT INTO idempotency_keys (user_id, key, request_hash, resource_id, created_at)
-             VALUES ($1, $2, $3, $4, $5)
-             ON CONFLICT (user_id, key) DO UPDATE SET key = excluded.key
-             RETURNING request_hash, resource_id",
-            user_id,
-            key,
-            self.request_hash,
-            new_resource_id,
-            now,
-        )
-        .fetch_one(transaction)
-        .await?;
+        let stored = store_key(transaction, user_id, key, &self.request_hash, new_resource_id, now).await?;
         if stored.request_hash != self.request_hash {
             let message = format!("{HEADER_NAME} {key} was used for a different request");
             return Err(ApiError::conflict(CommonErrorCode::IdempotencyKeyReused, message));
@@ -123,6 +111,48 @@ fn read_key(request: &HttpRequest) -> ApiResult<Option<String>> {
             format!("must be 1 to {MAX_KEY_BYTES} ASCII characters"),
         )),
     }
+}
+
+/// Makes sure that no request with `key` takes effect from now on, waiting for one that is running.
+/// Returns the id of the entity that such a request created, or an unused id if there was none.
+pub async fn revoke_idempotency_key(
+    transaction: &mut PgConnection,
+    user_id: Uuid,
+    key: &str,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Uuid> {
+    // No request has an empty hash, so one that arrives later is refused.
+    Ok(store_key(transaction, user_id, key, &[], Uuid::now_v7(), now).await?.resource_id)
+}
+
+struct StoredKey {
+    request_hash: Vec<u8>,
+    resource_id: Uuid,
+}
+
+/// Inserts the key unless it exists, and returns its row, locked.
+async fn store_key(
+    transaction: &mut PgConnection,
+    user_id: Uuid,
+    key: &str,
+    request_hash: &[u8],
+    resource_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<StoredKey> {
+    sqlx::query_as!(
+        StoredKey,
+        "INSERT INTO idempotency_keys (user_id, key, request_hash, resource_id, created_at)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (user_id, key) DO UPDATE SET key = excluded.key
+         RETURNING request_hash, resource_id",
+        user_id,
+        key,
+        request_hash,
+        resource_id,
+        now,
+    )
+    .fetch_one(transaction)
+    .await
 }
 
 pub async fn delete_expired_idempotency_keys(state: &AppState) -> anyhow::Result<()> {

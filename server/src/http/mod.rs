@@ -8,7 +8,7 @@ mod route_registry;
 
 pub use idempotency::{
     IdempotencyClaim, IdempotencyKeyHeader, IdempotentJson, OptionalIdempotencyKeyHeader,
-    delete_expired_idempotency_keys,
+    delete_expired_idempotency_keys, revoke_idempotency_key,
 };
 pub use input::{ValidJson, ValidQuery, parse_json_value};
 pub use pagination::{Page, PageQuery, TimeCursor};

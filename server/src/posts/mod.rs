@@ -1,5 +1,6 @@
 //! Posts, reels and stories, with their likes, comments and polls.
 
+mod cancellation;
 mod comments;
 mod create;
 mod deletion;
@@ -30,6 +31,7 @@ use crate::{http::RouteRegistry, jobs::register_worker, state::AppState};
 pub fn configure_routes(config: &mut impl RouteRegistry) {
     config
         .service(create::create_post)
+        .service(cancellation::cancel_post_request)
         .service(rendering::retry_post)
         .service(lists::get_post)
         .service(lists::list_tag_posts)

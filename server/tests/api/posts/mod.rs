@@ -1,3 +1,4 @@
+mod cancellation;
 mod comments;
 mod creation;
 mod editing;
