@@ -6,11 +6,11 @@ import type { Post } from '@/lib/api/generated/types.gen';
 
 import type { ApiUser } from './api-user';
 
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 50;
 const RENDER_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** Waits until the server has rendered `author`'s post, and fails unless it is published. */
-export async function waitForPublication({ client }: ApiUser, postId: string): Promise<Post> {
+export async function waitForPublication({ client }: Pick<ApiUser, 'client'>, postId: string): Promise<Post> {
   const deadline = Date.now() + RENDER_TIMEOUT_MS;
   let post = (await getPost({ client, path: { postId } })).data;
   while (post.status === 'uploading' && Date.now() < deadline) {
