@@ -7,8 +7,9 @@ use socketioxide_postgres::drivers::{Driver, sqlx::SqlxDriver};
 use sqlx::PgPool;
 use tokio::sync::mpsc;
 
-const MAX_BATCH_SIZE: usize = 1000;
-const MAX_WAITING_COUNT: usize = 2 * MAX_BATCH_SIZE;
+/// A connection keeps a write buffer as large as its largest batch.
+const MAX_BATCH_SIZE: usize = 250;
+const MAX_WAITING_COUNT: usize = 2000;
 
 struct Broadcast {
     channel: String,

@@ -1,3 +1,4 @@
 mod emails;
 mod fixtures;
 mod inbox;
+mod outbox;
