@@ -122,7 +122,7 @@ pub async fn start_server(
     database::run_migrations(&worker_pool).await?;
     crate::wallet::check_stored_currency(&worker_pool, config.currency).await?;
     let state = AppState {
-        pool: database::connect_pool(database_url, config.database.database_pool_size).await?,
+        pool: database::connect_request_pool(database_url, config.database.database_pool_size).await?,
         like_limiter: Arc::new(crate::posts::LikeLimiter::new(config.database.database_pool_size)),
         config: Arc::new(config),
         clock: dependencies.clock.clone(),

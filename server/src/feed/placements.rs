@@ -29,7 +29,7 @@ pub enum FeedPlacement {
 #[derive(Clone, Copy, Default, Serialize, Deserialize)]
 pub struct PlacementProgress {
     item_count: u32,
-    last_promotion_sort_key: Uuid,
+    last_promotion_key: Option<i64>,
 }
 
 struct PromotionSlot {
@@ -61,31 +61,33 @@ pub async fn plan_placements(
         return Ok(plan);
     }
     let now = state.clock.now();
-    let max_promotion_count = post_ids.len().div_ceil(ITEMS_PER_AD as usize - 1);
+    let max_slot_count = post_ids.len().div_ceil(ITEMS_PER_AD as usize - 1);
     let candidates = sqlx::query_file!(
         "src/feed/select_placement_candidates.sql",
         viewer_id,
         now,
         now.date_naive(),
-        progress.last_promotion_sort_key,
-        max_promotion_count as i64,
+        progress.last_promotion_key,
+        i64::from(progress.item_count / ITEMS_PER_AD),
+        max_slot_count as i64,
     )
     .fetch_one(&state.pool)
     .await?;
 
-    let mut promotions = candidates.promotions.into_iter();
+    let (mut promotions, mut ads) = (candidates.promotions.into_iter(), candidates.ads.into_iter());
     for &after_post_id in post_ids {
         let item_count = plan.progress.add_item();
         if item_count % ITEMS_PER_AD == PROMOTION_OFFSET
             && let Some((promotion_id, post_id, sort_key)) = promotions.next()
         {
             plan.promotion_slots.push(PromotionSlot { after_post_id, promotion_id, post_id });
-            plan.progress.last_promotion_sort_key = sort_key;
+            plan.progress.last_promotion_key = Some(sort_key);
             plan.progress.add_item();
         }
-        if item_count.is_multiple_of(ITEMS_PER_AD) && !candidates.ads.is_empty() {
-            let ad_index = (item_count / ITEMS_PER_AD) as usize % candidates.ads.len();
-            plan.ad_slots.push(AdSlot { after_post_id, record: candidates.ads[ad_index].clone() });
+        if item_count.is_multiple_of(ITEMS_PER_AD)
+            && let Some(record) = ads.next()
+        {
+            plan.ad_slots.push(AdSlot { after_post_id, record });
         }
     }
     Ok(plan)

@@ -123,9 +123,10 @@ pub async fn list_tag_posts(
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let sort_keys = sqlx::query_as!(
         TimeCursor,
-        r#"SELECT created_at AS "time!", id AS "id!" FROM visible_posts($1, $2)
-           WHERE tags @> ARRAY[$3::text] AND kind <> 'story' AND status = 'published' AND (created_at, id) < ($4, $5)
-           ORDER BY created_at DESC, id DESC LIMIT $6"#,
+        r#"SELECT created_at AS time, post_id AS id FROM post_tags
+           WHERE tag = $3 AND (created_at, post_id) < ($4, $5)
+             AND (SELECT kind <> 'story' AND status = 'published' FROM visible_posts($1, $2) WHERE id = post_id)
+           ORDER BY created_at DESC, post_id DESC LIMIT $6"#,
         user.id,
         state.clock.now(),
         normalize_tag(&normalize_text(&query.tag)),

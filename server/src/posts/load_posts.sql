@@ -1,5 +1,6 @@
 -- $1 viewer_id, $2 now, $3 post_ids
-WITH blocked AS MATERIALIZED (SELECT ARRAY(SELECT id FROM blocked_users($1)) AS ids)
+-- Each stored count is corrected by one lookup for each blocked user, whatever the post's popularity.
+WITH blocked AS MATERIALIZED (SELECT unnest(list_active_blocked_ids($1)) AS id)
 SELECT post.id AS "id!",
        (SELECT author FROM user_records author WHERE author.id = post.author_id) AS "author!: UserRecord",
        post.kind AS "kind!: PostKind",
@@ -16,21 +17,27 @@ SELECT post.id AS "id!",
        post.poll_options,
        post.poll_closes_at,
        CASE WHEN post.poll_options IS NOT NULL THEN ARRAY(
-           SELECT (SELECT count(*) FROM poll_votes vote JOIN visible_users($1) voter ON voter.id = vote.user_id
-                   WHERE vote.post_id = post.id AND vote.option_index = series.option_index)
+           SELECT coalesce(
+               (SELECT vote_count FROM poll_vote_counts WHERE post_id = post.id AND option_index = series.option_index),
+               0
+           ) - (
+               SELECT count(*) FROM blocked
+               WHERE (SELECT option_index FROM poll_votes WHERE post_id = post.id AND user_id = blocked.id)
+                   = series.option_index
+           )
            FROM generate_series(0, cardinality(post.poll_options) - 1) AS series (option_index)
        ) END AS vote_counts,
        CASE WHEN post.poll_options IS NOT NULL THEN
            (SELECT option_index FROM poll_votes WHERE post_id = post.id AND user_id = $1)
        END AS voted_option_index,
-       post.like_count - CASE WHEN blocked.ids = '{}' THEN 0 ELSE (
-           SELECT count(*) FROM post_likes JOIN users ON users.id = user_id AND users.status = 'active'
-           WHERE post_id = post.id AND user_id = ANY (blocked.ids)
-       ) END AS "like_count!",
-       post.comment_count - CASE WHEN blocked.ids = '{}' THEN 0 ELSE (
-           SELECT count(*) FROM comments JOIN users ON users.id = comments.author_id AND users.status = 'active'
-           WHERE post_id = post.id AND comments.author_id = ANY (blocked.ids)
-       ) END AS "comment_count!",
+       post.like_count - (
+           SELECT count((SELECT true FROM post_likes WHERE user_id = blocked.id AND post_id = post.id))
+           FROM blocked WHERE post.like_count > 0
+       ) AS "like_count!",
+       post.comment_count - (
+           SELECT coalesce(sum((SELECT count(*) FROM comments WHERE author_id = blocked.id AND post_id = post.id)), 0)
+           FROM blocked WHERE post.comment_count > 0
+       )::bigint AS "comment_count!",
        (SELECT true FROM post_likes WHERE user_id = $1 AND post_id = post.id) IS TRUE AS "is_liked!",
        (SELECT true FROM follows WHERE follower_id = $1 AND followee_id = post.author_id) IS TRUE
            AS "is_author_followed!",
@@ -40,7 +47,6 @@ SELECT post.id AS "id!",
        post.expires_at,
        post.created_at AS "created_at!"
 FROM visible_posts($1, $2) post
-CROSS JOIN blocked
 LEFT JOIN groups ON groups.id = post.group_id
 WHERE post.id = ANY ($3)
 ORDER BY array_position($3, post.id)

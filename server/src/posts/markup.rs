@@ -5,7 +5,7 @@ use std::{collections::BTreeSet, sync::LazyLock};
 use regex::Regex;
 
 const MAX_MENTION_COUNT: usize = 20;
-/// An entry of the `posts_tags` index holds about 2,700 bytes, and a caption can hold a longer word.
+/// An entry of the `post_tags_tag` index holds about 2,700 bytes, and a caption can hold a longer word.
 const MAX_TAG_LENGTH: usize = 100;
 
 static HASHTAG_PATTERN: LazyLock<Regex> =

@@ -79,10 +79,14 @@ pub async fn list_own_credits(
     page: PageQuery,
 ) -> ApiResult<Json<Page<Credit>>> {
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
+    // OFFSET 0 keeps the sort ahead of the visibility check, which then stops at the limit.
     let credit_ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM visible_credits($1)
-           WHERE (user_id = $1 OR project_id = ANY (ARRAY(SELECT id FROM projects WHERE owner_id = $1)))
-             AND (created_at, id) < ($2, $3)
+        r#"SELECT id AS "id!"
+           FROM (SELECT id, created_at FROM credits
+                 WHERE (user_id = $1 OR project_id = ANY (ARRAY(SELECT id FROM projects WHERE owner_id = $1)))
+                   AND (created_at, id) < ($2, $3)
+                 ORDER BY created_at DESC, id DESC OFFSET 0) credit
+           WHERE (SELECT true FROM visible_credits($1) WHERE id = credit.id)
            ORDER BY created_at DESC, id DESC LIMIT $4"#,
         user.id,
         cursor.time,

@@ -68,9 +68,13 @@ pub async fn estimate_promotion(
     end_due_promotions(&state, Some(user.id)).await?;
     lock_promotable_post(&state.pool, user.id, *post_id).await?;
     let row = sqlx::query!(
-        r#"SELECT count(*) AS "audience_count!",
+        r#"SELECT (SELECT coalesce(sum(user_count), 0) FROM audience_counts WHERE is_targeted(role, city_id, $2, $3))
+                      - (SELECT count(*) FROM (SELECT DISTINCT id FROM excluded_viewers(post)) excluded
+                         WHERE (SELECT is_targeted(role, city_id, $2, $3) FROM users
+                                WHERE id = excluded.id AND status = 'active'))
+                      AS "audience_count!",
                   (SELECT id FROM promotions WHERE post_id = $1 AND status = 'active') AS active_promotion_id
-           FROM promotable_posts post, promotion_audience(post, $2, $3) WHERE post.id = $1"#,
+           FROM promotable_posts post WHERE post.id = $1"#,
         *post_id,
         &terms.roles as &[UserRole],
         terms.city_id,

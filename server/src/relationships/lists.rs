@@ -14,6 +14,16 @@ use crate::{
     users::{Person, PersonRecord, PersonRow, build_people_page, get_visible_user},
 };
 
+/// What the listed people are to the user.
+#[derive(sqlx::Type)]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum Relation {
+    Follower,
+    Followed,
+    Connected,
+    Requester,
+}
+
 /// Lists a user's followers.
 #[utoipa::path(params(PageQuery), responses((status = 200, body = Page<Person>)))]
 #[get("/users/{userId}/followers")]
@@ -23,21 +33,7 @@ pub async fn list_followers(
     path: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<Person>>> {
-    let subject = get_visible_user(&state.pool, user.id, *path).await?;
-    let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let rows = sqlx::query_as!(
-        PersonRow,
-        r#"SELECT person AS "person!: PersonRecord", created_at AS "created_at!"
-           FROM follows JOIN visible_people($1) person ON person.id = follower_id
-           WHERE followee_id = $5 AND (created_at, follower_id) < ($2, $3)
-           ORDER BY created_at DESC, follower_id DESC LIMIT $4"#,
-        user.id,
-        cursor.time,
-        cursor.id,
-        page.row_limit(),
-        subject.id,
-    );
-    Ok(Json(build_people_page(&state, &page, rows.fetch_all(&state.pool).await?)))
+    Ok(Json(list_related_people(&state, user.id, *path, Relation::Follower, &page).await?))
 }
 
 /// Lists the users whom a user follows.
@@ -49,21 +45,7 @@ pub async fn list_followed_users(
     path: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<Person>>> {
-    let subject = get_visible_user(&state.pool, user.id, *path).await?;
-    let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let rows = sqlx::query_as!(
-        PersonRow,
-        r#"SELECT person AS "person!: PersonRecord", created_at AS "created_at!"
-           FROM follows JOIN visible_people($1) person ON person.id = followee_id
-           WHERE follower_id = $5 AND (created_at, followee_id) < ($2, $3)
-           ORDER BY created_at DESC, followee_id DESC LIMIT $4"#,
-        user.id,
-        cursor.time,
-        cursor.id,
-        page.row_limit(),
-        subject.id,
-    );
-    Ok(Json(build_people_page(&state, &page, rows.fetch_all(&state.pool).await?)))
+    Ok(Json(list_related_people(&state, user.id, *path, Relation::Followed, &page).await?))
 }
 
 /// Lists a user's connections.
@@ -75,21 +57,7 @@ pub async fn list_connections(
     path: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<Person>>> {
-    let subject = get_visible_user(&state.pool, user.id, *path).await?;
-    let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let rows = sqlx::query_as!(
-        PersonRow,
-        r#"SELECT person AS "person!: PersonRecord", created_at AS "created_at!"
-           FROM connected_users($5) connected JOIN visible_people($1) person ON person.id = connected.id
-           WHERE (created_at, connected.id) < ($2, $3)
-           ORDER BY created_at DESC, connected.id DESC LIMIT $4"#,
-        user.id,
-        cursor.time,
-        cursor.id,
-        page.row_limit(),
-        subject.id,
-    );
-    Ok(Json(build_people_page(&state, &page, rows.fetch_all(&state.pool).await?)))
+    Ok(Json(list_related_people(&state, user.id, *path, Relation::Connected, &page).await?))
 }
 
 /// Lists the users who are waiting for the caller's answer.
@@ -100,17 +68,27 @@ pub async fn list_connection_requests(
     user: AuthenticatedUser,
     page: PageQuery,
 ) -> ApiResult<Json<Page<Person>>> {
+    Ok(Json(list_related_people(&state, user.id, user.id, Relation::Requester, &page).await?))
+}
+
+async fn list_related_people(
+    state: &AppState,
+    viewer_id: Uuid,
+    user_id: Uuid,
+    relation: Relation,
+    page: &PageQuery,
+) -> ApiResult<Page<Person>> {
+    get_visible_user(&state.pool, viewer_id, user_id).await?;
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
-    let rows = sqlx::query_as!(
+    let rows = sqlx::query_file_as!(
         PersonRow,
-        r#"SELECT person AS "person!: PersonRecord", created_at AS "created_at!"
-           FROM connections JOIN visible_people($1) person ON person.id = requester_id
-           WHERE addressee_id = $1 AND status = 'pending' AND (created_at, requester_id) < ($2, $3)
-           ORDER BY created_at DESC, requester_id DESC LIMIT $4"#,
-        user.id,
+        "src/relationships/select_related_people.sql",
+        viewer_id,
+        user_id,
+        relation as Relation,
         cursor.time,
         cursor.id,
         page.row_limit(),
     );
-    Ok(Json(build_people_page(&state, &page, rows.fetch_all(&state.pool).await?)))
+    Ok(build_people_page(state, page, rows.fetch_all(&state.pool).await?))
 }

@@ -22,6 +22,7 @@ pub async fn list_follow_suggestions(
     user: AuthenticatedUser,
 ) -> ApiResult<Json<Page<Person>>> {
     // Each source of candidates is bounded, so the cost does not grow with the number of users.
+    // They are ranked first, so that only as many are checked as it takes to fill the page.
     let records = sqlx::query_scalar!(
         r#"WITH candidates (id, score) AS (
                SELECT second_degree.followee_id, 1
@@ -36,12 +37,15 @@ pub async fn list_follow_suggestions(
                UNION ALL (SELECT id, 0 FROM users ORDER BY verified DESC, id DESC LIMIT 50)
            )
            SELECT person AS "person!: PersonRecord"
-           FROM (SELECT id, sum(score) AS score FROM candidates GROUP BY id) scores
-           JOIN visible_people($1) person ON person.id = scores.id
-           LEFT JOIN follower_counts ON user_id = scores.id
-           WHERE scores.id <> $1 AND NOT person.is_following
-           ORDER BY score + ln(1 + coalesce(follower_count, 0)) DESC, scores.id
-           LIMIT $2"#,
+           FROM (
+               SELECT id, sum(score) + ln(1 + coalesce((SELECT follower_count FROM follower_counts WHERE user_id = id), 0))
+                   AS rank
+               FROM candidates WHERE id <> $1 GROUP BY id ORDER BY rank DESC, id
+           ) ranking
+           CROSS JOIN LATERAL (
+               SELECT person FROM visible_people($1) person WHERE person.id = ranking.id AND NOT is_following LIMIT 1
+           ) visible
+           ORDER BY rank DESC, ranking.id LIMIT $2"#,
         user.id,
         SUGGESTION_COUNT,
     )

@@ -173,7 +173,7 @@ pub async fn find_ad(
     sqlx::query_as!(
         SubjectContent,
         r#"SELECT NULL::uuid AS author_id, advertiser || ': ' || headline AS "title!",
-                  concat_ws(E'\n', nullif(description, ''), url) AS "text!", ARRAY[(image).key] AS "media_keys!"
+                  concat_ws(E'\n', nullif(description, ''), url) AS "text!", ARRAY[image_key] AS "media_keys!"
            FROM deliverable_ads($1, $3) WHERE id = $2"#,
         viewer_id,
         ad_id,

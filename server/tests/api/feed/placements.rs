@@ -75,3 +75,20 @@ async fn empty_feed_has_no_placements() {
 
     assert_eq!(page, json!({ "items": [], "placements": [], "nextCursor": null }));
 }
+
+#[tokio::test]
+async fn ads_take_turns_across_pages() {
+    let (server, viewer) = spawn_server_with_placements(0).await;
+    server.create_test_moderator("second").await.post_ad(json!({})).await.expect_success();
+    insert_simultaneous_posts(&server, &viewer, 32).await;
+
+    let first_page = viewer.get("/feed?limit=8").await.expect_success();
+    let cursor = first_page["nextCursor"].as_str().unwrap();
+    let second_page = viewer.get(&format!("/feed?limit=16&cursor={cursor}")).await.expect_success();
+
+    let first_ad_id = &first_page["placements"][0]["ad"]["id"];
+    let placements = second_page["placements"].as_array().unwrap();
+    let is_first_ad: Vec<bool> =
+        placements.iter().map(|placement| placement["ad"]["id"] == *first_ad_id).collect();
+    assert_eq!(is_first_ad, [false, true]);
+}

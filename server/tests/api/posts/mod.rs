@@ -5,4 +5,5 @@ mod editing;
 pub mod fixtures;
 mod likes;
 mod polls;
+mod upgrade;
 mod visibility;

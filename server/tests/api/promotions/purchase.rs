@@ -4,7 +4,7 @@ use super::fixtures::{TestPromoter, spawn_test_promoter};
 use crate::{
     groups::fixtures::{create_group, create_group_photo_post},
     support::{LONDON, get_id, pluck},
-    users::fixtures::create_user_with_profile,
+    users::fixtures::{create_user_with_profile, put_profile, set_user_status},
 };
 
 #[actix_web::test]
@@ -95,4 +95,32 @@ async fn estimate_counts_the_targeted_users_who_do_not_follow_the_author() {
         "activePromotionId": null,
     });
     assert_eq!(estimate, expected_estimate);
+}
+
+async fn count_crew_audience(promoter: &TestPromoter) -> serde_json::Value {
+    let path = format!("/posts/{}/promotion-estimate?budgetMinor=300&days=3&roles=Crew", promoter.post_id);
+    promoter.author.get(&path).await.expect_success()["audienceCount"].clone()
+}
+
+#[actix_web::test]
+async fn estimate_follows_a_change_of_role() {
+    let promoter = spawn_test_promoter().await;
+    let user = create_user_with_profile(&promoter.server, "ben", json!({ "role": "Crew" })).await;
+    assert_eq!(count_crew_audience(&promoter).await, 1);
+
+    put_profile(&user, json!({ "role": "Vendor" })).await.expect_success();
+
+    assert_eq!(count_crew_audience(&promoter).await, 0);
+}
+
+#[actix_web::test]
+async fn estimate_leaves_out_a_suspended_follower_once() {
+    let promoter = spawn_test_promoter().await;
+    create_user_with_profile(&promoter.server, "ana", json!({ "role": "Crew" })).await;
+    let follower = create_user_with_profile(&promoter.server, "ben", json!({ "role": "Crew" })).await;
+    follower.follow_user(&promoter.author).await;
+
+    set_user_status(&promoter.server, &follower, "suspended").await;
+
+    assert_eq!(count_crew_audience(&promoter).await, 1);
 }
