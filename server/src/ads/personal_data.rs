@@ -7,8 +7,10 @@ use crate::error::ApiResult;
 
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let query = sqlx::query_scalar!(
-        r#"SELECT json_build_object('adEvents', ARRAY(SELECT ad_viewers FROM ad_viewers WHERE viewer_id = $1))
-               AS "data!""#,
+        r#"SELECT json_build_object('adEvents', ARRAY(
+               SELECT json_build_object('adId', ad_id, 'event', event, 'lastDate', last_date)
+               FROM ad_viewers WHERE viewer_id = $1 ORDER BY last_date
+           )) AS "data!""#,
         user_id,
     );
     Ok(query.fetch_one(connection).await?)

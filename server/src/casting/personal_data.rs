@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::{removal::delete_applications, remove_casting_call};
 use crate::error::ApiResult;
 
-/// Returns the user's calls and applications. A creator's private note is exported to the creator only.
+/// Returns the user's calls, applications and invitations. A creator's private note is exported to the creator only.
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let query = sqlx::query_scalar!(
         r#"SELECT json_build_object(
@@ -19,6 +19,10 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
                        'shootStartDate', shoot_start_date, 'shootEndDate', shoot_end_date, 'createdAt', created_at,
                        'privateNotes', ARRAY(
                            SELECT private_note FROM applications WHERE call_id = casting_calls.id AND private_note <> ''
+                       ),
+                       'invitedHandles', ARRAY(
+                           SELECT handle FROM casting_invitations JOIN visible_users($1) invitee ON invitee.id = user_id
+                           WHERE call_id = casting_calls.id ORDER BY handle
                        )
                    )
                    FROM casting_calls WHERE creator_id = $1 ORDER BY created_at
@@ -31,6 +35,13 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
                    )
                    FROM applications JOIN casting_calls ON casting_calls.id = call_id
                    WHERE applicant_id = $1 ORDER BY applications.created_at
+               ),
+               'invitations', ARRAY(
+                   SELECT json_build_object(
+                       'castingCallTitle', (SELECT title FROM visible_casting_calls($1) WHERE id = call_id),
+                       'createdAt', created_at
+                   )
+                   FROM casting_invitations WHERE user_id = $1 ORDER BY created_at
                )
            ) AS "data!""#,
         user_id,

@@ -9,7 +9,9 @@ use crate::{error::ApiResult, groups::assign_group_owner};
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let query = sqlx::query_scalar!(
         r#"SELECT coalesce(json_agg(
-               json_build_object('name', name, 'description', description, 'membership', membership, 'since', since)
+               json_build_object(
+                   'id', id, 'name', name, 'description', description, 'membership', membership, 'since', since
+               )
                ORDER BY since
            ), '[]') AS "groups!"
            FROM groups JOIN (

@@ -11,14 +11,15 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
         r#"SELECT json_build_object(
                'id', orders.id, 'role', role, 'title', title, 'status', orders.status, 'targetType', target_type,
                'targetId', target_id, 'startDate', start_date, 'endDate', end_date, 'amountMinor', amount_minor,
-               'feeMinor', fee_minor, 'currency', currency, 'createdAt', orders.created_at,
+               'feeMinor', fee_minor, 'currency', currency, 'fulfillment', fulfillment, 'createdAt', orders.created_at,
                'request', CASE role WHEN 'buyer' THEN json_build_object(
                    'note', note, 'deliveryAddress', delivery_address, 'purpose', purpose, 'crewSize', crew_size
                ) END,
                'notes', ARRAY(SELECT event.note FROM order_events event
                               WHERE event.order_id = orders.id AND actor_role = role AND event.note <> ''
                               ORDER BY position),
-               'disputeStatement', CASE opener_id WHEN $1 THEN reason ELSE response END
+               'disputeStatement', CASE opener_id WHEN $1 THEN reason ELSE response END,
+               'disputePhotoKeys', CASE opener_id WHEN $1 THEN photo_keys ELSE response_photo_keys END
            ) AS "order!"
            FROM orders LEFT JOIN disputes ON disputes.order_id = orders.id,
                 LATERAL (SELECT CASE buyer_id WHEN $1 THEN 'buyer' ELSE 'seller' END::order_role AS role) party

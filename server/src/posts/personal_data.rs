@@ -9,10 +9,27 @@ use crate::error::ApiResult;
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let data = sqlx::query_scalar!(
         r#"SELECT json_build_object(
-               'posts', ARRAY(SELECT posts FROM posts WHERE author_id = $1 ORDER BY created_at),
-               'comments', ARRAY(SELECT comments FROM comments WHERE author_id = $1 ORDER BY created_at),
-               'likes', ARRAY(SELECT post_likes FROM post_likes WHERE user_id = $1 ORDER BY created_at),
-               'pollVotes', ARRAY(SELECT poll_votes FROM poll_votes WHERE user_id = $1 ORDER BY created_at)
+               'posts', ARRAY(
+                   SELECT json_build_object(
+                       'id', id, 'groupId', group_id, 'kind', kind, 'status', status, 'caption', caption,
+                       'tags', tags, 'mediaKeys', media_keys, 'templateId', template_id, 'videoEdit', video_edit,
+                       'isPortfolio', is_portfolio, 'pollOptions', poll_options, 'pollClosesAt', poll_closes_at,
+                       'expiresAt', expires_at, 'editedAt', edited_at, 'createdAt', created_at
+                   )
+                   FROM posts WHERE author_id = $1 ORDER BY created_at
+               ),
+               'comments', ARRAY(
+                   SELECT json_build_object('id', id, 'postId', post_id, 'text', text, 'createdAt', created_at)
+                   FROM comments WHERE author_id = $1 ORDER BY created_at
+               ),
+               'likes', ARRAY(
+                   SELECT json_build_object('postId', post_id, 'createdAt', created_at)
+                   FROM post_likes WHERE user_id = $1 ORDER BY created_at
+               ),
+               'pollVotes', ARRAY(
+                   SELECT json_build_object('postId', post_id, 'optionIndex', option_index, 'createdAt', created_at)
+                   FROM poll_votes WHERE user_id = $1 ORDER BY created_at
+               )
            ) AS "data!""#,
         user_id,
     )

@@ -19,7 +19,10 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
                    SELECT handle FROM connected_users($1) JOIN visible_users($1) USING (id) ORDER BY created_at),
                'sentConnectionRequests', ARRAY(
                    SELECT handle FROM connections JOIN visible_users($1) addressee ON addressee.id = addressee_id
-                   WHERE requester_id = $1 AND connections.status <> 'accepted' ORDER BY created_at)
+                   WHERE requester_id = $1 AND connections.status <> 'accepted' ORDER BY created_at),
+               'receivedConnectionRequests', ARRAY(
+                   SELECT handle FROM connections JOIN visible_users($1) requester ON requester.id = requester_id
+                   WHERE addressee_id = $1 AND connections.status = 'pending' ORDER BY created_at)
            ) AS "relationships!""#,
         user_id,
     );

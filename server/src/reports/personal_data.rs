@@ -10,7 +10,8 @@ use crate::error::ApiResult;
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let query = sqlx::query_scalar!(
         r#"SELECT coalesce(json_agg(json_build_object(
-                      'subjectType', subject_type, 'reason', reason, 'details', details, 'createdAt', reports.created_at
+                      'subjectType', subject_type, 'subjectId', subject_id, 'reason', reason, 'details', details,
+                      'createdAt', reports.created_at
                   ) ORDER BY reports.created_at), '[]') AS "reports!"
            FROM reports JOIN report_cases ON id = case_id WHERE reporter_id = $1"#,
         user_id,

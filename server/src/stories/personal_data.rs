@@ -8,7 +8,10 @@ use crate::error::ApiResult;
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let data = sqlx::query_scalar!(
         r#"SELECT json_build_object(
-               'storyViews', ARRAY(SELECT story_views FROM story_views WHERE user_id = $1 ORDER BY created_at)
+               'storyViews', ARRAY(
+                   SELECT json_build_object('storyId', story_id, 'createdAt', created_at)
+                   FROM story_views WHERE user_id = $1 ORDER BY created_at
+               )
            ) AS "data!""#,
         user_id,
     )

@@ -12,7 +12,9 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
         r#"SELECT json_build_object(
                'id', id, 'handle', handle, 'displayName', display_name, 'role', role, 'accountType', account_type,
                'bio', bio, 'skills', skills, 'disciplines', disciplines, 'languages', languages,
-               'ageMin', age_min, 'ageMax', age_max, 'city', city, 'verified', verified, 'createdAt', created_at
+               'ageMin', age_min, 'ageMax', age_max, 'city', city, 'avatarKey', avatar_key,
+               'demoReelPostId', demo_reel_post_id, 'verified', verified, 'isModerator', is_moderator,
+               'status', status, 'createdAt', created_at
            ) AS "profile!"
            FROM users WHERE id = $1"#,
         user_id,

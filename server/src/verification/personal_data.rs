@@ -8,7 +8,7 @@ use crate::{error::ApiResult, media::release_media};
 pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Value> {
     let query = sqlx::query_scalar!(
         r#"SELECT coalesce(json_agg(json_build_object(
-                      'status', status, 'statement', statement, 'note', note,
+                      'status', status, 'statement', statement, 'evidenceKeys', evidence_keys, 'note', note,
                       'decidedAt', decided_at, 'createdAt', created_at
                   ) ORDER BY id), '[]') AS "requests!"
            FROM verification_requests WHERE user_id = $1"#,

@@ -16,12 +16,15 @@ pub async fn export_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
                FROM ledger_entries WHERE user_id = $1 ORDER BY created_at, id
            ) AS "transactions!",
            ARRAY(SELECT record FROM bank_transfer_records record WHERE user_id = $1 ORDER BY created_at, id)
-               AS "transfers!: Vec<BankTransfer>""#,
+               AS "transfers!: Vec<BankTransfer>",
+           coalesce((SELECT balance_minor FROM wallets WHERE user_id = $1), 0) AS "balance_minor!""#,
         user_id,
     )
     .fetch_one(connection)
     .await?;
-    Ok(json!({ "transactions": row.transactions, "transfers": row.transfers }))
+    Ok(
+        json!({ "balanceMinor": row.balance_minor, "transactions": row.transactions, "transfers": row.transfers }),
+    )
 }
 
 /// Deletes the bank details. The ledger stays, under the anonymised user.

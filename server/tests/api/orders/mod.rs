@@ -1,7 +1,7 @@
 mod checkout;
 mod concurrency;
 mod dated_orders;
-mod disputes;
+pub mod disputes;
 pub mod fixtures;
 mod parties;
 mod requests;

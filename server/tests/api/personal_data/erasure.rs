@@ -4,11 +4,32 @@ use setfolk::media::storage::MediaStorage;
 
 use super::footprint::{Footprint, MARKER, spawn_footprint};
 use crate::{
-    listings::fixtures::spawn_test_market,
+    listings::fixtures::{TestMarket, spawn_test_market},
+    orders::fixtures::spawn_order,
     support::{TestServer, spawn_test_server},
 };
 
 const NO_COLUMNS: [&str; 0] = [];
+/// docs/personal-data.md says why each record remains.
+const RETAINED_TABLES: &[&str] = &[
+    "bank_transfers",
+    "catalog_items",
+    "disputes",
+    "follower_counts",
+    "groups",
+    "ledger_entries",
+    "messages",
+    "moderation_decisions",
+    "notifications",
+    "orders",
+    "promotions",
+    "reports",
+    "reviews",
+    "thread_members",
+    "threads",
+    "users",
+    "wallets",
+];
 
 async fn assert_erased(server: &TestServer, export: &Value) {
     server.advance_clock(TimeDelta::zero()).await;
@@ -23,29 +44,68 @@ async fn assert_erased(server: &TestServer, export: &Value) {
 }
 
 #[actix_web::test]
-async fn column_scan_reads_text_array_json_and_binary_columns() {
-    let footprint = spawn_footprint().await;
-
-    let columns = footprint.market.server.find_columns_containing(MARKER).await;
-
-    for expected in [
-        "public.accounts.email",
-        "public.users.skills",
-        "public.bank_transfers.bank_details",
-        "apalis.jobs.job",
-    ] {
-        assert!(columns.contains(&expected.to_owned()), "{expected} is not in {columns:?}");
-    }
-}
-
-#[actix_web::test]
 async fn erasure_leaves_no_text_or_media_of_the_user() {
     let Footprint { market, user, .. } = spawn_footprint().await;
     let export = user.export_data().await;
+    let other_media_keys = market.server.list_media_keys_of_others(&user).await;
 
     assert!(user.delete_account().await);
 
     assert_erased(&market.server, &export).await;
+    assert_eq!(market.server.list_stored_media_keys(), other_media_keys);
+}
+
+#[actix_web::test]
+async fn erasure_leaves_the_user_id_only_in_the_records_that_remain() {
+    let Footprint { market, user, .. } = spawn_footprint().await;
+
+    user.delete_account().await;
+    market.server.advance_clock(TimeDelta::zero()).await;
+
+    assert_eq!(market.server.find_tables_containing(&user.id.to_string()).await, RETAINED_TABLES);
+}
+
+#[actix_web::test]
+async fn erasure_of_a_seller_waits_for_the_buyer_and_the_payout() {
+    let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
+
+    assert!(!market.seller.delete_account().await);
+    market.seller.perform_order_action(&order, "dispatch").await;
+    market.buyer.perform_order_action(&order, "confirm_receipt").await;
+    market.server.advance_clock(TimeDelta::minutes(1)).await;
+    assert_eq!(market.seller.get_balance().await, 10000);
+    let withdrawal = market.seller.withdraw_balance("Seller").await;
+    market.moderator.decide_transfer(&withdrawal, true).await.expect_success();
+    market.server.advance_clock(TimeDelta::minutes(1)).await;
+
+    assert_eq!(market.seller.get("/me").await.status, 401);
+    assert!(market.server.list_ledger_problems().await.is_empty());
+}
+
+#[actix_web::test]
+async fn erasure_keeps_the_note_of_a_suspension_only_in_the_audit_log() {
+    let market = spawn_test_market().await;
+    market.moderator.post_user_action(&market.seller, "suspend", "Stolen gear.").await.expect_success();
+
+    market.seller.delete_account().await;
+
+    assert_eq!(
+        market.server.find_columns_containing("Stolen gear.").await,
+        ["public.moderation_decisions.note"]
+    );
+}
+
+#[actix_web::test]
+async fn erasure_keeps_the_title_of_an_ordered_item_only_in_the_records_of_its_order() {
+    let (market, order) = spawn_order(TestMarket::create_paid_sale).await;
+    market.seller.perform_order_action(&order, "cancel").await;
+
+    assert!(market.seller.delete_account().await);
+
+    assert_eq!(
+        market.server.find_columns_containing("LED softbox pair").await,
+        ["public.ledger_entries.title", "public.notifications.text", "public.orders.title"]
+    );
 }
 
 #[actix_web::test]

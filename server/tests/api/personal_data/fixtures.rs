@@ -1,3 +1,5 @@
+use std::collections::BTreeSet;
+
 use serde_json::{Value, json};
 
 use crate::support::{PASSWORD, TestServer, TestUser};
@@ -44,5 +46,45 @@ impl TestServer {
              ORDER BY name",
         );
         statement.bind(text).fetch_all(&self.pool).await.unwrap()
+    }
+
+    /// Returns the sorted names of the application's tables that contain `text`.
+    pub async fn find_tables_containing(&self, text: &str) -> Vec<String> {
+        let columns = self.find_columns_containing(text).await;
+        let tables = columns.iter().filter_map(|column| column.strip_prefix("public.")?.split('.').next());
+        tables.collect::<BTreeSet<_>>().into_iter().map(str::to_owned).collect()
+    }
+
+    /// Returns each distinct lower-case match of `pattern` in the text, array and JSON columns that a request fills.
+    pub async fn find_stored_matches(&self, pattern: &str) -> Vec<String> {
+        let statement = sqlx::query_scalar(
+            "SELECT DISTINCT (regexp_matches(lower(query_to_xml(
+                 format('SELECT %I::text FROM %I', column_name, table_name), false, false, ''
+             )::text), $1, 'g'))[1]
+             FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+             WHERE table_type = 'BASE TABLE' AND table_schema = 'public' AND udt_name IN ('text', '_text', 'jsonb')
+               AND column_name NOT LIKE 'search%'",
+        );
+        statement.bind(pattern).fetch_all(&self.pool).await.unwrap()
+    }
+
+    /// Returns the sorted keys that have a directory of files.
+    pub fn list_stored_media_keys(&self) -> Vec<String> {
+        let list_entries = |directory| std::fs::read_dir(directory).unwrap().map(Result::unwrap);
+        let shards = list_entries(self.media_directory.path().to_owned());
+        let directories = shards.flat_map(|shard| list_entries(shard.path()));
+        let mut keys: Vec<String> =
+            directories.map(|entry| entry.file_name().into_string().unwrap()).collect();
+        keys.sort();
+        keys
+    }
+
+    /// Returns the sorted keys of the uploads that other accounts than `user` have and that are still served.
+    pub async fn list_media_keys_of_others(&self, user: &TestUser) -> Vec<String> {
+        let statement = sqlx::query_scalar(
+            "SELECT key::text FROM media WHERE owner_id <> $1 AND (expires_at IS NULL OR expires_at > $2)
+             ORDER BY 1",
+        );
+        statement.bind(user.id).bind(self.state.clock.now()).fetch_all(&self.pool).await.unwrap()
     }
 }

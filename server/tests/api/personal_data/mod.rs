@@ -1,3 +1,4 @@
+mod coverage;
 mod deletion;
 mod erasure;
 mod export;

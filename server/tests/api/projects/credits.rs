@@ -3,6 +3,7 @@ use serde_json::{Value, json};
 
 use crate::{
     listings::fixtures::{TestMarket, spawn_test_market},
+    orders::disputes::create_confirmed_rental,
     support::{get_id, pluck},
 };
 
@@ -108,4 +109,23 @@ async fn declined_credit_is_not_offered_again() {
     market.create_credit_offer(&project).await;
 
     assert_eq!(market.seller.list_own_credits().await, json!([]));
+}
+
+#[actix_web::test]
+async fn refund_withdraws_an_offer_and_keeps_a_credit_that_both_sides_confirmed() {
+    for (is_confirmed, expected_count) in [(false, 0), (true, 1)] {
+        let (market, project) = spawn_project("public").await;
+        let order = create_confirmed_rental(&market).await;
+        market.buyer.attach_item(&project, "order", &order).await.expect_success();
+        let credit = &market.seller.list_own_credits().await[0];
+        market.seller.confirm_credit(credit, "Equipment").await.expect_success();
+        if is_confirmed {
+            market.buyer.confirm_credit(credit, "Equipment").await.expect_success();
+        }
+
+        let order = market.buyer.open_dispute(&order).await.expect_success();
+        market.moderator.decide_dispute(&order["dispute"], "buyer").await.expect_success();
+
+        assert_eq!(market.seller.list_own_credits().await.as_array().unwrap().len(), expected_count);
+    }
 }

@@ -60,7 +60,7 @@ async fn export_holds_the_stories_that_a_user_viewed() {
 
     let data = export_user_data(&mut server.pool.acquire().await.unwrap(), viewer.id).await.unwrap();
 
-    assert_eq!(data["storyViews"][0]["story_id"], story["id"]);
+    assert_eq!(data["storyViews"][0]["storyId"], story["id"]);
 }
 
 #[tokio::test]

@@ -3,6 +3,7 @@
 mod client;
 mod database;
 mod locks;
+mod jobs;
 mod process;
 mod server;
 mod smtp;
