@@ -15,6 +15,7 @@ const INSTALL_INSTRUCTIONS = {
   exiftool: 'Run "brew install exiftool" or "apt install libimage-exiftool-perl".',
   ffmpeg: 'Run "brew install ffmpeg" or "apt install ffmpeg".',
   pgbench: "Add the directory of PostgreSQL's programs to PATH.",
+  schemathesis: 'Run "pipx install schemathesis", or activate a virtual environment that has version 4.',
   sqlx: SQLX_INSTRUCTIONS,
   vips: 'Run "brew install vips" or "apt install libvips-tools".',
   wrk: 'Run "brew install wrk" or "apt install wrk".',

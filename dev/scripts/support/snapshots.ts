@@ -60,7 +60,7 @@ export async function startServerFromSnapshot(
   snapshotName: string,
   copyName: string,
   settings?: ServerSettings,
-): Promise<RunningServer> {
+): Promise<RunningServer & ServerStorage> {
   const snapshot = getStorage(snapshotName);
   const copy = getStorage(copyName);
   await recreateDatabase(copy.databaseName, snapshot.databaseName);
@@ -70,6 +70,7 @@ export async function startServerFromSnapshot(
   const server = await startBackgroundServer(copy, settings);
   return {
     ...server,
+    ...copy,
     async stop() {
       await server.stop();
       await Promise.all([dropDatabase(copy.databaseName), removeMedia(copy)]);

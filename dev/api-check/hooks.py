@@ -1,0 +1,96 @@
+"""Signs each generated request in and gives it values that exist, so that it gets past 401, 404 and 422."""
+
+import json
+import os
+import random
+from pathlib import Path
+from typing import Any
+
+import requests
+import schemathesis
+
+# Written by main.ts; see `RunSettings` there.
+SETTINGS = json.loads(Path(os.environ["API_CHECK_SETTINGS_PATH"]).read_text())
+UPLOAD_FIELD_NAMES = ("avatarKey", "coverKey", "imageKey")
+UPLOAD_LIST_FIELD_NAMES = ("evidenceKeys", "mediaKeys", "photoKeys")
+# The most that an entity requires: a location's photos.
+UPLOAD_COUNT = 3
+SPARED_FIELD_PROBABILITY = 0.5
+TIMEOUT_SECONDS = 60
+
+generator = random.Random(SETTINGS["seed"])
+tokens_by_email: dict[str, str] = {}
+unattached_keys_by_email: dict[str, list[str]] = {}
+current_email = ""
+
+
+def post_request(path: str, **options: Any) -> dict[str, Any]:
+    response = requests.post(SETTINGS["apiUrl"] + path, timeout=TIMEOUT_SECONDS, **options)
+    response.raise_for_status()
+    return response.json()
+
+
+def build_auth_headers(email: str) -> dict[str, str]:
+    if email not in tokens_by_email:
+        credentials = {"email": email, "password": SETTINGS["password"]}
+        tokens_by_email[email] = post_request("/auth/sign-in", json=credentials)["accessToken"]
+    return {"Authorization": f"Bearer {tokens_by_email[email]}"}
+
+
+def get_unattached_keys(email: str) -> list[str]:
+    if email not in unattached_keys_by_email:
+        options = {"files": {"file": Path(SETTINGS["imagePath"]).read_bytes()}, "headers": build_auth_headers(email)}
+        unattached_keys_by_email[email] = [post_request("/media", **options)["key"] for _ in range(UPLOAD_COUNT)]
+    return unattached_keys_by_email[email]
+
+
+def choose_sample(path: str) -> dict[str, Any]:
+    """Returns one of the samples with the longest `pathPrefix` of `path`."""
+    samples = [sample for sample in SETTINGS["samples"] if path.startswith(sample["pathPrefix"])]
+    longest_prefix = max((sample["pathPrefix"] for sample in samples), key=len)
+    return generator.choice([sample for sample in samples if sample["pathPrefix"] == longest_prefix])
+
+
+def list_fields(value: Any) -> list[tuple[dict[str, Any], str]]:
+    """Returns the parent object and the name of every field in `value`, at any depth."""
+    if isinstance(value, list):
+        return [field for item in value for field in list_fields(item)]
+    if isinstance(value, dict):
+        return [(value, name) for name in value] + list_fields(list(value.values()))
+    return []
+
+
+def has_upload_field(case: schemathesis.Case) -> bool:
+    return any(name in UPLOAD_FIELD_NAMES + UPLOAD_LIST_FIELD_NAMES for _, name in list_fields(case.body))
+
+
+@schemathesis.hook
+def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwargs: dict[str, Any]) -> None:
+    global current_email
+    sample = choose_sample(case.operation.path)
+    current_email = SETTINGS["callerEmail"] or sample["email"]
+    case.headers.update(build_auth_headers(current_email))
+    if "Idempotency-Key" in case.headers:
+        case.headers["Idempotency-Key"] = generator.randbytes(16).hex()
+
+    values = SETTINGS["commonValues"] | sample["values"]
+    if has_upload_field(case):
+        keys = get_unattached_keys(current_email)
+        values |= dict.fromkeys(UPLOAD_FIELD_NAMES, keys[0]) | dict.fromkeys(UPLOAD_LIST_FIELD_NAMES, keys)
+    fields = [field for field in list_fields([case.path_parameters, case.query, case.body]) if field[1] in values]
+    # One generated value among valid ones reaches code that several invalid values would not.
+    if fields and generator.random() < SPARED_FIELD_PROBABILITY:
+        fields.pop(generator.randrange(len(fields)))
+    for parent, name in fields:
+        parent[name] = json.loads(json.dumps(values[name]))
+
+
+@schemathesis.hook
+def after_call(context: schemathesis.HookContext, case: schemathesis.Case, response: schemathesis.Response) -> None:
+    # The token has expired, or a generated request has revoked its login session.
+    if response.status_code == 401 and not case.operation.path.startswith("/auth/"):
+        del tokens_by_email[current_email]
+    if response.status_code < 300 and has_upload_field(case):
+        del unattached_keys_by_email[current_email]
+    with open(SETTINGS["responseLogPath"], "a") as response_log:
+        print(case.operation.definition.raw["operationId"], response.status_code, file=response_log)
