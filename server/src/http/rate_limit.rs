@@ -40,7 +40,9 @@ impl RateLimit {
         .fetch_one(&state.pool)
         .await?;
         if window.request_count > self.max_request_count {
-            return Err(ApiError::rate_limited(self.name, (window.expires_at - now).num_seconds().max(1)));
+            // Rounded up, so that a retry at Retry-After falls in the next window.
+            let retry_after_seconds = (window.expires_at - now).as_seconds_f64().ceil() as i64;
+            return Err(ApiError::rate_limited(self.name, retry_after_seconds));
         }
         Ok(())
     }
@@ -56,24 +58,35 @@ pub async fn delete_expired_rate_limit_windows(state: &AppState) -> anyhow::Resu
 /// The caller's address as a rate-limit key. An IPv6 caller is its /64, which one subscriber holds whole.
 pub struct ClientAddress(pub IpAddr);
 
+impl ClientAddress {
+    /// Counts from the right, because the caller controls every entry before those that the proxies append.
+    pub fn from_forwarded_headers<'a>(
+        header_values: impl Iterator<Item = &'a str>,
+        trusted_proxy_count: usize,
+    ) -> Option<Self> {
+        let index_from_end = trusted_proxy_count.checked_sub(1)?;
+        let entries: Vec<&str> = header_values.flat_map(|value| value.split(',')).collect();
+        entries.iter().rev().nth(index_from_end)?.trim().parse().ok().map(Self::new)
+    }
+
+    fn new(address: IpAddr) -> Self {
+        match address.to_canonical() {
+            IpAddr::V6(address) => Self(Ipv6Addr::from_bits(address.to_bits() >> 64 << 64).into()),
+            address => Self(address),
+        }
+    }
+}
+
 impl FromRequest for ClientAddress {
     type Error = ApiError;
     type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let peer_address = request.peer_addr().map_or(Ipv6Addr::UNSPECIFIED.into(), |address| address.ip());
-        let address = match read_forwarded_address(request).unwrap_or(peer_address).to_canonical() {
-            IpAddr::V6(address) => Ipv6Addr::from_bits(address.to_bits() >> 64 << 64).into(),
-            address => address,
-        };
-        ready(Ok(Self(address)))
+        let header_values =
+            request.headers().get_all(X_FORWARDED_FOR).filter_map(|value| value.to_str().ok());
+        let forwarded_address =
+            Self::from_forwarded_headers(header_values, get_app_state(request).config.trusted_proxy_count);
+        ready(Ok(forwarded_address.unwrap_or(Self::new(peer_address))))
     }
-}
-
-/// Counts from the right, because the caller controls every entry before those that the proxies append.
-fn read_forwarded_address(request: &HttpRequest) -> Option<IpAddr> {
-    let index_from_end = get_app_state(request).config.trusted_proxy_count.checked_sub(1)?;
-    let header_values = request.headers().get_all(X_FORWARDED_FOR).filter_map(|value| value.to_str().ok());
-    let entries: Vec<&str> = header_values.flat_map(|value| value.split(',')).collect();
-    entries.iter().rev().nth(index_from_end)?.trim().parse().ok()
 }

@@ -2,6 +2,7 @@
 
 #![allow(clippy::unwrap_used)]
 
+mod access;
 mod accounts;
 mod ads;
 mod blocks;
@@ -10,6 +11,7 @@ mod chat;
 mod feed;
 mod gazetteer;
 mod groups;
+mod limits;
 mod listings;
 mod locations;
 mod media;

@@ -10,6 +10,7 @@ use super::{Io, Socket, SocketContext, handlers, payloads::SocketHandshake};
 use crate::{
     accounts::{AuthenticatedAccount, authenticate_token},
     error::{ApiError, ApiResult},
+    http::ClientAddress,
     state::AppState,
 };
 
@@ -60,6 +61,15 @@ pub fn get_socket_account(state: &AppState, socket: &Socket) -> ApiResult<Authen
     account
         .filter(|account| account.token_expires_at > state.clock.now())
         .ok_or_else(|| ApiError::unauthenticated("the socket's access token has expired"))
+}
+
+/// `None` unless a trusted proxy forwarded it: the peer's address is the proxy's, which all users share.
+pub fn read_client_address(state: &AppState, socket: &Socket) -> Option<ClientAddress> {
+    let header_values = socket.req_parts().headers.get_all("x-forwarded-for").iter();
+    ClientAddress::from_forwarded_headers(
+        header_values.filter_map(|value| value.to_str().ok()),
+        state.config.trusted_proxy_count,
+    )
 }
 
 /// One periodic pass follows the injected clock, and needs no timer task for each socket.

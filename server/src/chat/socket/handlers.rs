@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 use super::{
     Adapter, Io, Socket, SocketContext,
-    access::get_socket_account,
+    access::{get_socket_account, read_client_address},
     payloads::{
         MarkReadAcknowledgement, MarkReadRequest, MessageReadEvent, SendMessageAcknowledgement,
         SendMessageRequest, ThreadUnreadEvent,
@@ -32,6 +32,8 @@ use crate::{
 
 const NEW_THREAD_LIMIT: RateLimit =
     RateLimit { name: "new_thread_by_user", max_request_count: 60, window: TimeDelta::hours(1) };
+const ADDRESS_NEW_THREAD_LIMIT: RateLimit =
+    RateLimit { name: "new_thread_by_address", max_request_count: 1200, window: TimeDelta::hours(1) };
 
 pub async fn handle_send_message(
     socket: Socket,
@@ -81,6 +83,9 @@ async fn send_message(
     let mut outcome = context.writer.write_message(message.clone()).await?;
     if outcome.refusal == Some(Refusal::ThreadMissing) {
         NEW_THREAD_LIMIT.enforce(state, sender_id).await?;
+        if let Some(address) = read_client_address(state, socket) {
+            ADDRESS_NEW_THREAD_LIMIT.enforce(state, address.0).await?;
+        }
         outcome = context.writer.write_message(NewMessage { may_start_thread: true, ..message }).await?;
     }
     match outcome {

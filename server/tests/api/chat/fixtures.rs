@@ -5,7 +5,10 @@ use std::{ops::RangeInclusive, time::Duration};
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
-use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async, tungstenite::Message};
+use tokio_tungstenite::{
+    MaybeTlsStream, WebSocketStream, connect_async,
+    tungstenite::{Message, client::IntoClientRequest},
+};
 use uuid::Uuid;
 
 use crate::support::{ApiClient, TestServer, TestUser, pluck, spawn_test_server};
@@ -42,7 +45,10 @@ impl TestServer {
     /// Fails with the code of a refused handshake.
     pub async fn open_socket(&self, handshake: Value) -> Result<TestSocket, String> {
         let url = format!("{}/socket.io/?EIO=4&transport=websocket", self.socket_url.replace("http", "ws"));
-        let (stream, _) = connect_async(url).await.unwrap();
+        let mut request = url.into_client_request().unwrap();
+        // As a reverse proxy adds it. The server reads it only with TRUSTED_PROXY_COUNT.
+        request.headers_mut().insert("x-forwarded-for", "203.0.113.7".parse().unwrap());
+        let (stream, _) = connect_async(request).await.unwrap();
         let mut socket = TestSocket { stream, unclaimed_packets: Vec::new(), last_acknowledgement_id: 0 };
         socket.receive_packet("0").await;
         socket.send_packet(format!("40{handshake}")).await;

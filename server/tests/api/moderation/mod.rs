@@ -2,6 +2,6 @@ mod audit_log;
 mod authorization;
 pub mod fixtures;
 mod hidden_content;
-mod operations;
+pub mod operations;
 mod subcommands;
 mod suspensions;

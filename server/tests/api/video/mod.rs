@@ -2,7 +2,7 @@ mod encoding;
 mod publishing;
 mod recovery;
 mod slideshows;
-mod support;
+pub mod support;
 mod templates;
 mod transcoding;
 mod validation;

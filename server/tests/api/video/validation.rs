@@ -35,7 +35,8 @@ async fn reel_of_100_seconds_publishes_only_when_trimmed_to_90() {
 }
 
 #[tokio::test]
-async fn story_over_15_seconds_is_refused() {
+async fn story_holds_15_seconds_of_video() {
+    submit_still_video(15, json!({ "kind": "story" })).await.expect_success();
     submit_still_video(16, json!({ "kind": "story" })).await.assert_error(422, "video_too_long");
 }
 
