@@ -77,7 +77,9 @@ fn complete_responses(document: &mut Value) {
     for operation in operations {
         for response in operation["responses"].as_object_mut().into_iter().flat_map(|map| map.values_mut()) {
             // OpenAPI 3.1 requires a description, and the operation's summary already gives the detail.
-            response["description"] = json!("Success.");
+            if response["description"].as_str().is_none_or(str::is_empty) {
+                response["description"] = json!("Success.");
+            }
         }
         operation["responses"]["default"] = json!({
             "description": "An error.",

@@ -69,7 +69,12 @@ pub async fn upload_media(
 /// Serves the file behind a signed URL of `Media`, with support for `Range`.
 #[utoipa::path(
     params(("variant" = inline(MediaVariant), Path), UrlSignature),
-    responses((status = 200, description = "A JPEG image or an MP4 video"))
+    responses(
+        (status = 200, description = "The file.", content(("image/jpeg"), ("video/mp4"))),
+        (status = 206, description = "The requested range.", content(("image/jpeg"), ("video/mp4"))),
+        (status = 304, description = "The cached file is current."),
+        (status = 416, description = "The range is outside the file."),
+    )
 )]
 #[get("/media/{key}/{variant}")]
 pub async fn get_media_file(
