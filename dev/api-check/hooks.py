@@ -20,28 +20,17 @@ TIMEOUT_SECONDS = 60
 
 generator = random.Random(SETTINGS["seed"])
 tokens_by_email: dict[str, str] = {}
-unattached_keys_by_email: dict[str, list[str]] = {}
+upload_keys_by_email: dict[str, list[str]] = SETTINGS["uploadKeysByEmail"]
 current_email = ""
-
-
-def post_request(path: str, **options: Any) -> dict[str, Any]:
-    response = requests.post(SETTINGS["apiUrl"] + path, timeout=TIMEOUT_SECONDS, **options)
-    response.raise_for_status()
-    return response.json()
 
 
 def build_auth_headers(email: str) -> dict[str, str]:
     if email not in tokens_by_email:
         credentials = {"email": email, "password": SETTINGS["password"]}
-        tokens_by_email[email] = post_request("/auth/sign-in", json=credentials)["accessToken"]
+        response = requests.post(SETTINGS["apiUrl"] + "/auth/sign-in", json=credentials, timeout=TIMEOUT_SECONDS)
+        response.raise_for_status()
+        tokens_by_email[email] = response.json()["accessToken"]
     return {"Authorization": f"Bearer {tokens_by_email[email]}"}
-
-
-def get_unattached_keys(email: str) -> list[str]:
-    if email not in unattached_keys_by_email:
-        options = {"files": {"file": Path(SETTINGS["imagePath"]).read_bytes()}, "headers": build_auth_headers(email)}
-        unattached_keys_by_email[email] = [post_request("/media", **options)["key"] for _ in range(UPLOAD_COUNT)]
-    return unattached_keys_by_email[email]
 
 
 def choose_sample(path: str) -> dict[str, Any]:
@@ -74,8 +63,7 @@ def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwar
         case.headers["Idempotency-Key"] = generator.randbytes(16).hex()
 
     values = SETTINGS["commonValues"] | sample["values"]
-    if has_upload_field(case):
-        keys = get_unattached_keys(current_email)
+    if keys := upload_keys_by_email[current_email][:UPLOAD_COUNT]:
         values |= dict.fromkeys(UPLOAD_FIELD_NAMES, keys[0]) | dict.fromkeys(UPLOAD_LIST_FIELD_NAMES, keys)
     fields = [field for field in list_fields([case.path_parameters, case.query, case.body]) if field[1] in values]
     # One generated value among valid ones reaches code that several invalid values would not.
@@ -91,6 +79,6 @@ def after_call(context: schemathesis.HookContext, case: schemathesis.Case, respo
     if response.status_code == 401 and not case.operation.path.startswith("/auth/"):
         del tokens_by_email[current_email]
     if response.status_code < 300 and has_upload_field(case):
-        del unattached_keys_by_email[current_email]
+        del upload_keys_by_email[current_email][:UPLOAD_COUNT]
     with open(SETTINGS["responseLogPath"], "a") as response_log:
         print(case.operation.definition.raw["operationId"], response.status_code, file=response_log)

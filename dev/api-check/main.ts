@@ -19,6 +19,7 @@ import {
   type Sample,
   type SampleValues,
 } from './samples';
+import { copyUpload } from './uploads';
 
 const DOCUMENT_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
 const OUTPUT_DIRECTORY = path.join(DATA_DIRECTORY, 'api-check');
@@ -41,7 +42,7 @@ interface RunSettings {
   /** Sends every request. When null, each request is sent by the user of its sample. */
   callerEmail: string | null;
   password: string;
-  imagePath: string;
+  uploadKeysByEmail: Record<string, string[]>;
   commonValues: SampleValues;
   samples: Sample[];
   /** Receives a line "operationId status" for each response. */
@@ -87,16 +88,17 @@ async function checkRole(role: Role, options: CheckOptions): Promise<RunResult> 
   try {
     const context = createSeedContext(server.apiUrl);
     const member = context.getUser('meher');
+    const image = await member.uploadMedia(IMAGE_PATH);
     const settings: RunSettings = {
       apiUrl: server.apiUrl,
       seed: options.seed,
       callerEmail: role === 'moderator' ? context.getUser('dana.mod').email : null,
       password: member.password,
-      imagePath: IMAGE_PATH,
+      uploadKeysByEmail: await copyUpload(server, image.key),
       commonValues: buildCommonValues(context.getDateFromToday(60)),
       samples: [
         ...(await loadStoredSamples(server.databaseName, member.password)),
-        ...(await loadSignedSamples(member, IMAGE_PATH)),
+        ...(await loadSignedSamples(member, image)),
       ],
       responseLogPath: path.join(OUTPUT_DIRECTORY, `${role}-responses.log`),
     };

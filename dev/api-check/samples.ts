@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { listFeed } from '@/lib/api/generated/sdk.gen';
+import type { Media } from '@/lib/api/generated/types.gen';
 
 import type { ApiUser } from '../scripts/support/api-user';
 import { runQuery } from '../scripts/support/database';
@@ -45,9 +46,7 @@ export async function loadStoredSamples(databaseName: string, password: string):
 }
 
 /** Returns the samples that carry a signature, which only the server can make. */
-export async function loadSignedSamples(user: ApiUser, imagePath: string): Promise<Sample[]> {
-  const { email, client } = user;
-  const { key, url } = await user.uploadMedia(imagePath);
+export async function loadSignedSamples({ email, client }: ApiUser, { key, url }: Media): Promise<Sample[]> {
   const signature = Object.fromEntries(new URL(url!).searchParams);
   const { placements } = (await listFeed({ client })).data;
   return [
