@@ -5,22 +5,28 @@ import type { ErrorCode, ErrorResponse } from './generated';
 /** The server's codes, and the client's own for a request that got no well-formed response. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled' | 'unexpected_response';
 
-type ApiErrorDetails = { status?: number; fields?: Record<string, string> | null };
+type ApiErrorDetails = {
+  status?: number;
+  fields?: Record<string, string> | null;
+  retryAfterSeconds?: number;
+};
 
 /** Every API call rejects with this error. `message` is technical: show `getErrorMessage(error)` to users. */
 export class ApiError extends Error {
   readonly status: number | null;
   readonly fields: Record<string, string>;
+  readonly retryAfterSeconds: number | null;
 
   constructor(
     readonly code: ApiErrorCode,
     message: string,
-    { status, fields }: ApiErrorDetails = {},
+    { status, fields, retryAfterSeconds }: ApiErrorDetails = {},
   ) {
     super(message);
     this.name = 'ApiError';
     this.status = status ?? null;
     this.fields = fields ?? {};
+    this.retryAfterSeconds = retryAfterSeconds ?? null;
   }
 }
 
@@ -40,9 +46,10 @@ export function convertAxiosError(error: unknown): unknown {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'offline', error.message);
   }
-  const { status, data } = error.response;
+  const { status, data, headers } = error.response;
   return new ApiError(data?.code ?? 'unexpected_response', data?.message ?? error.message, {
     status,
     fields: data?.fields,
+    retryAfterSeconds: Number(headers['retry-after']) || undefined,
   });
 }

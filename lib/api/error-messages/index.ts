@@ -4,7 +4,7 @@ import { ApiError } from '../api-error';
 import { accountsErrorMessages } from './accounts';
 import { castingErrorMessages } from './casting';
 import { chatErrorMessages } from './chat';
-import { generalErrorMessages } from './general';
+import { describeRateLimit, generalErrorMessages } from './general';
 import { groupsErrorMessages } from './groups';
 import { locationsErrorMessages } from './locations';
 import { marketErrorMessages } from './market';
@@ -42,8 +42,10 @@ const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 /** Returns the text to show the user for any error. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof MissingFileError) return 'That file is no longer on this device. Choose it again.';
-  if (error instanceof ApiError) return errorMessages[error.code] ?? FALLBACK_MESSAGE;
-  return FALLBACK_MESSAGE;
+  if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
+  if (error.code === 'rate_limited' && error.retryAfterSeconds)
+    return describeRateLimit(error.retryAfterSeconds);
+  return errorMessages[error.code] ?? FALLBACK_MESSAGE;
 }
 
 function toSentence(reason: string): string {
