@@ -1,10 +1,11 @@
--- Real values for the operations under each path prefix, with a user who may send them.
-WITH samples (path_prefix, user_id, sample_values) AS (
+-- Real values for the operations under each path prefix, or for one operation id, with a user who may send them.
+WITH samples (scope, user_id, sample_values) AS (
     SELECT '/', id, json_build_object() FROM users WHERE verified AND NOT is_moderator
     UNION ALL SELECT '/auth/', id, json_build_object('email', email, 'password', $1::text) FROM accounts
     UNION ALL SELECT '/handles/', id, json_build_object('handle', handle) FROM users
     UNION ALL SELECT '/me/profile', id, json_build_object('handle', handle, 'displayName', display_name) FROM users
     UNION ALL SELECT '/me/verification', id, json_build_object() FROM users WHERE NOT verified
+    UNION ALL SELECT '/me/suspension', user_id, json_build_object() FROM suspensions
     UNION ALL SELECT '/me/demo-reel', author_id, json_build_object('postId', id) FROM posts WHERE kind = 'reel'
     UNION ALL SELECT '/me/login-sessions/', account_id, json_build_object('sessionId', id) FROM login_sessions
     UNION ALL SELECT '/me/connection-requests/', addressee_id, json_build_object('userId', requester_id)
@@ -35,22 +36,23 @@ WITH samples (path_prefix, user_id, sample_values) AS (
             'priceMinor', price_minor, 'ratePerDayMinor', price_minor, 'quantity', 1, 'deliveryDays', 7)
         FROM catalog_items JOIN listings USING (id)
     UNION ALL SELECT '/locations/{', owner_id, json_build_object('locationId', id) FROM catalog_items JOIN locations USING (id)
-    UNION ALL SELECT path_prefix, user_id, json_build_object(
-            'targetId', id, 'totalMinor', price_minor + round(price_minor * 0.05), 'fulfillment', 'pickup', 'crewSize', 1)
-        FROM catalog_items, wallets, unnest('{/checkout, /orders}'::text[]) path_prefix
+    UNION ALL SELECT unnest('{/checkout, /orders}'::text[]), user_id, json_build_object(
+            'targetId', id, 'totalMinor', price_minor + round(price_minor * 0.05), 'fulfillment', 'pickup',
+            'startDate', order_date, 'endDate', order_date, 'crewSize', 1, 'purpose', 'Short film')
+        FROM catalog_items, wallets, LATERAL (SELECT CASE WHEN is_dated THEN current_date + 90 END) dates (order_date)
         WHERE status = 'live' AND user_id <> owner_id AND balance_minor > price_minor
     UNION ALL SELECT '/orders/{', unnest(ARRAY[buyer_id, seller_id]), json_build_object('orderId', id)
         FROM orders WHERE status IN ('requested', 'accepted', 'paid', 'in_progress')
     UNION ALL SELECT '/orders/{orderId}/payment', buyer_id,
             json_build_object('orderId', id, 'totalMinor', amount_minor + fee_minor)
         FROM orders WHERE status = 'accepted'
-    UNION ALL SELECT '/orders/{orderId}/dispute/response', unnest(ARRAY[buyer_id, seller_id]), json_build_object('orderId', id)
+    UNION ALL SELECT 'open_dispute', buyer_id, json_build_object('orderId', id)
+        FROM orders WHERE status IN ('paid', 'in_progress')
+    UNION ALL SELECT 'respond_to_dispute', seller_id, json_build_object('orderId', id)
         FROM orders WHERE status IN ('paid', 'in_progress', 'disputed')
     UNION ALL SELECT '/orders/{orderId}/review', unnest(ARRAY[buyer_id, seller_id]), json_build_object('orderId', id, 'stars', 4)
         FROM orders WHERE status = 'completed'
     UNION ALL SELECT '/wallet/', user_id, json_build_object('transferId', id) FROM bank_transfers
-    UNION ALL SELECT '/wallet/top-ups/', user_id, json_build_object('transferId', id)
-        FROM bank_transfers WHERE kind = 'top_up' AND status = 'pending'
 
     UNION ALL SELECT '/casting-calls/', creator_id, json_build_object(
             'castingCallId', casting_calls.id, 'applicationId', applications.id, 'userId', followee_id)
@@ -58,12 +60,18 @@ WITH samples (path_prefix, user_id, sample_values) AS (
     UNION ALL SELECT '/casting-calls/{castingCallId}/applications', users.id,
             json_build_object('castingCallId', casting_calls.id, 'selfTapeKey', NULL)
         FROM casting_calls, users WHERE demo_reel_post_id IS NOT NULL
+    UNION ALL SELECT 'delete_casting_draft', creator_id, json_build_object('castingCallId', id)
+        FROM casting_calls WHERE status = 'draft'
     UNION ALL SELECT '/applications/', unnest(ARRAY[creator_id, applicant_id]), json_build_object('applicationId', applications.id)
         FROM applications JOIN casting_calls ON casting_calls.id = call_id
     UNION ALL SELECT '/projects/', owner_id, json_build_object(
             'projectId', id, 'sceneId', breakdown #> '{scenes, 0, id}', 'name', breakdown #> '{characterNames, 0}',
             'itemType', 'order', 'itemId', order_id)
         FROM projects JOIN project_breakdowns ON project_id = id LEFT JOIN project_orders USING (project_id)
+    -- These would destroy what the other operations need, so they get the project that has nothing.
+    UNION ALL SELECT unnest('{delete_project, import_screenplay}'::text[]), owner_id,
+            json_build_object('projectId', id, 'file', E'INT. WAREHOUSE - NIGHT\n\nMARA\nWho is there?')
+        FROM projects WHERE id NOT IN (SELECT project_id FROM project_breakdowns)
     UNION ALL SELECT '/projects/{projectId}/payment', buyer_id,
             json_build_object('projectId', project_id, 'totalMinor', sum(amount_minor + fee_minor))
         FROM project_orders JOIN orders ON id = order_id WHERE status = 'accepted' GROUP BY project_id, buyer_id
@@ -80,7 +88,7 @@ WITH samples (path_prefix, user_id, sample_values) AS (
     UNION ALL SELECT '/admin/verification-requests/', user_id, json_build_object('requestId', id)
         FROM verification_requests WHERE status = 'pending'
 )
-SELECT path_prefix AS "pathPrefix", email, sample_values AS values
+SELECT scope, email, sample_values AS values
 FROM samples JOIN accounts ON accounts.id = user_id JOIN users USING (id)
-WHERE status = 'active' AND NOT is_moderator
-ORDER BY path_prefix, email
+WHERE NOT is_moderator AND (status = 'active' OR scope = '/me/suspension')
+ORDER BY scope, email

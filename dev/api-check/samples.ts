@@ -10,8 +10,8 @@ import { runQuery } from '../scripts/support/database';
 export type SampleValues = Record<string, unknown>;
 
 export interface Sample {
-  /** The start of the path templates that the sample is for. The longest match wins. */
-  pathPrefix: string;
+  /** The id of the operation that the sample is for, or else the start of its path template. */
+  scope: string;
   /** A user who may send `values`. */
   email: string;
   values: SampleValues;
@@ -50,11 +50,11 @@ export async function loadSignedSamples({ email, client }: ApiUser, { key, url }
   const signature = Object.fromEntries(new URL(url!).searchParams);
   const { placements } = (await listFeed({ client })).data;
   return [
-    { pathPrefix: '/media/', email, values: { key, ...signature } },
+    { scope: '/media/', email, values: { key, ...signature } },
     ...placements.map((placement) =>
       'ad' in placement
-        ? { pathPrefix: '/ads/', email, values: { adId: placement.ad.id, offerToken: placement.offerToken } }
-        : { pathPrefix: '/promotions/{promotionId}/impressions', email, values: placement },
+        ? { scope: '/ads/', email, values: { adId: placement.ad.id, offerToken: placement.offerToken } }
+        : { scope: '/promotions/{promotionId}/impressions', email, values: placement },
     ),
   ];
 }

@@ -131,14 +131,15 @@ impl<'a> Fixture<'a> {
         body.to_string().contains(&self.values[name])
     }
 
-    /// Leaves out the tables that count requests.
+    /// Leaves out the tables that record requests, and the outbox that the server empties by itself.
     async fn hash_tables(&self) -> BTreeMap<String, String> {
         let statement = sqlx::query_as(
             "SELECT tablename::text, md5(query_to_xml(
                  format('SELECT stored::text FROM %I stored ORDER BY 1', tablename), false, false, ''
              )::text)
              FROM pg_tables
-             WHERE schemaname = 'public' AND tablename NOT IN ('idempotency_keys', 'rate_limit_windows')",
+             WHERE schemaname = 'public'
+               AND tablename NOT IN ('idempotency_keys', 'inbox_changes', 'rate_limit_windows')",
         );
         statement.fetch_all(&self.server.pool).await.unwrap().into_iter().collect()
     }

@@ -69,6 +69,9 @@ fn list_authoring_cases() -> Vec<Case> {
             .with_body(json!({ "postId": "{reel}" }))
             .refuse_user("member", 404),
         Case::new("owner", "DELETE /posts/{post}").refuse_user("member", 404),
+        Case::new("owner", "POST /post-cancellations")
+            .with_body(json!({ "idempotencyKey": "publish-key" }))
+            .ignore_user("member"),
         Case::new("owner", "POST /posts/{failed_post}/retry").refuse_user("member", 404),
     ]
 }
@@ -84,6 +87,9 @@ async fn posts_stories_and_promotions_are_kept_from_other_users() {
     fixture.add_entity("poll", &owner.create_post(request).await);
     fixture.add_entity("story", &owner.create_photo_post("story").await);
     fixture.add_entity("reel", &owner.publish_test_reel().await);
+
+    let request = json!({ "kind": "post", "caption": "Sent by mistake" });
+    owner.post_with_key("/posts", request, "publish-key").await.expect_success();
 
     let post_id = owner.create_text_post("Hire me").await;
     fixture.add_value("post", &post_id);

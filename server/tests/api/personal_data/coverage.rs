@@ -1,16 +1,19 @@
 //! Fails when the schema gains a table that the footprint does not use, which no test would export or erase.
 
-use super::footprint::{Footprint, MARKER, spawn_footprint};
+use super::{
+    fixtures::TRANSIENT_TABLES,
+    footprint::{Footprint, MARKER, spawn_footprint},
+};
 use crate::support::TestServer;
 
 async fn list_empty_tables(server: &TestServer) -> Vec<String> {
     let statement = sqlx::query_scalar(
         "SELECT tablename::text FROM pg_tables
-         WHERE schemaname = 'public'
+         WHERE schemaname = 'public' AND tablename <> ALL ($1)
            AND NOT xpath_exists('//row', query_to_xml(format('SELECT 1 FROM %I LIMIT 1', tablename), false, false, ''))
          ORDER BY 1",
     );
-    statement.fetch_all(&server.pool).await.unwrap()
+    statement.bind(TRANSIENT_TABLES).fetch_all(&server.pool).await.unwrap()
 }
 
 /// Returns the tables that refer to users and do not contain `user_id`.
@@ -32,17 +35,10 @@ async fn footprint_reaches_every_table_and_every_column_type() {
 
     // A suspended user could not order, so suspensions has a test of its own.
     assert_eq!(list_tables_without_user(server, &user.id.to_string()).await, ["suspensions"]);
-    // The others are the gazetteer, and the buffer in which Socket.IO passes a large event between replicas.
+    // The others are the gazetteer.
     assert_eq!(
         list_empty_tables(server).await,
-        [
-            "addresses",
-            "city_alternate_names",
-            "gazetteer_version",
-            "regions",
-            "socket_io_attachments",
-            "suspensions"
-        ]
+        ["addresses", "city_alternate_names", "gazetteer_version", "regions", "suspensions"]
     );
     let columns = server.find_columns_containing(MARKER).await;
     for expected in [

@@ -4,6 +4,9 @@ use serde_json::{Value, json};
 
 use crate::support::{PASSWORD, TestServer, TestUser};
 
+/// Queues between replicas, which the server empties by itself.
+pub const TRANSIENT_TABLES: [&str; 2] = ["inbox_changes", "socket_io_attachments"];
+
 impl TestUser {
     /// Returns whether the account was erased at once.
     pub async fn delete_account(&self) -> bool {
@@ -48,10 +51,11 @@ impl TestServer {
         statement.bind(text).fetch_all(&self.pool).await.unwrap()
     }
 
-    /// Returns the sorted names of the application's tables that contain `text`.
+    /// Returns the sorted names of the application's permanent tables that contain `text`.
     pub async fn find_tables_containing(&self, text: &str) -> Vec<String> {
         let columns = self.find_columns_containing(text).await;
         let tables = columns.iter().filter_map(|column| column.strip_prefix("public.")?.split('.').next());
+        let tables = tables.filter(|table| !TRANSIENT_TABLES.contains(table));
         tables.collect::<BTreeSet<_>>().into_iter().map(str::to_owned).collect()
     }
 

@@ -2,8 +2,8 @@
 
 mod client;
 mod database;
-mod locks;
 mod jobs;
+mod locks;
 mod process;
 mod server;
 mod smtp;
