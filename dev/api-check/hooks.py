@@ -1,5 +1,6 @@
 """Signs each generated request in and gives it values that exist, so that it gets past 401, 404 and 422."""
 
+import copy
 import json
 import os
 import random
@@ -21,6 +22,10 @@ TIMEOUT_SECONDS = 60
 generator = random.Random(SETTINGS["seed"])
 tokens_by_email: dict[str, str] = {}
 upload_keys_by_email: dict[str, list[str]] = SETTINGS["uploadKeysByEmail"]
+samples_by_scope: dict[str, list[dict[str, Any]]] = {}
+for stored_sample in SETTINGS["samples"]:
+    samples_by_scope.setdefault(stored_sample["scope"], []).append(stored_sample)
+# The sender of the request in progress. Schemathesis runs with one worker.
 current_email = ""
 
 
@@ -33,11 +38,15 @@ def build_auth_headers(email: str) -> dict[str, str]:
     return {"Authorization": f"Bearer {tokens_by_email[email]}"}
 
 
-def choose_sample(path: str) -> dict[str, Any]:
-    """Returns one of the samples with the longest `pathPrefix` of `path`."""
-    samples = [sample for sample in SETTINGS["samples"] if path.startswith(sample["pathPrefix"])]
-    longest_prefix = max((sample["pathPrefix"] for sample in samples), key=len)
-    return generator.choice([sample for sample in samples if sample["pathPrefix"] == longest_prefix])
+def get_operation_id(case: schemathesis.Case) -> str:
+    return case.operation.definition.raw["operationId"]
+
+
+def choose_sample(case: schemathesis.Case) -> dict[str, Any]:
+    """Returns a sample for the operation's id, or else for the longest prefix of its path."""
+    prefixes = [scope for scope in samples_by_scope if case.operation.path.startswith(scope)]
+    samples = samples_by_scope.get(get_operation_id(case)) or samples_by_scope[max(prefixes, key=len)]
+    return generator.choice(samples)
 
 
 def list_fields(value: Any) -> list[tuple[dict[str, Any], str]]:
@@ -56,7 +65,7 @@ def has_upload_field(case: schemathesis.Case) -> bool:
 @schemathesis.hook
 def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwargs: dict[str, Any]) -> None:
     global current_email
-    sample = choose_sample(case.operation.path)
+    sample = choose_sample(case)
     current_email = SETTINGS["callerEmail"] or sample["email"]
     case.headers.update(build_auth_headers(current_email))
     if "Idempotency-Key" in case.headers:
@@ -70,7 +79,7 @@ def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwar
     if fields and generator.random() < SPARED_FIELD_PROBABILITY:
         fields.pop(generator.randrange(len(fields)))
     for parent, name in fields:
-        parent[name] = json.loads(json.dumps(values[name]))
+        parent[name] = copy.deepcopy(values[name])
 
 
 @schemathesis.hook
@@ -81,4 +90,4 @@ def after_call(context: schemathesis.HookContext, case: schemathesis.Case, respo
     if response.status_code < 300 and has_upload_field(case):
         del upload_keys_by_email[current_email][:UPLOAD_COUNT]
     with open(SETTINGS["responseLogPath"], "a") as response_log:
-        print(case.operation.definition.raw["operationId"], response.status_code, file=response_log)
+        print(get_operation_id(case), response.status_code, file=response_log)

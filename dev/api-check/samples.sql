@@ -79,6 +79,7 @@ WITH samples (scope, user_id, sample_values) AS (
 
     UNION ALL SELECT '/admin/ads/', users.id, json_build_object('adId', ads.id) FROM ads, users
     UNION ALL SELECT '/admin/users/', id, json_build_object('userId', id) FROM users
+    UNION ALL SELECT 'restore_user', id, json_build_object('userId', user_id) FROM suspensions, users
     UNION ALL SELECT '/admin/catalog-items/', owner_id, json_build_object('itemId', id, 'version', version)
         FROM catalog_items WHERE status = 'pending_review'
     UNION ALL SELECT '/admin/disputes/', opener_id, json_build_object('disputeId', id) FROM disputes WHERE status = 'open'

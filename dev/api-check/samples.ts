@@ -23,7 +23,17 @@ const LOS_ANGELES_CITY_ID = 5368361;
 export function buildCommonValues(futureDate: string): SampleValues {
   const dateNames = ['startDate', 'endDate', 'deadline', 'shootStartDate', 'shootEndDate'];
   const amountNames = ['amountMinor', 'budgetMinor', 'dailyRateMinor', 'targetMinor'];
-  const textNames = ['title', 'name', 'address', 'accountHolder', 'accountNumber', 'bankName'];
+  const textNames = [
+    'title',
+    'name',
+    'address',
+    'advertiser',
+    'headline',
+    'actionLabel',
+    'accountHolder',
+    'accountNumber',
+    'bankName',
+  ];
   return {
     ...Object.fromEntries(dateNames.map((name) => [name, futureDate])),
     ...Object.fromEntries(amountNames.map((name) => [name, 1000])),
