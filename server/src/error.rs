@@ -12,6 +12,8 @@ use utoipa::ToSchema;
 
 /// datetime_field_overflow and character_not_in_repertoire: valid in Rust, but not in PostgreSQL.
 const UNSTORABLE_VALUE_SQL_STATES: [&str; 2] = ["22008", "22021"];
+/// admin_shutdown, crash_shutdown and cannot_connect_now.
+const SHUTDOWN_SQL_STATES: [&str; 3] = ["57P01", "57P02", "57P03"];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -144,12 +146,13 @@ impl From<anyhow::Error> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        let sql_state = error.as_database_error().and_then(|error| error.code());
-        if sql_state.is_some_and(|sql_state| UNSTORABLE_VALUE_SQL_STATES.contains(&sql_state.as_ref())) {
+        let sql_state = error.as_database_error().and_then(|error| error.code()).unwrap_or_default();
+        if UNSTORABLE_VALUE_SQL_STATES.contains(&sql_state.as_ref()) {
             let message = "a date or text in the request is outside the supported range";
             return Self::unprocessable(CommonErrorCode::InvalidRequest, message);
         }
-        if !matches!(error, sqlx::Error::PoolTimedOut | sqlx::Error::Io(_)) {
+        let is_shutdown = SHUTDOWN_SQL_STATES.contains(&sql_state.as_ref());
+        if !is_shutdown && !matches!(error, sqlx::Error::PoolTimedOut | sqlx::Error::Io(_)) {
             return anyhow::Error::from(error).into();
         }
         let message = "the database is unavailable";

@@ -6,6 +6,7 @@ use anyhow::anyhow;
 use tokio::process::Command;
 
 const MAX_LOGGED_STDERR_CHARS: usize = 2000;
+const STORAGE_ERROR_MESSAGES: [&str; 3] = ["No space left on device", "quota exceeded", "File too large"];
 
 /// The exit codes with which `nice` reports that it could not start the program.
 const NICE_FAILURE_EXIT_CODES: std::ops::RangeInclusive<i32> = 125..=127;
@@ -57,14 +58,15 @@ pub async fn run_command(command: &mut Command, timeout: Duration) -> Processing
         .await
         .map_err(|_| ProcessingError::TimedOut(timeout))?
         .map_err(|error| anyhow!("cannot spawn {:?}: {error}", command.as_std()))?;
+    let stderr = String::from_utf8_lossy(&output.stderr);
+    // FFmpeg exits with 0 when only the end of its output cannot be written.
+    if let Some(message) = STORAGE_ERROR_MESSAGES.into_iter().find(|message| stderr.contains(message)) {
+        return Err(io::Error::other(message).into());
+    }
     if output.status.success() {
         return Ok(String::from_utf8_lossy(&output.stdout).into_owned());
     }
 
-    let stderr = String::from_utf8_lossy(&output.stderr);
-    if stderr.contains("No space left on device") {
-        return Err(io::Error::from(io::ErrorKind::StorageFull).into());
-    }
     let message: String = stderr.trim().chars().take(MAX_LOGGED_STDERR_CHARS).collect();
     match (output.status.code(), output.status.signal()) {
         (Some(FFMPEG_SIGNAL_EXIT_CODE), _) => Err(ProcessingError::Interrupted),
@@ -107,9 +109,13 @@ mod tests {
     }
 
     #[tokio::test]
-    async fn full_disk_is_a_storage_error() {
-        let result = run_program("sh", &["-c", "echo 'No space left on device' >&2; exit 1"], 30_000).await;
+    async fn full_disk_is_a_storage_error_with_any_exit_code() {
+        for exit_code in [0, 1] {
+            let script = format!("echo 'No space left on device' >&2; exit {exit_code}");
 
-        assert!(matches!(result, Err(ProcessingError::StorageUnavailable(_))));
+            let result = run_program("sh", &["-c", &script], 30_000).await;
+
+            assert!(matches!(result, Err(ProcessingError::StorageUnavailable(_))), "{exit_code}");
+        }
     }
 }

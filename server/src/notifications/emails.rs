@@ -18,7 +18,8 @@ pub struct SendNotificationEmails {
 
 impl Job for SendNotificationEmails {
     const QUEUE_NAME: &'static str = "notification-email";
-    const MAX_ATTEMPTS: usize = 12;
+    /// Outlasts a mail outage of a day.
+    const MAX_ATTEMPTS: usize = 37;
     const CONCURRENCY: usize = 4;
 
     /// One refused address does not hold back the others, and a retry sends only what is still pending.

@@ -13,7 +13,7 @@ use crate::media::{
     storage::MediaStorage,
 };
 
-/// Only a shutdown or a database outage fails an attempt; with backoff, these span over an hour.
+/// Only a shutdown, or an outage of the database or the media directory, fails an attempt. These span 13 hours.
 pub const VIDEO_JOB_MAX_ATTEMPTS: usize = 25;
 /// FFmpeg uses every core by itself. The second job keeps one long video from blocking the queue.
 pub const VIDEO_JOB_CONCURRENCY: usize = 2;

@@ -90,5 +90,10 @@ async fn record_failure(
     )
     .execute(&state.pool)
     .await?;
+    // Unlike a post, the video has no Retry button. A later attempt that succeeds clears the code.
+    anyhow::ensure!(
+        !matches!(failure_code, MediaFailureCode::StorageUnavailable),
+        "MEDIA_DIRECTORY is unavailable for media_key {media_key}"
+    );
     Ok(())
 }

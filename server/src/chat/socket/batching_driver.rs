@@ -3,13 +3,18 @@
 
 use std::time::Duration;
 
+use futures_util::{StreamExt, stream};
 use socketioxide_postgres::drivers::{Driver, sqlx::SqlxDriver};
-use sqlx::PgPool;
+use sqlx::{
+    PgPool,
+    postgres::{PgListener, PgNotification},
+};
 use tokio::sync::mpsc;
 
 /// A connection keeps a write buffer as large as its largest batch.
 const MAX_BATCH_SIZE: usize = 250;
 const MAX_WAITING_COUNT: usize = 2000;
+const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 struct Broadcast {
     channel: String,
@@ -19,6 +24,7 @@ struct Broadcast {
 #[derive(Clone)]
 pub struct BatchingDriver {
     driver: SqlxDriver,
+    pool: PgPool,
     queue: mpsc::Sender<Broadcast>,
 }
 
@@ -27,7 +33,7 @@ impl BatchingDriver {
     pub fn spawn(pool: PgPool) -> Self {
         let (queue, receiver) = mpsc::channel(MAX_WAITING_COUNT);
         tokio::spawn(send_batches(pool.clone(), receiver));
-        Self { driver: SqlxDriver::new(pool), queue }
+        Self { driver: SqlxDriver::new(pool.clone()), pool, queue }
     }
 }
 
@@ -48,6 +54,17 @@ async fn send_batches(pool: PgPool, mut receiver: mpsc::Receiver<Broadcast>) {
     }
 }
 
+/// Each call of `recv` tries to reconnect.
+async fn receive_broadcast(mut listener: PgListener) -> Option<(PgNotification, PgListener)> {
+    loop {
+        match listener.recv().await {
+            Ok(notification) => return Some((notification, listener)),
+            Err(error) => tracing::warn!(%error, "cannot receive the broadcasts of other replicas"),
+        }
+        tokio::time::sleep(RECONNECT_DELAY).await;
+    }
+}
+
 impl Driver for BatchingDriver {
     type Error = sqlx::Error;
     type Notification = <SqlxDriver as Driver>::Notification;
@@ -63,8 +80,11 @@ impl Driver for BatchingDriver {
         self.driver.init(table).await
     }
 
+    /// The stream of `SqlxDriver` ends for good when a database outage outlasts the pool's timeout.
     async fn listen(&self, channels: &[&str]) -> sqlx::Result<Self::NotificationStream> {
-        self.driver.listen(channels).await
+        let mut listener = PgListener::connect_with(&self.pool).await?;
+        listener.listen_all(channels.iter().copied()).await?;
+        Ok(stream::unfold(listener, receive_broadcast).boxed())
     }
 
     async fn push_attachment(&self, table: &str, attachment: &[u8]) -> sqlx::Result<i64> {

@@ -85,6 +85,12 @@ impl SocketServer {
         Ok(Self { state, io, accept_loop: Box::pin(accept_loop), database_listener })
     }
 
+    pub fn create_socket_counter(&self) -> impl Fn() -> usize + Send + Sync + use<> {
+        let io = self.io.clone();
+        // The namespace is gone once the server has closed.
+        move || io.of("/").map_or(0, |namespace| namespace.sockets().len())
+    }
+
     pub async fn run(self, shutdown: CancellationToken) -> anyhow::Result<()> {
         tokio::select! {
             () = self.accept_loop => {}
