@@ -31,6 +31,13 @@ pub struct Config {
     #[arg(long, env, default_value_t = 8082)]
     pub socket_port: u16,
 
+    /// Serves Prometheus metrics at /metrics, without authentication. Unset, nothing is served.
+    #[arg(long, env)]
+    pub metrics_port: Option<u16>,
+
+    #[arg(long, env, default_value = "127.0.0.1")]
+    pub metrics_host: IpAddr,
+
     /// Request threads. The default is one per core.
     #[arg(long, env)]
     pub http_worker_count: Option<std::num::NonZeroUsize>,

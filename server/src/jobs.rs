@@ -2,29 +2,24 @@
 
 use std::time::Duration;
 
-use apalis::{
-    layers::retry::{
-        HasherRng, RetryPolicy,
-        backoff::{ExponentialBackoffMaker, MakeBackoff},
-    },
-    prelude::*,
-};
+use apalis::prelude::*;
 use apalis_postgres::{Config, PostgresStorage};
 use serde::{Serialize, de::DeserializeOwned};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::state::AppState;
 
 const MISSED_HEARTBEAT_COUNT: usize = 3;
-const FIRST_RETRY_DELAY: Duration = Duration::from_secs(1);
-const MAX_RETRY_DELAY: Duration = Duration::from_secs(300);
-const RETRY_JITTER: f64 = 0.25;
+/// Polling finds retried and recovered jobs, and all jobs once a database outage has ended the listener.
+const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const MAX_RETRY_DELAY_SECONDS: f64 = 3600.0;
 const RESTART_DELAY: Duration = Duration::from_secs(1);
 
 /// The payload stays in the database after the job ends, so it holds ids and no secrets.
 pub trait Job: Serialize + DeserializeOwned + Clone + Send + Sync + Unpin + 'static {
     const QUEUE_NAME: &'static str;
+    /// The delay between attempts doubles from a second up to an hour, so 12 attempts span half an hour.
     const MAX_ATTEMPTS: usize;
     /// Jobs of this type that one server runs at a time.
     const CONCURRENCY: usize;
@@ -42,50 +37,77 @@ pub async fn enqueue_job<J: Job>(transaction: &mut PgConnection, job: &J) -> any
 pub fn register_worker<J: Job>(monitor: Monitor, state: &AppState) -> Monitor {
     let state = state.clone();
     monitor.register(move |restart_count| {
-        let heartbeat_interval = Duration::from_secs(state.config.job_heartbeat_seconds);
         let config = Config::default()
             .queue(J::QUEUE_NAME)
             .batch_size(J::CONCURRENCY)
-            .heartbeat_interval(heartbeat_interval)
+            .heartbeat_interval(Duration::from_secs(state.config.job_heartbeat_seconds))
             .missed_heartbeats(MISSED_HEARTBEAT_COUNT);
         let backend = PostgresStorage::<J>::new(&state.pool)
             .with_config(config)
             .with_pubsub()
-            // Polling finds recovered jobs, and those announced while the listener was disconnected.
-            .poll_with_interval(heartbeat_interval)
+            .poll_with_interval(POLL_INTERVAL)
             .before_start(move |_| async move {
                 if restart_count > 0 {
                     tokio::time::sleep(RESTART_DELAY).await;
                 }
                 Ok(())
             });
-        let backoff = ExponentialBackoffMaker::new(
-            FIRST_RETRY_DELAY,
-            MAX_RETRY_DELAY,
-            RETRY_JITTER,
-            HasherRng::default(),
-        )
-        .expect("the backoff constants are valid")
-        .make_backoff();
         // A worker that returns under its old name is never seen as dead, and its jobs stay Running.
         WorkerBuilder::new(format!("{}-{}", J::QUEUE_NAME, Uuid::new_v4()))
             .backend(backend)
             .concurrency(J::CONCURRENCY)
-            .retry(RetryPolicy::retries(J::MAX_ATTEMPTS - 1).with_backoff(backoff))
             .catch_panic()
             .data(state.clone())
             .build(run_job::<J>)
     })
 }
 
-async fn run_job<J: Job>(job: J, state: Data<AppState>) -> Result<(), BoxDynError> {
-    job.run(&state).await.map_err(|error| {
+async fn run_job<J: Job>(job: J, state: Data<AppState>, task_id: TaskId) -> Result<(), BoxDynError> {
+    let result = job.run(&state).await;
+    state.metrics.record_job_attempt(J::QUEUE_NAME, &result);
+    if let Err(error) = &result {
         tracing::warn!(queue = J::QUEUE_NAME, error = format!("{error:#}"), "job attempt failed");
-        error.into()
-    })
+        delay_next_attempt(&state.pool, &task_id).await?;
+    }
+    Ok(result?)
 }
 
-/// The apalis schema is outside this crate's migrations, so these statements are not checked at compile time.
+// The apalis schema is outside this crate's migrations, so the statements below are not checked at compile time.
+
+/// apalis fetches a failed job again at `run_at`. Its retry layer would wait inside the worker instead, where a
+/// few failing jobs take all of `CONCURRENCY` and stop the queue.
+async fn delay_next_attempt(pool: &PgPool, task_id: &TaskId) -> sqlx::Result<()> {
+    sqlx::query(
+        "UPDATE apalis.jobs SET run_at = now() + least(2 ^ attempts, $2) * interval '1 second' WHERE id = $1",
+    )
+    .bind(task_id.to_string())
+    .bind(MAX_RETRY_DELAY_SECONDS)
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+#[derive(sqlx::FromRow)]
+pub struct JobCount {
+    pub queue_name: String,
+    /// "waiting", "running", or "failed" once no attempt is left.
+    pub state: String,
+    pub job_count: i64,
+}
+
+pub async fn count_unfinished_jobs(pool: &PgPool) -> sqlx::Result<Vec<JobCount>> {
+    sqlx::query_as(
+        "SELECT job_type AS queue_name, count(*) AS job_count, CASE
+             WHEN status IN ('Queued', 'Running') THEN 'running'
+             WHEN status = 'Pending' OR (status = 'Failed' AND attempts < max_attempts) THEN 'waiting'
+             ELSE 'failed'
+         END AS state
+         FROM apalis.jobs WHERE status <> 'Done' GROUP BY queue_name, state",
+    )
+    .fetch_all(pool)
+    .await
+}
+
 pub async fn delete_finished_jobs(state: &AppState) -> anyhow::Result<()> {
     sqlx::raw_sql(
         "DELETE FROM apalis.jobs

@@ -22,6 +22,7 @@ pub mod locations;
 pub mod logging;
 pub mod mail;
 pub mod media;
+pub mod metrics;
 pub mod moderation;
 pub mod notifications;
 pub mod openapi;

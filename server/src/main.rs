@@ -8,7 +8,7 @@ use setfolk::{
     database::connect_pool,
     gazetteer::{import_address_file, prepare_gazetteer},
     logging::initialize_logging,
-    mail::SmtpMailer,
+    mail::{SmtpConfig, SmtpMailer},
     openapi::build_openapi_document,
     orders::audit_escrow,
     screenplay::{ScreenplayParser, parse_standard_input},
@@ -55,9 +55,8 @@ struct ServeArguments {
     #[command(flatten)]
     config: Config,
 
-    /// For example smtps://user:password@smtp.example.com.
-    #[arg(long, env, hide_env_values = true)]
-    smtp_url: String,
+    #[command(flatten)]
+    smtp: SmtpConfig,
 
     /// The bank account to which users send top-ups, as they should read it.
     #[arg(long, env)]
@@ -82,10 +81,10 @@ async fn main() -> anyhow::Result<()> {
 }
 
 async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
-    let ServeArguments { config, smtp_url, bank_transfer_details } = arguments;
+    let ServeArguments { config, smtp, bank_transfer_details } = arguments;
     let dependencies = Dependencies {
         clock: Arc::new(SystemClock),
-        mailer: Arc::new(SmtpMailer::new(&smtp_url, config.mail_from.clone())?),
+        mailer: Arc::new(SmtpMailer::new(&smtp, config.mail_from.clone())?),
         top_up_provider: Arc::new(BankTransferProvider::new(bank_transfer_details)),
         screenplay_parser: Arc::new(ScreenplayParser::new(std::env::current_exe()?)),
         extra_routes: Arc::new(|_| {}),

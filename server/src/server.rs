@@ -1,7 +1,7 @@
 //! Starts and stops the HTTP server, the Socket.IO server and the background workers.
 
 use std::{
-    net::{SocketAddr, TcpListener},
+    net::{IpAddr, TcpListener},
     sync::Arc,
 };
 
@@ -22,6 +22,7 @@ use crate::{
     error::{ApiError, ApiResult},
     logging::log_request,
     mail::Mailer,
+    metrics::{MetricSources, create_metrics_server, record_request},
     routes,
     screenplay::ScreenplayParser,
     state::AppState,
@@ -50,18 +51,34 @@ pub struct Dependencies {
 pub struct Listeners {
     pub http: TcpListener,
     pub socket: TcpListener,
+    pub metrics: Option<TcpListener>,
 }
 
 impl Listeners {
     pub fn bind(config: &Config) -> anyhow::Result<Self> {
-        let bind_port = |variable_name: &str, port: u16| {
-            TcpListener::bind(SocketAddr::new(config.http_host, port))
+        let bind_port = |variable_name: &str, host: IpAddr, port: u16| {
+            TcpListener::bind((host, port))
                 .with_context(|| format!("cannot listen on {variable_name} {port}"))
         };
         Ok(Self {
-            http: bind_port("HTTP_PORT", config.http_port)?,
-            socket: bind_port("SOCKET_PORT", config.socket_port)?,
+            http: bind_port("HTTP_PORT", config.http_host, config.http_port)?,
+            socket: bind_port("SOCKET_PORT", config.http_host, config.socket_port)?,
+            metrics: config
+                .metrics_port
+                .map(|port| bind_port("METRICS_PORT", config.metrics_host, port))
+                .transpose()?,
         })
+    }
+
+    fn log_addresses(&self) -> std::io::Result<()> {
+        let metrics_address = self.metrics.as_ref().map(TcpListener::local_addr).transpose()?;
+        tracing::info!(
+            address = %self.http.local_addr()?,
+            socket_address = %self.socket.local_addr()?,
+            metrics_address = metrics_address.map(tracing::field::display),
+            "listening"
+        );
+        Ok(())
     }
 }
 
@@ -127,19 +144,35 @@ pub async fn start_server(
         config: Arc::new(config),
         clock: dependencies.clock.clone(),
         mailer: dependencies.mailer.clone(),
+        metrics: Arc::default(),
         top_up_provider: dependencies.top_up_provider.clone(),
         screenplay_parser: dependencies.screenplay_parser.clone(),
     };
     let worker_state = AppState { pool: worker_pool, ..state.clone() };
     let socket_pool = database::connect_pool(database_url, SOCKET_POOL_SIZE).await?;
-    let socket_state = AppState { pool: socket_pool, ..state.clone() };
+    let socket_state = AppState { pool: socket_pool.clone(), ..state.clone() };
+    listeners.log_addresses()?;
     let socket_server = SocketServer::create(socket_state, listeners.socket).await?;
+
+    let metric_sources = MetricSources {
+        state: state.clone(),
+        pools: [
+            ("requests", state.pool.clone()),
+            ("jobs", worker_state.pool.clone()),
+            ("sockets", socket_pool),
+        ],
+        count_sockets: Box::new(socket_server.create_socket_counter()),
+    };
 
     let shutdown = CancellationToken::new();
     let http_server = create_http_server(state, listeners.http, dependencies)?;
     let mut server =
         RunningServer { state: worker_state.clone(), shutdown: shutdown.clone(), tasks: Vec::new() };
     server.spawn_task(run_http_server(http_server, shutdown.clone()));
+    if let Some(listener) = listeners.metrics {
+        server
+            .spawn_task(run_http_server(create_metrics_server(metric_sources, listener)?, shutdown.clone()));
+    }
     server.spawn_task(socket_server.run(shutdown.clone()));
     server.spawn_task(crate::notifications::relay_inbox_changes(worker_state.clone(), shutdown.clone()));
     server.spawn_task(workers::run_workers(worker_state, shutdown));
@@ -155,7 +188,6 @@ fn create_http_server(
         Some(worker_count) => worker_count,
         None => std::thread::available_parallelism()?,
     };
-    tracing::info!(address = %listener.local_addr()?, "listening");
     let state = Data::new(state);
     let Dependencies { extra_routes, response_headers, .. } = dependencies;
     let server = HttpServer::new(move || {
@@ -163,6 +195,7 @@ fn create_http_server(
         App::new()
             .wrap(from_fn(crate::moderation::guard_staff_paths))
             .wrap(response_headers.iter().copied().fold(default_headers, DefaultHeaders::add))
+            .wrap(from_fn(record_request))
             .wrap(from_fn(log_request))
             .app_data(state.clone())
             .app_data(PathConfig::default().error_handler(|_, request| create_route_error(request).into()))

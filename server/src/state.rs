@@ -3,7 +3,7 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::{
-    clock::Clock, config::Config, mail::Mailer, media::MediaSigner, posts::LikeLimiter,
+    clock::Clock, config::Config, mail::Mailer, media::MediaSigner, metrics::Metrics, posts::LikeLimiter,
     screenplay::ScreenplayParser, wallet::TopUpProvider,
 };
 
@@ -15,6 +15,7 @@ pub struct AppState {
     pub config: Arc<Config>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub metrics: Arc<Metrics>,
     pub top_up_provider: Arc<dyn TopUpProvider>,
     pub screenplay_parser: Arc<ScreenplayParser>,
 }

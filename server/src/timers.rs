@@ -24,6 +24,7 @@ pub async fn run_due_timers(state: &AppState) -> anyhow::Result<()> {
         ("jobs", jobs::delete_finished_jobs(state).await),
     ];
     for (timer, result) in &results {
+        state.metrics.record_timer_run(timer, result);
         if let Err(error) = result {
             tracing::error!(timer, error = format!("{error:#}"), "timer failed");
         }
