@@ -8,6 +8,7 @@ mod ads;
 mod blocks;
 mod casting;
 mod chat;
+mod faults;
 mod feed;
 mod gazetteer;
 mod groups;

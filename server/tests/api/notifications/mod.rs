@@ -1,4 +1,4 @@
 mod emails;
-mod fixtures;
+pub mod fixtures;
 mod inbox;
 mod outbox;

@@ -1,4 +1,7 @@
 mod configuration;
 mod input;
 mod mail_delivery;
+mod metrics;
+mod production;
+mod replicas;
 mod upgrade;

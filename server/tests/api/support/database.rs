@@ -5,49 +5,68 @@ use setfolk::database::{MIGRATOR, connect_pool, run_migrations};
 use sqlx::{AssertSqlSafe, PgConnection, PgPool};
 use uuid::Uuid;
 
+use super::PostgresCluster;
+
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/setfolk";
 const TEMPLATE_LOCK_KEY: i64 = 0x5e7f01c;
 const TEMPLATE_FIXTURES: &str = include_str!("cities.sql");
 
-/// A migrated database on the PostgreSQL server at `DATABASE_URL`, dropped with this value.
+/// A database on the PostgreSQL server at `DATABASE_URL`, dropped with this value, or in a test's own cluster.
 pub struct TestDatabase {
-    pub name: String,
     pub url: String,
+    /// `None` in a test's own cluster, which takes the database with it.
+    name_to_drop: Option<String>,
 }
 
 impl TestDatabase {
+    /// Has every migration, and the cities that tests use.
     pub async fn create() -> Self {
         let mut connection = connect_to_maintenance_database().await;
         let template_name = create_template_once(&mut connection).await;
         Self::copy_template(&mut connection, &template_name).await
     }
 
+    /// Like `create`, in `cluster`.
+    pub async fn create_in(cluster: &PostgresCluster) -> Self {
+        prepare_database(&cluster.url).await;
+        Self { url: cluster.url.clone(), name_to_drop: None }
+    }
+
+    pub async fn create_empty() -> Self {
+        Self::copy_template(&mut connect_to_maintenance_database().await, "template1").await
+    }
+
     /// Applies the migrations up to `version` only, then runs `fixture_sql`.
     pub async fn create_at_version(version: i64, fixture_sql: &str) -> Self {
-        let database = Self::copy_template(&mut connect_to_maintenance_database().await, "template1").await;
-        let mut connection = connect_to_database(&database.name).await;
+        let database = Self::create_empty().await;
+        let mut connection = database.connect().await;
         MIGRATOR.run_to(version, &mut connection).await.unwrap();
         execute(&mut connection, format!("{TEMPLATE_FIXTURES}{fixture_sql}")).await;
         database
     }
 
+    pub async fn connect(&self) -> PgConnection {
+        connect_to_database(&self.url).await
+    }
+
+    /// Ends every connection to the database, as a restart of PostgreSQL would.
+    pub async fn terminate_connections(&self) {
+        let statement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                         WHERE datname = current_database() AND pid <> pg_backend_pid()";
+        execute(&mut self.connect().await, statement.to_owned()).await;
+    }
+
     async fn copy_template(connection: &mut PgConnection, template_name: &str) -> Self {
         let name = format!("setfolk_test_{}", Uuid::new_v4().simple());
         execute(connection, format!("CREATE DATABASE {name} TEMPLATE {template_name}")).await;
-        Self { url: build_database_url(&name), name }
-    }
-
-    pub async fn terminate_connections(&self) {
-        let name = &self.name;
-        let statement =
-            format!("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '{name}'");
-        execute(&mut connect_to_maintenance_database().await, statement).await;
+        Self { url: build_database_url(&name), name_to_drop: Some(name) }
     }
 }
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        let Some(name) = &self.name_to_drop else { return };
+        let statement = format!("DROP DATABASE {name} WITH (FORCE)");
         // Drop cannot await, and the test's own runtime cannot be blocked on.
         let thread = std::thread::spawn(move || {
             let runtime = tokio::runtime::Builder::new_current_thread().enable_all().build().unwrap();
@@ -71,23 +90,27 @@ async fn create_template_once(connection: &mut PgConnection) -> String {
         let draft_name = format!("{name}_draft");
         execute(connection, format!("DROP DATABASE IF EXISTS {draft_name} WITH (FORCE)")).await;
         execute(connection, format!("CREATE DATABASE {draft_name}")).await;
-        let pool = connect_pool(&build_database_url(&draft_name), 2).await.unwrap();
-        run_migrations(&pool).await.unwrap();
-        sqlx::raw_sql(TEMPLATE_FIXTURES).execute(&pool).await.unwrap();
-        pool.close().await;
+        prepare_database(&build_database_url(&draft_name)).await;
         execute(connection, format!("ALTER DATABASE {draft_name} RENAME TO {name}")).await;
     }
     execute(connection, format!("SELECT pg_advisory_unlock({TEMPLATE_LOCK_KEY})")).await;
     name
 }
 
+async fn prepare_database(url: &str) {
+    let pool = connect_pool(url, 2).await.unwrap();
+    run_migrations(&pool).await.unwrap();
+    sqlx::raw_sql(TEMPLATE_FIXTURES).execute(&pool).await.unwrap();
+    pool.close().await;
+}
+
 async fn connect_to_maintenance_database() -> PgConnection {
-    connect_to_database("postgres").await
+    connect_to_database(&build_database_url("postgres")).await
 }
 
 /// A pool, unlike a single connection, retries while PostgreSQL is at its connection limit.
-async fn connect_to_database(name: &str) -> PgConnection {
-    let pool = PgPool::connect(&build_database_url(name)).await;
+async fn connect_to_database(url: &str) -> PgConnection {
+    let pool = PgPool::connect(url).await;
     pool.expect("PostgreSQL answers at DATABASE_URL").acquire().await.unwrap().detach()
 }
 

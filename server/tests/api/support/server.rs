@@ -1,4 +1,5 @@
 use std::{
+    collections::BTreeMap,
     path::Path,
     sync::Arc,
     time::{Duration, Instant},
@@ -8,6 +9,7 @@ use chrono::TimeDelta;
 use clap::Parser;
 use setfolk::{
     config::Config,
+    database::connect_pool,
     server::{Dependencies, Listeners, RunningServer, start_server},
     state::AppState,
     timers::run_due_timers,
@@ -22,6 +24,9 @@ const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(20);
 /// Every test starts at this time, so that its dates can be literals.
 const START_TIME: &str = "2027-01-04T12:00:00Z";
+
+/// Environment variables by name.
+pub type Settings = BTreeMap<&'static str, String>;
 
 #[derive(Parser)]
 struct TestArguments {
@@ -38,8 +43,10 @@ pub struct TestServer {
     pub clock: Arc<AdjustableClock>,
     pub mailer: Arc<CapturingMailer>,
     pub media_directory: Arc<TempDir>,
+    /// Copies, which keep the ports after the server has stopped.
+    pub listeners: Listeners,
     // Fields drop in order, so the server stops before its database is dropped.
-    _running_server: RunningServer,
+    running_server: Option<RunningServer>,
     pub database: Arc<TestDatabase>,
 }
 
@@ -56,7 +63,7 @@ pub async fn spawn_upgraded_server(version: i64, fixture_sql: &str) -> TestServe
     spawn_server_on(TestDatabase::create_at_version(version, fixture_sql).await, |_, _| {}).await
 }
 
-async fn spawn_server_on(
+pub async fn spawn_server_on(
     database: TestDatabase,
     customize: impl FnOnce(&mut Config, &mut Dependencies),
 ) -> TestServer {
@@ -66,24 +73,24 @@ async fn spawn_server_on(
     TestServer::start(Arc::new(database), media_directory, clock, Arc::default(), customize).await
 }
 
-/// The settings of a test's server, as command-line arguments. Timers run only when the test runs them.
-pub fn build_server_arguments(database_url: &str, media_directory: &Path) -> Vec<String> {
+/// The settings of a test's server. Timers run only when the test runs them.
+pub fn build_server_settings(database_url: &str, media_directory: &Path) -> Settings {
     let settings = [
-        ("database-url", database_url),
-        ("database-pool-size", "6"),
-        ("media-directory", media_directory.to_str().unwrap()),
-        ("http-host", "127.0.0.1"),
-        ("http-port", "0"),
-        ("socket-port", "0"),
-        ("http-worker-count", "1"),
-        ("public-url", "http://127.0.0.1"),
-        ("secret-key", "test-secret-key-of-at-least-32-bytes"),
-        ("mail-from", "no-reply@setfolk.example"),
-        ("support-email", "support@setfolk.example"),
-        ("job-heartbeat-seconds", "1"),
-        ("timer-schedule", "0 0 0 29 2 *"),
+        ("DATABASE_URL", database_url),
+        ("DATABASE_POOL_SIZE", "6"),
+        ("MEDIA_DIRECTORY", media_directory.to_str().unwrap()),
+        ("HTTP_HOST", "127.0.0.1"),
+        ("HTTP_PORT", "0"),
+        ("SOCKET_PORT", "0"),
+        ("METRICS_PORT", "0"),
+        ("HTTP_WORKER_COUNT", "1"),
+        ("PUBLIC_URL", "http://127.0.0.1"),
+        ("SECRET_KEY", "test-secret-key-of-at-least-32-bytes"),
+        ("MAIL_FROM", "no-reply@setfolk.example"),
+        ("SUPPORT_EMAIL", "support@setfolk.example"),
+        ("TIMER_SCHEDULE", "0 0 0 29 2 *"),
     ];
-    settings.iter().map(|(name, value)| format!("--{name}={value}")).collect()
+    settings.map(|(name, value)| (name, value.to_owned())).into()
 }
 
 impl TestServer {
@@ -94,7 +101,9 @@ impl TestServer {
         mailer: Arc<CapturingMailer>,
         customize: impl FnOnce(&mut Config, &mut Dependencies),
     ) -> Self {
-        let arguments = build_server_arguments(&database.url, media_directory.path());
+        let arguments = build_server_settings(&database.url, media_directory.path())
+            .into_iter()
+            .map(|(name, value)| format!("--{}={value}", name.to_lowercase().replace('_', "-")));
         let mut config = TestArguments::parse_from(["test".to_owned()].into_iter().chain(arguments)).config;
         let listeners = Listeners::bind(&config).unwrap();
         let base_url = format!("http://{}", listeners.http.local_addr().unwrap());
@@ -103,7 +112,7 @@ impl TestServer {
         let mut dependencies =
             create_dev_dependencies(clock.clone(), mailer.clone(), env!("CARGO_BIN_EXE_setfolk").into());
         customize(&mut config, &mut dependencies);
-        let running_server = start_server(config, listeners, dependencies).await.unwrap();
+        let running_server = start_server(config, clone_listeners(&listeners), dependencies).await.unwrap();
         Self {
             client: ApiClient { base_url, access_token: None },
             socket_url,
@@ -112,15 +121,32 @@ impl TestServer {
             clock,
             mailer,
             media_directory,
-            _running_server: running_server,
+            listeners,
+            running_server: Some(running_server),
             database,
         }
     }
 
     /// Starts a second server on the same database, media directory and clock.
     pub async fn spawn_replica(&self) -> TestServer {
+        self.spawn_replica_with(|_, _| {}).await
+    }
+
+    pub async fn spawn_replica_with(
+        &self,
+        customize: impl FnOnce(&mut Config, &mut Dependencies),
+    ) -> TestServer {
         let (clock, mailer) = (self.clock.clone(), self.mailer.clone());
-        Self::start(self.database.clone(), self.media_directory.clone(), clock, mailer, |_, _| {}).await
+        Self::start(self.database.clone(), self.media_directory.clone(), clock, mailer, customize).await
+    }
+
+    /// Stops the server once its jobs are done. `pool` and `state` stay usable.
+    pub async fn stop(&mut self) {
+        self.wait_for_jobs().await;
+        self.running_server.take().unwrap().stop().await.unwrap();
+        // The server's idle connections would count towards PostgreSQL's limit until the test ends.
+        self.pool = connect_pool(&self.database.url, 2).await.unwrap();
+        self.state.pool = self.pool.clone();
     }
 
     /// Moves the clock and applies the deadlines that are then due. `self.clock.advance` only moves it.
@@ -133,6 +159,14 @@ impl TestServer {
     pub async fn set_clock(&self, time: &str) {
         self.clock.set_time(time.parse().unwrap());
         run_due_timers(&self.state).await.unwrap();
+    }
+}
+
+fn clone_listeners(listeners: &Listeners) -> Listeners {
+    Listeners {
+        http: listeners.http.try_clone().unwrap(),
+        socket: listeners.socket.try_clone().unwrap(),
+        metrics: listeners.metrics.as_ref().map(|listener| listener.try_clone().unwrap()),
     }
 }
 

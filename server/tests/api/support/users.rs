@@ -28,10 +28,19 @@ impl Deref for TestUser {
     }
 }
 
-impl TestServer {
-    /// Signs up and onboards an Artist in Los Angeles, whose display name is "{handle} Test".
-    pub async fn create_test_user(&self, handle: &str) -> TestUser {
-        let user = self.create_test_account(&format!("{handle}@example.com")).await;
+impl ApiClient {
+    pub async fn sign_up(&self, email: &str) {
+        let sign_up = json!({ "email": email, "password": PASSWORD, "acceptsTerms": true, "isAdult": true });
+        self.post("/auth/sign-up", sign_up).await.expect_success();
+    }
+
+    /// Returns the new account's token pair.
+    pub async fn confirm_email(&self, email: &str, code: &str) -> Value {
+        let confirmation = json!({ "email": email, "code": code, "password": PASSWORD });
+        self.post("/auth/confirm-email", confirmation).await.expect_success()
+    }
+
+    pub async fn create_test_profile(&self, handle: &str) {
         let profile = json!({
             "displayName": format!("{handle} Test"),
             "handle": handle,
@@ -39,7 +48,15 @@ impl TestServer {
             "accountType": "person",
             "cityId": LOS_ANGELES,
         });
-        user.post("/me/profile", profile).await.expect_success();
+        self.post("/me/profile", profile).await.expect_success();
+    }
+}
+
+impl TestServer {
+    /// Signs up and onboards an Artist in Los Angeles, whose display name is "{handle} Test".
+    pub async fn create_test_user(&self, handle: &str) -> TestUser {
+        let user = self.create_test_account(&format!("{handle}@example.com")).await;
+        user.create_test_profile(handle).await;
         user
     }
 
@@ -64,11 +81,8 @@ impl TestServer {
 
     /// Returns the new account's token pair.
     pub async fn sign_up_and_confirm(&self, email: &str) -> Value {
-        let sign_up = json!({ "email": email, "password": PASSWORD, "acceptsTerms": true, "isAdult": true });
-        self.client.post("/auth/sign-up", sign_up).await.expect_success();
-        let code = self.wait_for_code(email, 0).await;
-        let confirmation = json!({ "email": email, "code": code, "password": PASSWORD });
-        self.client.post("/auth/confirm-email", confirmation).await.expect_success()
+        self.client.sign_up(email).await;
+        self.client.confirm_email(email, &self.wait_for_code(email, 0).await).await
     }
 
     /// Returns the code in the recipient's email number `email_index`, counted from 0.

@@ -1,14 +1,14 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::json;
 
-use super::support::{JobBarrier, spawn_server_with_user};
+use super::support::{block_rendering, spawn_server_with_user};
 use crate::{media::fixtures::generate_video, support::get_id};
 
 #[tokio::test]
 async fn unrendered_post_is_visible_to_its_author_only() {
     let (server, user) = spawn_server_with_user().await;
     let viewer = server.create_test_user("ben").await;
-    let _barrier = JobBarrier::install(&server.database.url).await;
+    let _barrier = block_rendering(&server).await;
 
     let post = user.submit_video(generate_video(1).await, json!({})).await.expect_success();
 
@@ -64,7 +64,7 @@ async fn deleted_reel_has_no_url_and_no_files() {
 #[tokio::test]
 async fn story_lifetime_starts_at_publication() {
     let (server, user) = spawn_server_with_user().await;
-    let barrier = JobBarrier::install(&server.database.url).await;
+    let barrier = block_rendering(&server).await;
     let story = user.submit_video(generate_video(1).await, json!({ "kind": "story" })).await.expect_success();
 
     server.set_clock("2027-01-04T15:00:00Z").await;

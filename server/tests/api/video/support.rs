@@ -1,13 +1,17 @@
 use serde_json::{Value, json};
-use sqlx::{Connection, PgConnection};
+use setfolk::{error::ApiResult, media::list_media, video::attach_video};
 
 use crate::{
     media::{
         fixtures::{generate_video, probe_file},
         support::get_key,
     },
-    support::{ApiClient, ApiResponse, TestServer, TestUser, get_id, spawn_test_server, wait_until},
+    support::{
+        ApiClient, ApiResponse, TestServer, TestUser, WriteBarrier, get_id, spawn_test_server, wait_until,
+    },
 };
+
+const MAX_ATTACHED_DURATION_MS: i32 = 12_000;
 
 impl ApiClient {
     /// Publishes a one-second reel, and returns the post.
@@ -41,6 +45,25 @@ impl ApiClient {
         .await;
         assert_eq!(post["status"], expected_status, "{post}");
         post
+    }
+}
+
+impl TestServer {
+    /// Queues the transcoding of an upload of up to 12 seconds, as an application does for its self-tape.
+    pub async fn attach_test_video(&self, user: &TestUser, key: &str) -> ApiResult<()> {
+        let mut transaction = self.pool.begin().await?;
+        attach_video(&mut transaction, user.id, key.parse().unwrap(), MAX_ATTACHED_DURATION_MS).await?;
+        Ok(transaction.commit().await?)
+    }
+
+    /// Returns the `Media` of `key` once `field_name` has a value.
+    pub async fn wait_for_media_field(&self, key: &str, field_name: &str) -> Value {
+        wait_until(&format!("the media has {field_name}"), async || {
+            let record = list_media(&self.pool, &[key.parse().unwrap()]).await.unwrap().remove(0);
+            let media = json!(self.state.create_media_signer().sign_media(record));
+            (!media[field_name].is_null()).then_some(media)
+        })
+        .await
     }
 }
 
@@ -89,34 +112,7 @@ pub async fn generate_truncated_video() -> Vec<u8> {
 }
 
 /// Blocks every rendering job after FFmpeg has finished and before its output is stored.
-pub struct JobBarrier(PgConnection);
-
-impl JobBarrier {
-    pub async fn install(database_url: &str) -> Self {
-        let mut connection = PgConnection::connect(database_url).await.unwrap();
-        sqlx::raw_sql(
-            "CREATE FUNCTION wait_at_barrier() RETURNS trigger LANGUAGE plpgsql
-                 AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NEW; END';
-             CREATE TRIGGER wait_at_barrier BEFORE INSERT ON media FOR EACH ROW
-                 WHEN (NEW.kind = 'video' AND NEW.is_ready) EXECUTE FUNCTION wait_at_barrier();
-             SELECT pg_advisory_lock(1)",
-        )
-        .execute(&mut connection)
-        .await
-        .unwrap();
-        Self(connection)
-    }
-
-    pub async fn wait_for_job(&mut self) {
-        let query =
-            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
-        wait_until("a job reaches the barrier", async || {
-            sqlx::query(query).fetch_optional(&mut self.0).await.unwrap()
-        })
-        .await;
-    }
-
-    pub async fn release(self) {
-        self.0.close().await.unwrap();
-    }
+pub async fn block_rendering(server: &TestServer) -> WriteBarrier {
+    let condition = "NEW.kind = 'video' AND NEW.is_ready";
+    WriteBarrier::block_statement(&server.database.url, "INSERT ON media", condition).await
 }

@@ -1,8 +1,7 @@
 //! `attach_video`, which other features call for a video that is not a post.
 
-use serde_json::{Value, json};
-use setfolk::{error::ApiResult, media::list_media, video::attach_video};
-use uuid::Uuid;
+use serde_json::json;
+use setfolk::error::ApiResult;
 
 use super::support::{generate_truncated_video, spawn_server_with_user};
 use crate::{
@@ -13,23 +12,10 @@ use crate::{
     support::{TestServer, TestUser, wait_until},
 };
 
-const MAX_DURATION_MS: i32 = 12_000;
-
-async fn upload_and_attach(server: &TestServer, user: &TestUser, video: Vec<u8>) -> ApiResult<Uuid> {
-    let key = get_key(&user.upload_file(video).await.expect_success()).parse().unwrap();
-    let mut transaction = server.pool.begin().await?;
-    attach_video(&mut transaction, user.id, key, MAX_DURATION_MS).await?;
-    transaction.commit().await?;
+async fn upload_and_attach(server: &TestServer, user: &TestUser, video: Vec<u8>) -> ApiResult<String> {
+    let key = get_key(&user.upload_file(video).await.expect_success());
+    server.attach_test_video(user, &key).await?;
     Ok(key)
-}
-
-async fn wait_for_transcoding(server: &TestServer, key: Uuid) -> Value {
-    wait_until("the transcoding ends", async || {
-        let record = list_media(&server.pool, &[key]).await.unwrap().remove(0);
-        let has_ended = record.is_ready || record.failure_code.is_some();
-        has_ended.then(|| json!(server.state.create_media_signer().sign_media(record)))
-    })
-    .await
 }
 
 #[tokio::test]
@@ -37,7 +23,7 @@ async fn attached_video_gains_a_url_and_loses_its_source() {
     let (server, user) = spawn_server_with_user().await;
     let key = upload_and_attach(&server, &user, generate_video(1).await).await.unwrap();
 
-    let media = wait_for_transcoding(&server, key).await;
+    let media = server.wait_for_media_field(&key, "url").await;
 
     let probe = probe_file(&server.download_media(&media["url"]).await).await;
     assert_eq!(probe["streams"][0]["codec_name"], "h264");
@@ -52,7 +38,7 @@ async fn truncated_video_gains_a_failure_code() {
     let (server, user) = spawn_server_with_user().await;
     let key = upload_and_attach(&server, &user, generate_truncated_video().await).await.unwrap();
 
-    let media = wait_for_transcoding(&server, key).await;
+    let media = server.wait_for_media_field(&key, "failureCode").await;
 
     assert_eq!(json!([media["url"], media["failureCode"]]), json!([null, "media_unreadable"]));
 }

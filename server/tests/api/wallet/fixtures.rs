@@ -19,12 +19,7 @@ pub const BANK_INSTRUCTIONS: &str = "Setfolk Ltd, account 12345678";
 pub async fn spawn_bank_transfer_market() -> TestMarket {
     let provider = Arc::new(BankTransferProvider::new(BANK_INSTRUCTIONS.to_owned()));
     let server = spawn_test_server_with(|_, dependencies| dependencies.top_up_provider = provider).await;
-    TestMarket {
-        seller: server.create_test_user("seller").await,
-        buyer: server.create_test_user("buyer").await,
-        moderator: server.create_test_moderator("moderator").await,
-        server,
-    }
+    TestMarket::create(server).await
 }
 
 impl TestUser {
