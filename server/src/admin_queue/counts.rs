@@ -24,15 +24,10 @@ struct QueueCounts {
 pub async fn get_queue_counts(state: Data<AppState>, moderator: Moderator) -> ApiResult<Json<QueueCounts>> {
     let query = sqlx::query_as!(
         QueueCounts,
-        r#"WITH pending_items AS (
-               SELECT item_type FROM catalog_items item
-               JOIN users ON users.id = item.owner_id AND users.status = 'active'
-               WHERE item.status = 'pending_review' AND item.owner_id <> $1
-           )
-           SELECT (SELECT count(*) FROM open_report_cases($1)) AS "reports!",
+        r#"SELECT (SELECT count(*) FROM open_report_cases($1)) AS "reports!",
                   (SELECT count(*) FROM pending_verification_requests($1)) AS "verifications!",
-                  (SELECT count(*) FROM pending_items WHERE item_type = 'listing') AS "listings!",
-                  (SELECT count(*) FROM pending_items WHERE item_type = 'location') AS "locations!",
+                  (SELECT count(*) FROM pending_catalog_items($1) WHERE item_type = 'listing') AS "listings!",
+                  (SELECT count(*) FROM pending_catalog_items($1) WHERE item_type = 'location') AS "locations!",
                   (SELECT count(*) FROM disputes JOIN orders ON orders.id = order_id
                    WHERE disputes.status = 'open' AND $1 NOT IN (buyer_id, seller_id)) AS "disputes!",
                   (SELECT count(*) FROM bank_transfers WHERE status = 'pending' AND user_id <> $1) AS "transfers!""#,

@@ -123,11 +123,8 @@ pub async fn list_pending_items(
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::OLDEST);
     let records = sqlx::query_scalar!(
         r#"SELECT record AS "record!: CatalogItemRecord"
-           FROM catalog_items item
-           JOIN users ON users.id = item.owner_id AND users.status = 'active'
-           JOIN catalog_item_records record ON record.id = item.id
-           WHERE item.status = 'pending_review' AND item.item_type = $1 AND item.owner_id <> $2
-             AND (item.submitted_at, item.id) > ($3, $4)
+           FROM pending_catalog_items($2) item JOIN catalog_item_records record ON record.id = item.id
+           WHERE item.item_type = $1 AND (item.submitted_at, item.id) > ($3, $4)
            ORDER BY item.submitted_at, item.id LIMIT $5"#,
         item_type as CatalogItemType,
         moderator.id,

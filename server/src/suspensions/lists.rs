@@ -52,9 +52,9 @@ pub async fn list_suspended_users(
 ) -> ApiResult<Json<Page<SuspendedUser>>> {
     let cursor = page.decode_cursor()?.unwrap_or(TimeCursor::NEWEST);
     let rows = sqlx::query!(
-        r#"SELECT record AS "user!: UserRecord", note, created_at
-           FROM suspensions JOIN user_records record ON record.id = user_id AND status = 'suspended'
-           WHERE (created_at, user_id) < ($1, $2)
+        r#"SELECT (SELECT record FROM user_records record WHERE id = user_id) AS "user!: UserRecord", note, created_at
+           FROM suspensions
+           WHERE (SELECT status FROM users WHERE id = user_id) = 'suspended' AND (created_at, user_id) < ($1, $2)
            ORDER BY created_at DESC, user_id DESC LIMIT $3"#,
         cursor.time,
         cursor.id,
