@@ -46,6 +46,7 @@ pub mod subject;
 pub mod suspensions;
 pub mod system;
 pub mod text;
+pub mod text_search;
 pub mod timers;
 pub mod users;
 pub mod verification;

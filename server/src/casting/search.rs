@@ -14,7 +14,7 @@ use crate::{
     error::ApiResult,
     http::{Page, PageQuery, TimeCursor, ValidQuery},
     state::AppState,
-    users::{begin_search_transaction, prepare_search_query},
+    text_search::{fetch_tiers, list_name_tiers, prepare_search_query},
 };
 
 /// The rest of today and the next 7 days.
@@ -105,43 +105,49 @@ pub async fn find_casting_calls(
 ) -> ApiResult<Page<CastingCall>> {
     let cursor = page.decode_cursor()?.unwrap_or(FIRST_PAGE);
     let now = state.clock.now();
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let rows = sqlx::query_as!(
-        SearchCursor,
-        r#"SELECT closes_at AS "closes_at!", rank AS "rank!", created_at AS "created_at!", id AS "id!"
-           FROM visible_casting_calls($1) source,
-                LATERAL (SELECT rank_search_match(search_name, keywords, $3) AS rank) ranking
-           WHERE status = 'open' AND closes_at > $2
-             AND ($3::text IS NULL OR matches_search_name(search_name, $3) OR keywords @@ build_keyword_query($3))
-             AND (NOT $4 OR EXISTS (SELECT FROM casting_matches WHERE call_id = source.id AND user_id = $1))
-             AND (NOT $5 OR pay_minor IS NOT NULL)
-             AND ($6::integer IS NULL OR city_id = $6)
-             AND (cardinality($7::text[]) = 0 OR search_skills @> normalize_labels($7))
-             AND ($8::production_type IS NULL OR production_type = $8)
-             AND ($9::uuid IS NULL OR creator_id = $9)
-             AND ($10::timestamptz IS NULL OR closes_at BETWEEN $11 AND $10)
-             AND (($10 IS NOT NULL AND closes_at > $11) OR (rank, created_at, id) < ($12, $13, $14))
-           ORDER BY CASE WHEN $10 IS NOT NULL THEN closes_at END, rank DESC, created_at DESC, id DESC
-           LIMIT $15"#,
-        viewer_id,
-        now,
-        prepare_search_query(filters.query.as_deref()),
-        filters.fits_me,
-        filters.is_paid,
-        filters.city_id,
-        &filters.skills,
-        filters.production_type as Option<ProductionType>,
-        filters.creator_id,
-        filters.is_closing_soon.then_some(now + CLOSING_SOON_PERIOD),
-        cursor.closes_at,
-        cursor.rank,
-        cursor.created_at,
-        cursor.id,
-        page.row_limit(),
-    )
-    .fetch_all(&mut *transaction)
+    let query = prepare_search_query(filters.query.as_deref());
+    let tiers = list_name_tiers(query.is_some() && !filters.is_closing_soon);
+    let rows = fetch_tiers(&state.pool, tiers, page.row_limit(), async |connection, tier, row_limit| {
+        sqlx::query_as!(
+            SearchCursor,
+            r#"SELECT closes_at AS "closes_at!", rank AS "rank!", created_at AS "created_at!", id AS "id!"
+               FROM visible_casting_calls($1) source,
+                    LATERAL (SELECT rank_search_tier(search_name, $3, $16) AS rank) ranking
+               WHERE status = 'open' AND closes_at > $2
+                 AND matches_search_tier(search_name, keywords, $3, $16)
+                 AND (NOT $4 OR id = ANY (ARRAY(
+                     SELECT call_id FROM casting_matches WHERE user_id = $1 AND call_status = 'open'
+                 )))
+                 AND (NOT $5 OR pay_minor IS NOT NULL)
+                 AND ($6::integer IS NULL OR city_id = $6)
+                 AND (cardinality($7::text[]) = 0 OR search_skills @> normalize_labels($7))
+                 AND ($8::production_type IS NULL OR production_type = $8)
+                 AND ($9::uuid IS NULL OR creator_id = $9)
+                 AND ($10::timestamptz IS NULL OR closes_at BETWEEN $11 AND $10)
+                 AND ($10 IS NOT NULL AND closes_at > $11 OR rank < $12 OR rank = $12 AND (created_at, id) < ($13, $14))
+               ORDER BY CASE WHEN $10 IS NOT NULL THEN closes_at END, rank DESC, created_at DESC, id DESC
+               LIMIT $15"#,
+            viewer_id,
+            now,
+            query,
+            filters.fits_me,
+            filters.is_paid,
+            filters.city_id,
+            &filters.skills,
+            filters.production_type as Option<ProductionType>,
+            filters.creator_id,
+            filters.is_closing_soon.then_some(now + CLOSING_SOON_PERIOD),
+            cursor.closes_at,
+            cursor.rank,
+            cursor.created_at,
+            cursor.id,
+            row_limit,
+            tier,
+        )
+        .fetch_all(connection)
+        .await
+    })
     .await?;
-    transaction.commit().await?;
     load_page(state, viewer_id, page.build_page(rows, |row| *row, |row| row.id)).await
 }
 

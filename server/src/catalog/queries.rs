@@ -1,10 +1,11 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::{CatalogErrorCode, CatalogItemRecord, CatalogItemType};
+use super::{CatalogErrorCode, CatalogItemRecord, CatalogItemType, CatalogStatus};
 use crate::{
     accounts::AuthenticatedUser,
     error::{ApiError, ApiResult},
+    http::{Page, PageQuery},
 };
 
 /// What an order copies from a live item.
@@ -39,6 +40,29 @@ pub async fn get_visible_item(
     .fetch_optional(executor)
     .await?
     .ok_or_else(|| ApiError::not_found("item", item_id))
+}
+
+/// Lists the ids of an owner's items, newest first.
+pub async fn list_owned_item_ids(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    item_type: CatalogItemType,
+    status: Option<CatalogStatus>,
+    page: &PageQuery,
+) -> ApiResult<Page<Uuid>> {
+    let item_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM visible_catalog_items($1)
+           WHERE owner_id = $1 AND item_type = $2 AND ($3::catalog_status IS NULL OR status = $3) AND id < $4
+           ORDER BY id DESC LIMIT $5"#,
+        owner_id,
+        item_type as CatalogItemType,
+        status as Option<CatalogStatus>,
+        page.decode_cursor()?.unwrap_or(Uuid::max()),
+        page.row_limit(),
+    )
+    .fetch_all(executor)
+    .await?;
+    Ok(page.build_page(item_ids, |item_id| *item_id, |item_id| item_id))
 }
 
 /// Serializes changes to an item's price, stock and dates. Take it before the lock of any of its orders.

@@ -13,7 +13,7 @@ use crate::{
     error::ApiResult,
     http::{Page, PageQuery, ValidQuery},
     state::AppState,
-    users::{begin_search_transaction, prepare_search_query},
+    text_search::{fetch_tiers, list_name_tiers, prepare_search_query},
 };
 
 #[derive(Clone, Copy, PartialEq, Eq, Deserialize, ToSchema)]
@@ -63,29 +63,33 @@ pub async fn find_groups(
     page: &PageQuery,
 ) -> ApiResult<Page<Group>> {
     let cursor = page.decode_cursor()?.unwrap_or(FIRST_PAGE);
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let rows = sqlx::query!(
-        r#"SELECT build_group_record($1, source) AS "record!: GroupRecord", rank AS "rank!",
-                  member_count AS "member_count!", id AS "id!"
-           FROM visible_groups($1) source, LATERAL (SELECT rank_search_match(search_name, keywords, $2) AS rank) ranking
-           WHERE ($2::text IS NULL OR matches_search_name(search_name, $2) OR keywords @@ build_keyword_query($2))
-             AND (NOT $3 OR id = ANY (ARRAY(SELECT group_id FROM group_members WHERE user_id = $1)))
-             AND (NOT $4 OR id NOT IN (SELECT group_id FROM group_members WHERE user_id = $1))
-             AND (rank, member_count, id) < ($5, $6, $7)
-           ORDER BY rank DESC, member_count DESC, id DESC
-           LIMIT $8"#,
-        viewer_id,
-        prepare_search_query(filters.query.as_deref()),
-        filters.scope == Some(GroupScope::Joined),
-        filters.scope == Some(GroupScope::Discover),
-        cursor.rank,
-        cursor.member_count,
-        cursor.id,
-        page.row_limit(),
-    )
-    .fetch_all(&mut *transaction)
+    let query = prepare_search_query(filters.query.as_deref());
+    let tiers = list_name_tiers(query.is_some());
+    let rows = fetch_tiers(&state.pool, tiers, page.row_limit(), async |connection, tier, row_limit| {
+        sqlx::query!(
+            r#"SELECT build_group_record($1, source) AS "record!: GroupRecord", rank AS "rank!",
+                      member_count AS "member_count!", id AS "id!"
+               FROM visible_groups($1) source, LATERAL (SELECT rank_search_tier(search_name, $2, $9) AS rank) ranking
+               WHERE matches_search_tier(search_name, keywords, $2, $9)
+                 AND (NOT $3 OR id = ANY (ARRAY(SELECT group_id FROM group_members WHERE user_id = $1)))
+                 AND (NOT $4 OR id NOT IN (SELECT group_id FROM group_members WHERE user_id = $1))
+                 AND (rank < $5 OR rank = $5 AND (member_count, id) < ($6, $7))
+               ORDER BY rank DESC, member_count DESC, id DESC
+               LIMIT $8"#,
+            viewer_id,
+            query,
+            filters.scope == Some(GroupScope::Joined),
+            filters.scope == Some(GroupScope::Discover),
+            cursor.rank,
+            cursor.member_count,
+            cursor.id,
+            row_limit,
+            tier,
+        )
+        .fetch_all(connection)
+        .await
+    })
     .await?;
-    transaction.commit().await?;
     let signer = state.create_media_signer();
     Ok(page.build_page(
         rows,

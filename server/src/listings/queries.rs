@@ -9,10 +9,9 @@ use super::{
 };
 use crate::{
     accounts::AuthenticatedUser,
-    catalog::{CatalogStatus, CatalogSummaryRecord, get_visible_item, load_calendar},
+    catalog::{CatalogSummaryRecord, get_visible_item, load_calendar},
     error::{ApiError, ApiResult},
     gazetteer::City,
-    http::{Page, PageQuery},
     state::AppState,
 };
 
@@ -76,26 +75,20 @@ pub async fn load_listing_detail(
     Ok(ListingDetail { listing: Listing { item, terms }, calendar })
 }
 
-pub async fn list_owned_listings(
+/// Returns the listings in the order of `listing_ids`. Applies no visibility rule.
+pub async fn load_listing_summaries(
     state: &AppState,
-    owner_id: Uuid,
-    status: Option<CatalogStatus>,
-    page: &PageQuery,
-) -> ApiResult<Page<ListingSummary>> {
+    listing_ids: &[Uuid],
+) -> ApiResult<Vec<ListingSummary>> {
     let rows = sqlx::query!(
         r#"SELECT record AS "record!: CatalogSummaryRecord", terms AS "terms!: ListingTerms"
-           FROM visible_listings($1) item
-           JOIN catalog_summary_records record USING (id)
-           JOIN listing_terms terms USING (id)
-           WHERE item.owner_id = $1 AND item.status = coalesce($2, item.status) AND id < $3
-           ORDER BY id DESC LIMIT $4"#,
-        owner_id,
-        status as Option<CatalogStatus>,
-        page.decode_cursor()?.unwrap_or(Uuid::max()),
-        page.row_limit(),
+           FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, position)
+           JOIN catalog_summary_records record USING (id) JOIN listing_terms terms USING (id)
+           ORDER BY position"#,
+        listing_ids,
     )
     .fetch_all(&state.pool)
     .await?;
     let signer = state.create_media_signer();
-    Ok(page.build_page(rows, |row| row.record.id, |row| ListingSummary::new(row.record, row.terms, &signer)))
+    Ok(rows.into_iter().map(|row| ListingSummary::new(row.record, row.terms, &signer)).collect())
 }

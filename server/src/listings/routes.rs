@@ -8,14 +8,18 @@ use super::{
     ListingFilters, ListingSummary,
     models::{Listing, ListingDetail},
     queries::{
-        get_listing_terms, list_listing_terms, list_owned_listings, load_listing_detail, write_listing_terms,
+        get_listing_terms, list_listing_terms, load_listing_detail, load_listing_summaries,
+        write_listing_terms,
     },
     request::ListingRequest,
     search_listings,
 };
 use crate::{
     accounts::{AuthenticatedUser, Moderator},
-    catalog::{CatalogItemType, OwnedItemsQuery, insert_item, list_pending_items, lock_item, update_item},
+    catalog::{
+        CatalogItemType, OwnedItemsQuery, insert_item, list_owned_item_ids, list_pending_items, lock_item,
+        update_item,
+    },
     error::ApiResult,
     gazetteer::get_city,
     http::{IdempotentJson, OptionalIdempotencyKeyHeader, Page, PageQuery, ValidJson, ValidQuery},
@@ -102,7 +106,9 @@ pub async fn list_own_listings(
     ValidQuery(query): ValidQuery<OwnedItemsQuery>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<ListingSummary>>> {
-    Ok(Json(list_owned_listings(&state, user.id, query.status, &page).await?))
+    let Page { items, next_cursor } =
+        list_owned_item_ids(&state.pool, user.id, CatalogItemType::Listing, query.status, &page).await?;
+    Ok(Json(Page { items: load_listing_summaries(&state, &items).await?, next_cursor }))
 }
 
 /// Lists the listings that are pending review, oldest first.

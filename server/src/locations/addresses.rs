@@ -7,7 +7,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::models::LocationAddress;
-use crate::{catalog::search::KM_PER_LATITUDE_DEGREE, error::ApiResult, gazetteer::Point};
+use crate::{catalog::KM_PER_LATITUDE_DEGREE, error::ApiResult, gazetteer::Point};
 
 /// A range, because a fixed distance would put the pin on a known circle.
 const OFFSET_RANGE_KM: Range<f64> = 0.35..0.65;

@@ -7,16 +7,10 @@ use sqlx::{Postgres, QueryBuilder};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::{LocationAmenity, LocationStyle};
+use super::{LocationAmenity, LocationStyle, scene::Scene};
 use crate::{
-    catalog::{
-        CatalogSort, DateRange,
-        search::{
-            SortOrder, parse_search_origin, push_date_condition, push_price_conditions, push_radius_predicate,
-        },
-    },
+    catalog::{CatalogItemType, CatalogSearch, CatalogSort, DateRange, parse_search_origin},
     error::{ApiError, ApiResult},
-    users::prepare_search_query,
 };
 
 pub(super) const MAX_QUERY_LENGTH: usize = 200;
@@ -64,76 +58,68 @@ pub struct LocationFilters {
 }
 
 impl LocationFilters {
-    pub(super) fn get_sort_order(&self) -> SortOrder {
-        SortOrder::new(self.sort, prepare_search_query(self.query.as_deref()).is_some())
-    }
-
-    /// Adds `FROM` and `WHERE`, which provide `item`, `locations`, `distance_km` and `matched_terms`.
-    pub(super) fn push_matches(&self, sql: &mut QueryBuilder<Postgres>, viewer_id: Uuid) -> ApiResult<()> {
-        self.push_sources(sql, viewer_id)?;
-        sql.push(" WHERE item.status = 'live'");
-        self.push_feature_conditions(sql);
-        push_price_conditions(sql, self.min_price_minor, self.max_price_minor);
-        push_date_condition(sql, DateRange::from_request(self.start_date, self.end_date)?);
-        if let Some((latitude, radius_km)) = self.latitude.zip(self.radius_km) {
-            push_radius_predicate(sql.push(" AND "), latitude, radius_km);
-        }
-        self.push_bounds_condition(sql)
-    }
-
-    fn push_sources(&self, sql: &mut QueryBuilder<Postgres>, viewer_id: Uuid) -> ApiResult<()> {
-        sql.push(" FROM visible_locations(").push_bind(viewer_id).push(") item JOIN locations USING (id)");
-        match prepare_search_query(self.query.as_deref()) {
-            Some(scene) => {
-                sql.push(" JOIN match_location_scene(").push_bind(scene).push(") text_match USING (id)")
-            }
-            None => sql.push(", (SELECT ARRAY[]::text[] AS matched_terms) text_match"),
-        };
-        let needs_origin = self.radius_km.is_some() || self.sort == Some(CatalogSort::Distance);
-        sql.push(", LATERAL (SELECT ");
-        if let Some(origin) = parse_search_origin(self.latitude, self.longitude, needs_origin)? {
-            sql.push("calculate_distance_km(latitude, longitude, ");
-            sql.push_bind(origin.latitude).push(", ").push_bind(origin.longitude).push(")");
-        } else {
-            sql.push("NULL::float8");
-        }
-        sql.push(" AS distance_km) distance");
-        Ok(())
+    pub(super) fn build_search(
+        &self,
+        viewer_id: Uuid,
+        scene: Option<&Scene>,
+    ) -> ApiResult<CatalogSearch<'_>> {
+        let bounds = self.parse_bounds()?;
+        Ok(CatalogSearch {
+            item_type: CatalogItemType::Location,
+            viewer_id,
+            text_match: scene.map(Scene::build_text_match),
+            owner_id: self.owner_id,
+            min_price_minor: self.min_price_minor,
+            max_price_minor: self.max_price_minor,
+            dates: DateRange::from_request(self.start_date, self.end_date)?,
+            city_id: self.city_id,
+            origin: parse_search_origin(self.latitude, self.longitude, self.radius_km, self.sort)?,
+            radius_km: self.radius_km,
+            sort: self.sort.unwrap_or(CatalogSort::Relevance),
+            push_conditions: Box::new(move |sql| {
+                self.push_feature_conditions(sql);
+                if let Some(bounds) = &bounds {
+                    bounds.push_conditions(sql);
+                }
+            }),
+        })
     }
 
     fn push_feature_conditions(&self, sql: &mut QueryBuilder<Postgres>) {
         if !self.styles.is_empty() {
-            sql.push(" AND style = ANY (").push_bind(self.styles.clone()).push(")");
+            sql.push(" AND style = ANY (").push_bind(&self.styles).push(")");
         }
         if !self.amenities.is_empty() {
-            sql.push(" AND amenities @> ").push_bind(self.amenities.clone());
+            sql.push(" AND amenities @> ").push_bind(&self.amenities);
         }
         if let Some(crew_size) = self.crew_size {
             sql.push(" AND crew_capacity >= ").push_bind(crew_size);
         }
-        if let Some(city_id) = self.city_id {
-            sql.push(" AND item.city_id = ").push_bind(city_id);
-        }
-        if let Some(owner_id) = self.owner_id {
-            sql.push(" AND item.owner_id = ").push_bind(owner_id);
-        }
     }
 
-    fn push_bounds_condition(&self, sql: &mut QueryBuilder<Postgres>) -> ApiResult<()> {
-        let (north, south, east, west) = match (self.north, self.south, self.east, self.west) {
-            (Some(north), Some(south), Some(east), Some(west)) => (north, south, east, west),
-            (None, None, None, None) => return Ok(()),
-            _ => {
-                return Err(ApiError::invalid_field(
-                    "north",
-                    "north, south, east and west are required together",
-                ));
+    fn parse_bounds(&self) -> ApiResult<Option<MapBounds>> {
+        match (self.north, self.south, self.east, self.west) {
+            (Some(north), Some(south), Some(east), Some(west)) => {
+                Ok(Some(MapBounds { north, south, east, west }))
             }
-        };
-        sql.push(" AND latitude BETWEEN ").push_bind(south).push(" AND ").push_bind(north);
-        let operator = if west <= east { "AND" } else { "OR" };
-        sql.push(" AND (longitude >= ").push_bind(west);
-        sql.push(format!(" {operator} longitude <= ")).push_bind(east).push(")");
-        Ok(())
+            (None, None, None, None) => Ok(None),
+            _ => Err(ApiError::invalid_field("north", "north, south, east and west are required together")),
+        }
+    }
+}
+
+struct MapBounds {
+    north: f64,
+    south: f64,
+    east: f64,
+    west: f64,
+}
+
+impl MapBounds {
+    fn push_conditions(&self, sql: &mut QueryBuilder<Postgres>) {
+        sql.push(" AND latitude BETWEEN ").push_bind(self.south).push(" AND ").push_bind(self.north);
+        let operator = if self.west <= self.east { "AND" } else { "OR" };
+        sql.push(" AND (longitude >= ").push_bind(self.west);
+        sql.push(format!(" {operator} longitude <= ")).push_bind(self.east).push(")");
     }
 }

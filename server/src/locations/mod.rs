@@ -9,6 +9,7 @@ mod personal_data;
 mod queries;
 mod request;
 mod routes;
+mod scene;
 mod search;
 
 pub use errors::LocationErrorCode;

@@ -127,7 +127,7 @@ pub struct LocationDetail {
 }
 
 /// A location on the map, at its public point.
-#[derive(Serialize, ToSchema, sqlx::FromRow)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct LocationPin {
     pub id: Uuid,

@@ -7,12 +7,12 @@ use super::{
     LocationErrorCode, LocationFeatures, LocationSummary,
     addresses::find_permitted_address,
     models::{Location, LocationDetail},
+    scene::Scene,
 };
 use crate::{
     accounts::AuthenticatedUser,
-    catalog::{CatalogStatus, CatalogSummaryRecord, get_visible_item, load_calendar},
+    catalog::{CatalogSummaryRecord, get_visible_item, load_calendar},
     error::{ApiError, ApiResult},
-    http::{Page, PageQuery},
     state::AppState,
 };
 
@@ -66,35 +66,30 @@ pub async fn load_location_detail(
     Ok(LocationDetail { location: Location { item, features, exact_address }, calendar })
 }
 
-pub async fn list_owned_locations(
+/// Returns the locations in the order of `location_ids`, with the terms of `scene` that each one matches.
+/// Applies no visibility rule.
+pub async fn load_location_summaries(
     state: &AppState,
-    owner_id: Uuid,
-    status: Option<CatalogStatus>,
-    page: &PageQuery,
-) -> ApiResult<Page<LocationSummary>> {
+    location_ids: &[Uuid],
+    scene: Option<&Scene>,
+) -> ApiResult<Vec<LocationSummary>> {
     let rows = sqlx::query!(
-        r#"SELECT record AS "record!: CatalogSummaryRecord", features AS "features!: LocationFeatures"
-           FROM visible_locations($1) item
-           JOIN catalog_summary_records record USING (id)
-           JOIN location_features features USING (id)
-           WHERE item.owner_id = $1 AND item.status = coalesce($2, item.status) AND id < $3
-           ORDER BY id DESC LIMIT $4"#,
-        owner_id,
-        status as Option<CatalogStatus>,
-        page.decode_cursor()?.unwrap_or(Uuid::max()),
-        page.row_limit(),
+        r#"SELECT record AS "record!: CatalogSummaryRecord", features AS "features!: LocationFeatures",
+                  ARRAY(SELECT search_vector @@ query FROM unnest($2::text[]::tsquery[]) query) AS "term_matches!"
+           FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, position) JOIN catalog_items USING (id)
+           JOIN catalog_summary_records record USING (id) JOIN location_features features USING (id)
+           ORDER BY position"#,
+        location_ids,
+        &scene.map(Scene::list_tsqueries).unwrap_or_default(),
     )
     .fetch_all(&state.pool)
     .await?;
     let signer = state.create_media_signer();
-    Ok(page.build_page(
-        rows,
-        |row| row.record.id,
-        |row| LocationSummary {
-            item: row.record.into_summary(&signer),
-            features: row.features,
-            distance_km: None,
-            matched_terms: Vec::new(),
-        },
-    ))
+    let summaries = rows.into_iter().map(|row| LocationSummary {
+        item: row.record.into_summary(&signer),
+        features: row.features,
+        distance_km: None,
+        matched_terms: scene.map(|scene| scene.list_matched_terms(&row.term_matches)).unwrap_or_default(),
+    });
+    Ok(summaries.collect())
 }

@@ -9,13 +9,13 @@ use super::{
     addresses::{find_permitted_address, list_addresses},
     editing::{SaveMode, save_location},
     models::{Location, LocationAddress, LocationDetail, LocationPinList},
-    queries::{list_location_features, list_owned_locations, load_location_detail},
+    queries::{list_location_features, load_location_detail, load_location_summaries},
     request::LocationRequest,
     search::{search_locations, search_pins},
 };
 use crate::{
     accounts::{AuthenticatedAccount, AuthenticatedUser, Moderator},
-    catalog::{CatalogItemType, OwnedItemsQuery, list_pending_items, lock_item},
+    catalog::{CatalogItemType, OwnedItemsQuery, list_owned_item_ids, list_pending_items, lock_item},
     error::{ApiError, ApiResult},
     http::{IdempotentJson, OptionalIdempotencyKeyHeader, Page, PageQuery, ValidJson, ValidQuery},
     state::AppState,
@@ -114,7 +114,9 @@ pub async fn list_own_locations(
     ValidQuery(query): ValidQuery<OwnedItemsQuery>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<LocationSummary>>> {
-    Ok(Json(list_owned_locations(&state, user.id, query.status, &page).await?))
+    let Page { items, next_cursor } =
+        list_owned_item_ids(&state.pool, user.id, CatalogItemType::Location, query.status, &page).await?;
+    Ok(Json(Page { items: load_location_summaries(&state, &items, None).await?, next_cursor }))
 }
 
 /// Lists the locations that are pending review, oldest first.

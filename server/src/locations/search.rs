@@ -1,32 +1,23 @@
-use sqlx::{FromRow, QueryBuilder};
 use uuid::Uuid;
 
 use super::{
-    LocationFeatures, LocationFilters, LocationSummary,
+    LocationFilters, LocationSummary,
     filters::MAX_QUERY_LENGTH,
     models::{LocationPin, LocationPinList},
+    queries::load_location_summaries,
+    scene::expand_scene,
 };
 use crate::{
-    catalog::{CatalogSummaryRecord, DateRange, search::SearchCursor},
+    catalog::DateRange,
     error::ApiResult,
     gazetteer::City,
     http::{Page, PageQuery},
     state::AppState,
-    users::begin_search_transaction,
 };
 
 const MAX_PIN_COUNT: usize = 500;
 /// The distance that a crew travels for a day's shoot.
 const SUGGESTION_RADIUS_KM: i32 = 100;
-
-#[derive(FromRow)]
-struct SearchRow {
-    record: CatalogSummaryRecord,
-    features: LocationFeatures,
-    distance_km: Option<f64>,
-    matched_terms: Vec<String>,
-    sort_value: i64,
-}
 
 pub async fn search_locations(
     state: &AppState,
@@ -34,33 +25,13 @@ pub async fn search_locations(
     filters: &LocationFilters,
     page: &PageQuery,
 ) -> ApiResult<Page<LocationSummary>> {
-    let order = filters.get_sort_order();
-    let mut sql = QueryBuilder::new(format!(
-        "SELECT record, features, distance_km, matched_terms, sort_value
-         FROM (SELECT item.id, distance_km, matched_terms, {}",
-        order.format_column(),
-    ));
-    filters.push_matches(&mut sql, viewer_id)?;
-    order.push_page(&mut sql, page)?;
-    sql.push(
-        ") page JOIN catalog_summary_records record USING (id) JOIN location_features features USING (id)",
-    );
-    sql.push(order.format_order_by());
-
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let rows: Vec<SearchRow> = sql.build_query_as().fetch_all(&mut *transaction).await?;
-    transaction.commit().await?;
-    let signer = state.create_media_signer();
-    Ok(page.build_page(
-        rows,
-        |row| SearchCursor { sort_value: row.sort_value, id: row.record.id },
-        |row| LocationSummary {
-            item: row.record.into_summary(&signer),
-            features: row.features,
-            distance_km: row.distance_km,
-            matched_terms: row.matched_terms,
-        },
-    ))
+    let scene = expand_scene(&state.pool, filters.query.as_deref()).await?;
+    let matches = filters.build_search(viewer_id, scene.as_ref())?.fetch_page(&state.pool, page).await?;
+    let mut items = load_location_summaries(state, &matches.ids, scene.as_ref()).await?;
+    for location in &mut items {
+        location.distance_km = matches.get_distance_km(location.item.id);
+    }
+    Ok(Page { items, next_cursor: matches.next_cursor })
 }
 
 /// Returns up to `limit` locations that suit `scene`, the best first, within 100 km of `city` and free on `dates`.
@@ -91,18 +62,18 @@ pub async fn search_pins(
     viewer_id: Uuid,
     filters: &LocationFilters,
 ) -> ApiResult<LocationPinList> {
-    let order = filters.get_sort_order();
-    let mut sql = QueryBuilder::new(format!(
-        "SELECT item.id, title, price_minor, currency, latitude, longitude, {}",
-        order.format_column(),
-    ));
-    filters.push_matches(&mut sql, viewer_id)?;
-    sql.push(format!("{} LIMIT {}", order.format_order_by(), MAX_PIN_COUNT + 1));
-
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let mut items: Vec<LocationPin> = sql.build_query_as().fetch_all(&mut *transaction).await?;
-    transaction.commit().await?;
-    let is_truncated = items.len() > MAX_PIN_COUNT;
-    items.truncate(MAX_PIN_COUNT);
-    Ok(LocationPinList { items, is_truncated })
+    let scene = expand_scene(&state.pool, filters.query.as_deref()).await?;
+    let search = filters.build_search(viewer_id, scene.as_ref())?;
+    let location_ids = search.fetch_first_ids(&state.pool, MAX_PIN_COUNT as i64 + 1).await?;
+    let items = sqlx::query_as!(
+        LocationPin,
+        "SELECT locations.id, title, price_minor, currency, latitude, longitude
+         FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, position)
+         JOIN catalog_items USING (id) JOIN locations USING (id)
+         ORDER BY position",
+        &location_ids[..location_ids.len().min(MAX_PIN_COUNT)],
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    Ok(LocationPinList { items, is_truncated: location_ids.len() > MAX_PIN_COUNT })
 }

@@ -21,6 +21,7 @@ pub use comments::remove_comment;
 pub use deletion::{delete_expired_stories as run_timers, delete_group_posts, remove_post};
 pub use errors::PostErrorCode;
 pub use like_limiter::LikeLimiter;
+pub use markup::normalize_tag;
 pub use models::{Post, PostKind, PostStatus};
 pub use queries::{load_post, load_post_page, load_posts};
 

@@ -14,7 +14,7 @@ use crate::{
     error::ApiResult,
     http::{Page, PageQuery, TimeCursor, ValidQuery},
     state::AppState,
-    users::{begin_search_transaction, prepare_search_query},
+    text_search::{fetch_tiers, list_name_tiers, prepare_search_query},
 };
 
 #[derive(Default, Deserialize, Validate, IntoParams)]
@@ -77,29 +77,33 @@ pub async fn find_projects(
     page: &PageQuery,
 ) -> ApiResult<Page<Project>> {
     let (rank, cursor) = page.decode_cursor()?.unwrap_or((f32::MAX, TimeCursor::NEWEST));
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let rows = sqlx::query!(
-        r#"SELECT record AS "record!: ProjectRecord", rank AS "rank!", created_at AS "created_at!", id AS "id!"
-           FROM (
-               SELECT id, rank, created_at
-               FROM visible_projects($1), LATERAL (SELECT rank_search_match(search_name, keywords, $2) AS rank) ranking
-               WHERE visibility = 'public' AND ($3::production_type IS NULL OR production_type = $3)
-                 AND ($2::text IS NULL OR matches_search_name(search_name, $2) OR keywords @@ build_keyword_query($2))
-                 AND (rank, created_at, id) < ($4, $5, $6)
-               ORDER BY rank DESC, created_at DESC, id DESC LIMIT $7
-           ) page JOIN project_records record USING (id)
-           ORDER BY rank DESC, created_at DESC, id DESC"#,
-        viewer_id,
-        prepare_search_query(filters.query.as_deref()),
-        filters.production_type as Option<ProductionType>,
-        rank,
-        cursor.time,
-        cursor.id,
-        page.row_limit(),
-    )
-    .fetch_all(&mut *transaction)
+    let query = prepare_search_query(filters.query.as_deref());
+    let tiers = list_name_tiers(query.is_some());
+    let rows = fetch_tiers(&state.pool, tiers, page.row_limit(), async |connection, tier, row_limit| {
+        sqlx::query!(
+            r#"SELECT record AS "record!: ProjectRecord", rank AS "rank!", created_at AS "created_at!", id AS "id!"
+               FROM (
+                   SELECT id, rank, created_at
+                   FROM visible_projects($1), LATERAL (SELECT rank_search_tier(search_name, $2, $8) AS rank) ranking
+                   WHERE visibility = 'public' AND ($3::production_type IS NULL OR production_type = $3)
+                     AND matches_search_tier(search_name, keywords, $2, $8)
+                     AND (rank < $4 OR rank = $4 AND (created_at, id) < ($5, $6))
+                   ORDER BY rank DESC, created_at DESC, id DESC LIMIT $7
+               ) page JOIN project_records record USING (id)
+               ORDER BY rank DESC, created_at DESC, id DESC"#,
+            viewer_id,
+            query,
+            filters.production_type as Option<ProductionType>,
+            rank,
+            cursor.time,
+            cursor.id,
+            row_limit,
+            tier,
+        )
+        .fetch_all(connection)
+        .await
+    })
     .await?;
-    transaction.commit().await?;
     let signer = state.create_media_signer();
     Ok(page.build_page(
         rows,

@@ -1,6 +1,7 @@
 //! Search across every area. Each area owns its query; only the text search of posts is here.
 
 mod overview;
+mod post_matches;
 mod posts;
 
 use crate::http::RouteRegistry;

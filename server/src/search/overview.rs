@@ -17,7 +17,8 @@ use crate::{
     posts::Post,
     projects::{Project, ProjectFilters, find_projects},
     state::AppState,
-    users::{PeopleFilters, Person, find_people, prepare_search_query},
+    text_search::prepare_search_query,
+    users::{PeopleFilters, Person, find_people},
 };
 
 static SECTION_PAGE: PageQuery = PageQuery { cursor: None, limit: Some(4) };

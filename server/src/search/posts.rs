@@ -7,13 +7,14 @@ use serde::{Deserialize, Serialize};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
+use super::post_matches::{PostSearch, RANKS};
 use crate::{
     accounts::AuthenticatedUser,
     error::ApiResult,
     http::{Page, PageQuery, TimeCursor, ValidQuery},
-    posts::{Post, load_posts},
+    posts::{Post, load_posts, normalize_tag},
     state::AppState,
-    users::{begin_search_transaction, prepare_search_query},
+    text_search::{fetch_tiers, prepare_search_query},
 };
 
 #[derive(Deserialize, Validate, IntoParams)]
@@ -23,7 +24,7 @@ pub struct SearchText {
     pub query: String,
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Clone, Copy, Serialize, Deserialize)]
 struct PostCursor {
     rank: i32,
     sort_key: TimeCursor,
@@ -51,34 +52,17 @@ pub async fn find_posts(
     page: &PageQuery,
 ) -> ApiResult<Page<Post>> {
     let cursor = page.decode_cursor()?.unwrap_or(FIRST_PAGE);
-    let mut transaction = begin_search_transaction(&state.pool).await?;
-    let rows = sqlx::query!(
-        r#"SELECT rank AS "rank!", created_at AS "created_at!", id AS "id!"
-           FROM visible_posts($1, $2), LATERAL (
-               SELECT CASE WHEN ltrim(normalize_search_text($3), '#') = ANY (normalize_labels(tags)) THEN 2
-                           WHEN strpos(normalize_search_text(caption), normalize_search_text($3)) > 0 THEN 1
-                           ELSE 0 END AS rank
-           ) ranking
-           WHERE status = 'published' AND kind <> 'story' AND caption <> ''
-             AND (build_keyword_vector(ARRAY[caption]) @@ build_keyword_query($3)
-                  OR normalize_search_text(caption) LIKE '%' || escape_like_pattern(normalize_search_text($3)) || '%')
-             AND (rank, created_at, id) < ($4, $5, $6)
-           ORDER BY rank DESC, created_at DESC, id DESC LIMIT $7"#,
-        viewer_id,
-        state.clock.now(),
-        prepare_search_query(Some(query)),
-        cursor.rank,
-        cursor.sort_key.time,
-        cursor.sort_key.id,
-        page.row_limit(),
-    )
-    .fetch_all(&mut *transaction)
+    let Some(query) = prepare_search_query(Some(query)) else {
+        return Ok(Page { items: Vec::new(), next_cursor: None });
+    };
+    let search = PostSearch { viewer_id, now: state.clock.now(), tag: normalize_tag(&query), query };
+    let ranks = RANKS.into_iter().filter(|rank| *rank <= cursor.rank);
+    let rows = fetch_tiers(&state.pool, ranks, page.row_limit(), async |connection, rank, row_limit| {
+        let before = if rank == cursor.rank { cursor.sort_key } else { TimeCursor::NEWEST };
+        let sort_keys = search.fetch_rank(connection, rank, before, row_limit).await?;
+        Ok(sort_keys.into_iter().map(|sort_key| PostCursor { rank, sort_key }).collect())
+    })
     .await?;
-    transaction.commit().await?;
-    let id_page = page.build_page(
-        rows,
-        |row| PostCursor { rank: row.rank, sort_key: TimeCursor { time: row.created_at, id: row.id } },
-        |row| row.id,
-    );
+    let id_page = page.build_page(rows, |row| *row, |row| row.sort_key.id);
     Ok(Page { items: load_posts(state, viewer_id, &id_page.items).await?, next_cursor: id_page.next_cursor })
 }

@@ -16,7 +16,7 @@ pub use handle::Handle;
 pub use moderator_role::set_moderator_role;
 pub use person::{Person, PersonRecord, PersonRow, build_people_page};
 pub use personal_data::{erase_user_data, export_user_data};
-pub use search::{PeopleFilters, begin_search_transaction, find_people, prepare_search_query};
+pub use search::{PeopleFilters, find_people};
 pub use summary::{AccountType, UserRecord, UserRole, UserSummary, get_visible_user};
 
 use crate::http::RouteRegistry;

@@ -165,3 +165,24 @@ async fn seller_filter_keeps_only_their_listings() {
     assert_eq!(search_titles(&market, &format!("sellerId={}", market.seller.id)).await, ["LED softbox pair"]);
     assert_eq!(search_titles(&market, &format!("sellerId={}", market.buyer.id)).await.len(), 0);
 }
+
+#[actix_web::test]
+async fn each_kind_of_match_ranks_above_the_newer_weaker_ones() {
+    let market = spawn_test_market().await;
+    let titles = ["Slider kit", "Camslider", "Motion rig", "Sliver of glass", "Sliding door"];
+    for title in titles {
+        let description = if title == "Motion rig" { "With a slider." } else { "Like new." };
+        market.create_live_listing(json!({ "title": title, "description": description })).await;
+    }
+
+    assert_eq!(search_titles(&market, "query=slider").await, titles);
+}
+
+#[actix_web::test]
+async fn distance_search_without_a_radius_reaches_every_listing() {
+    let market = spawn_stocked_market().await;
+
+    let titles = search_titles(&market, &format!("{NEAR_PASADENA}&sort=distance")).await;
+
+    assert_eq!(titles, ["Carbon tripod", "Cinema camera kit", "Café chairs, 100% oak", "Colour grade"]);
+}

@@ -3,6 +3,7 @@ use serde_json::{Value, json};
 use crate::{
     listings::fixtures::{TestMarket, spawn_test_market},
     support::pluck,
+    users::fixtures::pluck_all_pages,
 };
 
 async fn spawn_stocked_market() -> TestMarket {
@@ -76,4 +77,14 @@ async fn unmatched_place_finds_nothing() {
     for scene in ["INT. SUBMARINE - NIGHT", "EXT. PARK", "%25", "'!|:*"] {
         assert_eq!(search_scene(&market, scene).await["items"], json!([]), "{scene}");
     }
+}
+
+#[actix_web::test]
+async fn scene_order_continues_across_pages() {
+    let market = spawn_stocked_market().await;
+
+    let path = "/locations?limit=1&query=INT. WAREHOUSE - NIGHT";
+    let titles = pluck_all_pages(&market.buyer, path, "/title").await;
+
+    assert_eq!(titles, ["Dockside warehouse", "Daytime warehouse", "Garment factory"]);
 }

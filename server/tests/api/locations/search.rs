@@ -86,3 +86,17 @@ async fn blocked_owner_has_no_locations() {
     assert!(market.buyer.search_location_titles("").await.is_empty());
     assert_eq!(market.buyer.get("/locations/pins").await.expect_success()["items"], json!([]));
 }
+
+#[actix_web::test]
+async fn radius_reaches_across_the_antimeridian_and_the_pole() {
+    let market = spawn_test_market().await;
+    market.create_live_location(json!({ "title": "Taveuni", "latitude": -16.8, "longitude": -179.9 })).await;
+    market.create_live_location(json!({ "title": "Ice camp", "latitude": 89.8, "longitude": 90.0 })).await;
+
+    for (origin, expected_title) in
+        [("latitude=-16.8&longitude=179.9", "Taveuni"), ("latitude=89.9&longitude=-90", "Ice camp")]
+    {
+        let page = market.buyer.get(&format!("/locations?radiusKm=50&{origin}")).await.expect_success();
+        assert_eq!(pluck(&page, "/title"), [expected_title], "{origin}");
+    }
+}

@@ -174,3 +174,29 @@ async fn two_letters_match_the_start_of_a_word_or_handle() {
 
     assert_eq!(list_handles(&viewer, "/users?query=Ka").await, ["user1", "kat_films", "user2"]);
 }
+
+#[tokio::test]
+async fn one_typo_ranks_before_a_newer_similar_name_on_every_page() {
+    let (_server, viewer) = spawn_server_with_profiles(&[
+        ("user1", json!({ "displayName": "Ravi Kapoor" })),
+        ("user2", json!({ "displayName": "Mira Kapoor" })),
+        ("user3", json!({ "displayName": "Ola Kapil" })),
+    ])
+    .await;
+
+    assert_eq!(
+        pluck_all_pages(&viewer, "/users?query=kapor&limit=1", "/handle").await,
+        ["user2", "user1", "user3"]
+    );
+}
+
+#[tokio::test]
+async fn full_name_tolerates_a_wrong_initial_but_not_another_surname() {
+    let (_server, viewer) = spawn_server_with_profiles(&[
+        ("user1", json!({ "displayName": "Maria Kaplan" })),
+        ("user2", json!({ "displayName": "Maria Smith" })),
+    ])
+    .await;
+
+    assert_eq!(list_handles(&viewer, "/users?query=maria caplan").await, ["user1"]);
+}
