@@ -4,6 +4,7 @@ import { seedChat } from './steps/chat';
 import { seedGroups } from './steps/groups';
 import { seedListings } from './steps/listings';
 import { seedLocations } from './steps/locations';
+import { seedNotifications } from './steps/notifications';
 import { seedOrders } from './steps/orders';
 import { seedPeople } from './steps/people';
 import { seedPosts } from './steps/posts';
@@ -32,6 +33,7 @@ const SEED_STEPS: Record<string, (context: SeedContext) => Promise<void>> = {
   promotions: seedPromotions,
   projects: seedProjects,
   reports: seedReports,
+  notifications: seedNotifications,
 };
 
 export const SEED_STEP_NAMES = Object.keys(SEED_STEPS);
