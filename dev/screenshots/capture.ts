@@ -6,9 +6,11 @@ import { collectPageErrors, createStorageState, PHONE_OPTIONS } from '../scripts
 import { createPreviewUrl } from '../scripts/support/preview';
 import { describeError } from '../scripts/support/processes';
 import type { RunningServer } from '../scripts/support/server';
+import { simulateLongText } from './long-text';
 import { SceneNetwork } from './network';
-import { OUTPUT_DIRECTORY, type ScreenshotOptions, type Theme } from './options';
+import { getVariantName, OUTPUT_DIRECTORY, type ScreenshotOptions } from './options';
 import type { Scene, SceneContext } from './scene';
+import { applyTextScale } from './text-scale';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const SIMULATED_FAILURE_LOG = /status of 500/;
@@ -21,8 +23,8 @@ export interface CaptureEnvironment {
   options: ScreenshotOptions;
 }
 
-export function getScreenshotPath(area: string, scene: Scene, theme: Theme, width: number): string {
-  return path.join(OUTPUT_DIRECTORY, area, `${scene.name}-${theme}-${width}.png`);
+export function getScreenshotPath(area: string, scene: Scene, variantName: string): string {
+  return path.join(OUTPUT_DIRECTORY, area, `${scene.name}-${variantName}.png`);
 }
 
 async function openPage(scene: Scene, environment: CaptureEnvironment): Promise<Page> {
@@ -43,11 +45,13 @@ async function arrangeScene(
   scene: Scene,
   page: Page,
   network: SceneNetwork,
-  { server, previewOrigin, sceneContext }: CaptureEnvironment,
+  { server, previewOrigin, sceneContext, options }: CaptureEnvironment,
 ): Promise<void> {
   const appPath = typeof scene.path === 'string' ? scene.path : await scene.path(sceneContext);
+  if (options.hasLongText) await simulateLongText(page, server.apiUrl);
   await network.simulateResponses(scene);
   await page.goto(createPreviewUrl(previewOrigin, appPath, server));
+  if (options.textScale > 1) await applyTextScale(page, options.textScale);
   await page.waitForFunction('document.getElementById("root").innerText !== ""');
   if (scene.isOffline) {
     await network.waitUntilIdle();
@@ -71,7 +75,7 @@ export async function captureScene(
   scene: Scene,
   environment: CaptureEnvironment,
 ): Promise<string[]> {
-  const { themes, viewport } = environment.options;
+  const { options } = environment;
   const errors: string[] = [];
   const recordError = (error: unknown): number => errors.push(describeError(error));
   const page = await openPage(scene, environment);
@@ -80,11 +84,12 @@ export async function captureScene(
 
   await arrangeScene(scene, page, network, environment).catch(recordError);
   // The app follows the system theme live, so one page load serves both themes.
-  for (const theme of themes) {
+  for (const theme of options.themes) {
     await page.emulateMedia({ colorScheme: theme });
     await network.waitUntilIdle().catch(recordError);
-    await page.screenshot({ path: getScreenshotPath(area, scene, theme, viewport.width) });
+    await page.screenshot({ path: getScreenshotPath(area, scene, getVariantName(theme, options)) });
   }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.close();
   return errors.filter((error) => !(scene.failingEndpoint && SIMULATED_FAILURE_LOG.test(error)));
 }

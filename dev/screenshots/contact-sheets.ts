@@ -25,7 +25,7 @@ export async function writeContactSheets(
   imagePaths: string[],
   imageWidth: number,
 ): Promise<string[]> {
-  for (const fileName of globSync(`${name}-*.png`, { cwd: SHEET_DIRECTORY })) {
+  for (const fileName of globSync(`${name}-+([0-9]).png`, { cwd: SHEET_DIRECTORY })) {
     rmSync(path.join(SHEET_DIRECTORY, fileName));
   }
   const page = await browser.newPage();

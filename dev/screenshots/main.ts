@@ -13,7 +13,7 @@ import { loadModules } from '../scripts/support/source-files';
 import { createSeedContext } from '../seed/context';
 import { type CaptureEnvironment, captureScene, getScreenshotPath } from './capture';
 import { writeContactSheets } from './contact-sheets';
-import { parseOptions } from './options';
+import { getVariantName, parseOptions } from './options';
 import type { Scene } from './scene';
 
 const SCENE_CONCURRENCY = 2;
@@ -51,10 +51,11 @@ async function captureArea({ name, scenes }: Area, environment: CaptureEnvironme
 
   const { width } = environment.options.viewport;
   for (const theme of environment.options.themes) {
-    const imagePaths = scenes.map((scene) => getScreenshotPath(name, scene, theme, width));
+    const variantName = getVariantName(theme, environment.options);
+    const imagePaths = scenes.map((scene) => getScreenshotPath(name, scene, variantName));
     const sheetPaths = await writeContactSheets(
       environment.browser,
-      `${name}-${theme}-${width}`,
+      `${name}-${variantName}`,
       imagePaths,
       width,
     );

@@ -19,6 +19,8 @@ export interface ScreenshotOptions {
   themes: readonly Theme[];
   viewport: { width: number; height: number };
   scale: number;
+  textScale: number;
+  hasLongText: boolean;
   seedSteps: readonly string[];
   shouldReseed: boolean;
 }
@@ -27,6 +29,8 @@ const flagsSchema = z.object({
   theme: z.enum(THEMES).optional(),
   width: z.enum(['360', '390', '430']).default('390'),
   scale: z.coerce.number().min(1).max(3).default(1),
+  'text-scale': z.coerce.number().min(1).max(2).default(1),
+  'long-text': z.boolean().default(false),
   steps: z
     .string()
     .transform((names) => names.split(','))
@@ -42,6 +46,8 @@ export function parseOptions(): ScreenshotOptions {
       theme: { type: 'string' },
       width: { type: 'string' },
       scale: { type: 'string' },
+      'text-scale': { type: 'string' },
+      'long-text': { type: 'boolean' },
       steps: { type: 'string' },
       reseed: { type: 'boolean' },
     },
@@ -53,7 +59,19 @@ export function parseOptions(): ScreenshotOptions {
     themes: flags.theme ? [flags.theme] : THEMES,
     viewport: { width: Number(flags.width), height: PHONE_HEIGHTS[flags.width] },
     scale: flags.scale,
+    textScale: flags['text-scale'],
+    hasLongText: flags['long-text'],
     seedSteps: flags.steps,
     shouldReseed: flags.reseed,
   };
+}
+
+/** Returns the file name suffix that identifies a run's settings, such as "dark-360" or "dark-360-x1.4-long". */
+export function getVariantName(
+  theme: Theme,
+  { viewport, textScale, hasLongText }: ScreenshotOptions,
+): string {
+  return [theme, viewport.width, textScale > 1 && `x${textScale}`, hasLongText && 'long']
+    .filter(Boolean)
+    .join('-');
 }

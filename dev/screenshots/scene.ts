@@ -36,10 +36,3 @@ export function createListScenes(scene: Scene, endpoint: Endpoint): Scene[] {
     { ...scene, name: `${scene.name}-offline`, isOffline: true },
   ];
 }
-
-/** Scrolls whatever is under the middle of the screen down by `distance` pixels. */
-export async function scrollDown(page: Page, distance: number): Promise<void> {
-  const { width, height } = page.viewportSize()!;
-  await page.mouse.move(width / 2, height / 2);
-  await page.mouse.wheel(0, distance);
-}

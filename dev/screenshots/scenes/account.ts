@@ -1,4 +1,5 @@
-import { type Scene, scrollDown } from '../scene';
+import { scrollDown } from '../actions';
+import type { Scene } from '../scene';
 
 const path = '/settings/delete-account';
 

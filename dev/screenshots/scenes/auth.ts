@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, createUniqueCredentials } from '../../scripts/support/registration';
+import { createPressAction, pressButton } from '../actions';
 import type { Scene, SceneContext } from '../scene';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function signIn(page: Page, { email, password }: { email: string; password: string }): Promise<void> {
   await page.getByLabel('Email').fill(email);
@@ -27,7 +24,7 @@ const scenes: Scene[] = [
   { name: 'welcome', path: '/welcome' },
   { name: 'welcome-test-logins', path: '/welcome?testLogins' },
   { name: 'sign-up', path: '/sign-up' },
-  { name: 'sign-up-invalid', path: '/sign-up', actions: (page) => pressButton(page, 'Create account') },
+  { name: 'sign-up-invalid', path: '/sign-up', actions: createPressAction('Create account') },
   {
     name: 'confirm-email',
     path: '/sign-up',

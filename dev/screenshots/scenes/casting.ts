@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { listCastingCalls } from '@/lib/api/generated/sdk.gen';
 import type { CastingCall } from '@/lib/api/generated/types.gen';
 
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, pressButton, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function findCall(context: SceneContext, query: string): Promise<CastingCall> {
   const { data } = await listCastingCalls({ client: context.getUser('meher').client, query: { query } });
@@ -14,12 +13,6 @@ function createCallPath(query: string, suffix = ''): Scene['path'] {
   return async (context) => `/casting-calls/${(await findCall(context, query)).id}${suffix}`;
 }
 
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
-
 const browse = { user: 'meher', path: '/auditions' } as const;
 const editor = { user: 'northlight', path: '/casting-editor' } as const;
 const talent = { user: 'northlight', path: '/talent' } as const;
@@ -27,8 +20,8 @@ const applicants = { user: 'northlight', path: createCallPath('Ensemble', '/appl
 
 const scenes: Scene[] = [
   ...createListScenes({ name: 'browse', ...browse }, '/casting-calls'),
-  { name: 'fits-me', ...browse, actions: pressButtons('Fits me') },
-  { name: 'filters', ...browse, actions: pressButtons('Filters') },
+  { name: 'fits-me', ...browse, actions: createPressAction('Fits me') },
+  { name: 'filters', ...browse, actions: createPressAction('Filters') },
   { name: 'applied', user: 'meher', path: '/auditions?tab=applications' },
   { name: 'own-calls', user: 'northlight', path: '/auditions?tab=calls' },
   { name: 'detail', user: 'meher', path: createCallPath('Two fighters') },
@@ -47,17 +40,21 @@ const scenes: Scene[] = [
     ...editor,
     async actions(page) {
       await page.getByRole('radio', { name: 'Per day' }).click();
-      await pressButtons('Publish')(page);
+      await pressButton(page, 'Publish');
       await scrollDown(page, 900);
     },
   },
   ...createListScenes({ name: 'applicants', ...applicants }, /\/applicants$/),
-  { name: 'applicants-selection', ...applicants, actions: pressButtons('Select', 'Select all') },
-  { name: 'review', ...applicants, actions: pressButtons('Jade Okafor', 'Pause video') },
-  { name: 'review-self-tape', ...applicants, actions: pressButtons('New, ', 'Priya Shah', 'Pause video') },
-  { name: 'review-note', ...applicants, actions: pressButtons('Jade Okafor', 'Edit private note') },
+  { name: 'applicants-selection', ...applicants, actions: createPressAction('Select', 'Select all') },
+  { name: 'review', ...applicants, actions: createPressAction('Jade Okafor', 'Pause video') },
+  {
+    name: 'review-self-tape',
+    ...applicants,
+    actions: createPressAction('New, ', 'Priya Shah', 'Pause video'),
+  },
+  { name: 'review-note', ...applicants, actions: createPressAction('Jade Okafor', 'Edit private note') },
   { name: 'talent', ...talent },
-  { name: 'talent-invitation', ...talent, actions: pressButtons('Invite Meher Kapoor') },
+  { name: 'talent-invitation', ...talent, actions: createPressAction('Invite Meher Kapoor') },
 ];
 
 export default scenes;

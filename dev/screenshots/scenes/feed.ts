@@ -1,4 +1,5 @@
-import { createListScenes, type Scene, scrollDown } from '../scene';
+import { scrollDown } from '../actions';
+import { createListScenes, type Scene } from '../scene';
 
 const feed: Scene = { name: 'feed', user: 'meher', path: '/feed' };
 

@@ -1,5 +1,6 @@
 import { listGroups } from '@/lib/api/generated/sdk.gen';
 
+import { createTabAction } from '../actions';
 import { createListScenes, type Scene } from '../scene';
 
 function getGroupPath(name: string, suffix = ''): Scene['path'] {
@@ -15,7 +16,7 @@ const scenes: Scene[] = [
     name: 'discover',
     user: 'meher',
     path: '/groups',
-    actions: (page) => page.getByRole('tab', { name: 'Discover' }).click(),
+    actions: createTabAction('Discover'),
   },
   { name: 'detail-member', user: 'meher', path: getGroupPath('LA Indie') },
   { name: 'detail-owner', user: 'meher', path: getGroupPath('Self-Tape') },

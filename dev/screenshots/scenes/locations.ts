@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { listLocations } from '@/lib/api/generated/sdk.gen';
 
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, pressButton, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getLoftId(context: SceneContext): Promise<string> {
   const { data } = await listLocations({
@@ -15,10 +16,6 @@ async function getLoftId(context: SceneContext): Promise<string> {
 async function getLoftPath(context: SceneContext): Promise<string> {
   const dates = `startDate=${context.getDateFromToday(12)}&endDate=${context.getDateFromToday(14)}`;
   return `/locations/${await getLoftId(context)}?${dates}`;
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 /** Returns the actions that open the Locations pane, and then press the named buttons. */
@@ -53,15 +50,15 @@ const scenes: Scene[] = [
   },
   { name: 'filters', ...market, actions: createPaneActions('Filters') },
   { name: 'filter-style', ...market, actions: createPaneActions('Style') },
-  { name: 'map', ...market, actions: createPaneActions('Map', /^Modern villa.*a day$/) },
-  { name: 'map-cluster', ...market, actions: createPaneActions('Map', /^\d+ locations/) },
-  { name: 'map-error', ...market, actions: createPaneActions('Map'), failingEndpoint: '/locations/pins' },
+  { name: 'map', ...market, actions: createPaneActions(/^Map$/, /^Modern villa.*a day$/) },
+  { name: 'map-cluster', ...market, actions: createPaneActions(/^Map$/, /^\d+ locations/) },
+  { name: 'map-error', ...market, actions: createPaneActions(/^Map$/), failingEndpoint: '/locations/pins' },
   { name: 'detail', ...detail },
   { name: 'detail-calendar', ...detail, actions: (page) => scrollDown(page, 560) },
   { name: 'detail-area', ...detail, actions: (page) => scrollDown(page, 1180) },
   { name: 'editor', user: 'walt', path: '/location-editor' },
   { name: 'editor-saved', ...savedEditor, actions: (page) => scrollDown(page, 800) },
-  { name: 'editor-pin', ...savedEditor, actions: (page) => pressButton(page, 'Move the pin') },
+  { name: 'editor-pin', ...savedEditor, actions: createPressAction('Move the pin') },
   {
     name: 'editor-address',
     ...savedEditor,
@@ -74,6 +71,9 @@ const scenes: Scene[] = [
   ...createListScenes({ name: 'mine', user: 'walt', path: '/my-locations' }, '/me/locations'),
   ...createListScenes({ name: 'requests', ...requests }, '/orders'),
   { name: 'calendar', ...requests, actions: (page) => page.getByText('Calendar', { exact: true }).click() },
+  { name: 'search', user: 'meher', path: '/locations' },
+  { name: 'approval-queue', user: 'dana.mod', path: '/admin?tab=locations' },
+  { name: 'filter-dates', ...market, actions: createPaneActions(/dates$/i) },
 ];
 
 export default scenes;

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { listListings, listOwnListings } from '@/lib/api/generated/sdk.gen';
 
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, pressButton, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getListingPath(context: SceneContext, query: string): Promise<string> {
   const { data } = await listListings({ client: context.getUser('meher').client, query: { query } });
@@ -22,10 +21,6 @@ async function getDatedRentalPath(context: SceneContext): Promise<string> {
   return `${path}?startDate=${context.getDateFromToday(15)}&endDate=${context.getDateFromToday(17)}`;
 }
 
-function createPressAction(name: string): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).first().click();
-}
-
 const market = { user: 'meher', path: '/market' } as const;
 const rental = {
   user: 'meher',
@@ -40,10 +35,10 @@ const scenes: Scene[] = [
     name: 'filters-city',
     ...market,
     async actions(page) {
-      await createPressAction('Filters')(page);
-      await createPressAction('Where')(page);
+      await pressButton(page, 'Filters');
+      await pressButton(page, 'Where');
       await page.getByRole('searchbox', { name: 'Search cities' }).fill('Pasadena');
-      await createPressAction('California')(page);
+      await pressButton(page, 'California');
     },
   },
   { name: 'detail-rental', ...rental },
@@ -65,7 +60,7 @@ const scenes: Scene[] = [
     name: 'editor-errors',
     ...editor,
     async actions(page) {
-      await createPressAction('Submit for review')(page);
+      await pressButton(page, 'Submit for review');
       await scrollDown(page, 900);
     },
   },
@@ -84,6 +79,16 @@ const scenes: Scene[] = [
   },
   { name: 'approval-queue', user: 'dana.mod', path: '/admin?tab=listings' },
   ...createListScenes({ name: 'my-listings', user: 'tobi', path: '/my-listings' }, '/me/listings'),
+  { name: 'detail-error', ...rental, failingEndpoint: /^\/listings\/./ },
+  { name: 'photo-viewer', ...rental, actions: createPressAction(/photo 1/i) },
+  {
+    name: 'editor-discard',
+    ...editor,
+    async actions(page) {
+      await page.getByLabel('Title').fill('Aputure 600d');
+      await pressButton(page, 'Close');
+    },
+  },
 ];
 
 export default scenes;

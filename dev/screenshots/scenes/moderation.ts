@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { listReportCases } from '@/lib/api/generated/sdk.gen';
 
 import { SUSPENDED_HANDLE } from '../../seed/steps/reports';
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
-
-function pressButton(name: string): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name, exact: true }).first().click();
-}
+import { createPressAction, createTabAction, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getHistoryPath(context: SceneContext): Promise<string> {
   const { data } = await listReportCases({ client: context.getUser('dana.mod').client });
@@ -17,7 +12,7 @@ async function getHistoryPath(context: SceneContext): Promise<string> {
 const scenes: Scene[] = [
   ...createListScenes({ name: 'reports', user: 'dana.mod', path: '/admin' }, '/admin/report-cases'),
   { name: 'reports-scrolled', user: 'dana.mod', path: '/admin', actions: (page) => scrollDown(page, 620) },
-  { name: 'decision', user: 'dana.mod', path: '/admin', actions: pressButton('Remove and suspend') },
+  { name: 'decision', user: 'dana.mod', path: '/admin', actions: createPressAction('Remove and suspend') },
   { name: 'verifications', user: 'dana.mod', path: '/admin?tab=verifications' },
   { name: 'transfers', user: 'dana.mod', path: '/admin?tab=transfers' },
   { name: 'audit-log', user: 'dana.mod', path: '/admin/audit-log' },
@@ -25,7 +20,7 @@ const scenes: Scene[] = [
     name: 'suspensions',
     user: 'dana.mod',
     path: '/admin/audit-log',
-    actions: (page) => page.getByRole('tab', { name: 'Suspended now' }).click(),
+    actions: createTabAction('Suspended now'),
   },
   { name: 'user-history', user: 'dana.mod', path: getHistoryPath },
   { name: 'member-refused', user: 'meher', path: '/admin' },
@@ -40,6 +35,12 @@ const scenes: Scene[] = [
   { name: 'verification-rejected', user: 'priya.talks', path: '/verification' },
   { name: 'verification-approved', user: 'meher', path: '/verification' },
   { name: 'suspended', user: SUSPENDED_HANDLE, path: '/' },
+  {
+    name: 'transfer-decision',
+    user: 'dana.mod',
+    path: '/admin?tab=transfers',
+    actions: createPressAction('Mark paid'),
+  },
 ];
 
 export default scenes;

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import type { Handle } from '@/dev/seed/people';
 import type { OrderSummary } from '@/lib/api/generated';
 import { listListings, listLocations, listOrders } from '@/lib/api/generated/sdk.gen';
 
 import { SUSPENDED_HANDLE } from '../../seed/steps/reports';
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, createTabAction, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getListingId(context: SceneContext, query: string): Promise<string> {
   const { data } = await listListings({ client: context.getUser('meher').client, query: { query } });
@@ -43,13 +42,6 @@ function createOrderScene(
   };
 }
 
-function createPressAction(
-  name: string | RegExp,
-  role: 'button' | 'tab' = 'button',
-): (page: Page) => Promise<void> {
-  return (page) => page.getByRole(role, { name }).first().click();
-}
-
 const saleCheckout = {
   path: async (context: SceneContext) =>
     `/checkout/listing/${await getListingId(context, '50 mm prime lens')}`,
@@ -59,7 +51,7 @@ const isDisputed = ({ status }: OrderSummary): boolean => status === 'disputed';
 
 const scenes: Scene[] = [
   ...createListScenes({ name: 'list', user: 'meher', path: '/orders' }, '/orders'),
-  { name: 'to-do', user: 'tobi', path: '/orders', actions: createPressAction(/To do/, 'tab') },
+  { name: 'to-do', user: 'tobi', path: '/orders', actions: createTabAction(/To do/) },
   { name: 'list-suspended', user: SUSPENDED_HANDLE, path: '/orders' },
   { name: 'checkout-sale', user: 'meher', ...saleCheckout },
   { name: 'checkout-short-balance', user: 'sam.rivera', ...saleCheckout },
@@ -89,6 +81,12 @@ const scenes: Scene[] = [
     name: 'item-reviews',
     user: 'meher',
     path: async (context) => `/reviews/${await getListingId(context, 'Cinema camera kit')}`,
+  },
+  { ...createOrderScene('detail-loading', 'meher', isInProgress), loadingEndpoint: /^\/orders\/./ },
+  {
+    name: 'checkout-service',
+    user: 'meher',
+    path: async (context) => `/checkout/listing/${await getListingId(context, 'Edit and colour grade')}`,
   },
 ];
 

@@ -1,10 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { listUserPosts } from '@/lib/api/generated/sdk.gen';
 
 import { chooseFiles } from '../../scripts/support/browser';
 import type { Handle } from '../../seed/people';
-import { type Scene, type SceneContext, scrollDown } from '../scene';
+import { pressButton, scrollDown } from '../actions';
+import type { Scene, SceneContext } from '../scene';
 
 /** Returns the path of `author`'s post whose caption starts with `captionStart`. */
 function findPostPath(author: Handle, captionStart: string, suffix = ''): Scene['path'] {
@@ -15,10 +14,6 @@ function findPostPath(author: Handle, captionStart: string, suffix = ''): Scene[
     });
     return `/posts/${data.items.find((post) => post.caption.startsWith(captionStart))!.id}${suffix}`;
   };
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 const detail: Scene = { name: 'detail', user: 'meher', path: findPostPath('lena.dp', 'Night three') };
@@ -56,7 +51,7 @@ const scenes: Scene[] = [
       const names = ['sets/dancer-on-stage.jpg', 'sets/soundstage-crew.jpg'];
       const paths = await Promise.all(names.map((name) => context.getMediaPath(name)));
       await page.getByLabel('Caption').fill('Tech rehearsal, day two. #dance');
-      await pressButton(page, 'Photos');
+      await pressButton(page, /^Photos$/);
       await chooseFiles(page, paths, () => pressButton(page, 'Choose from library'));
       await page.getByText('Cover').waitFor();
     },
@@ -65,10 +60,10 @@ const scenes: Scene[] = [
     ...composer,
     name: 'composer-poll',
     async actions(page) {
-      await pressButton(page, 'Poll');
+      await pressButton(page, /^Poll$/);
       await page.getByLabel('Question').fill('Which monologue for Friday?');
       await page.getByLabel('Option 1').fill('Nina, The Seagull');
-      await pressButton(page, 'Post');
+      await pressButton(page, /^Post$/);
     },
   },
 ];

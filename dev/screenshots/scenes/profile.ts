@@ -1,5 +1,6 @@
 import type { Handle } from '../../seed/people';
-import { type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, createTabAction, scrollDown } from '../actions';
+import type { Scene, SceneContext } from '../scene';
 
 const PROFILE_ENDPOINT = /^\/users\/[^/]+$/;
 
@@ -13,7 +14,7 @@ const scenes: Scene[] = [
     name: 'own-menu',
     user: 'dana.mod',
     path: '/profile',
-    actions: (page) => page.getByRole('button', { name: 'Menu' }).click(),
+    actions: createPressAction('Menu'),
   },
   { name: 'own-empty', user: 'sam.rivera', path: '/profile' },
   { name: 'own-loading', user: 'meher', path: '/profile', loadingEndpoint: PROFILE_ENDPOINT },
@@ -23,7 +24,7 @@ const scenes: Scene[] = [
     name: 'other-posts',
     user: 'meher',
     path: getProfilePath('northlight'),
-    actions: (page) => page.getByRole('tab', { name: 'Posts' }).click(),
+    actions: createTabAction('Posts'),
   },
   { name: 'other-incoming-request', user: 'meher', path: getProfilePath('oliver.grant') },
   { name: 'other-vendor', user: 'sam.rivera', path: getProfilePath('tobi') },
@@ -35,6 +36,14 @@ const scenes: Scene[] = [
   { name: 'connections', user: 'meher', path: '/connections' },
   { name: 'connections-empty', user: 'sam.rivera', path: '/connections' },
   { name: 'connection-requests', user: 'meher', path: '/connections/requests' },
+  { name: 'other-reviews', user: 'meher', path: getProfilePath('tobi'), actions: createTabAction('Reviews') },
+  {
+    name: 'other-menu',
+    user: 'meher',
+    path: getProfilePath('tobi'),
+    actions: createPressAction('Profile options'),
+  },
+  { name: 'demo-reel-empty', user: 'sam.rivera', path: '/profile/demo-reel' },
 ];
 
 export default scenes;

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { listOwnProjects } from '@/lib/api/generated/sdk.gen';
 
-import { createListScenes, type Scene, scrollDown } from '../scene';
+import { createPressAction, createTabAction, scrollDown } from '../actions';
+import { createListScenes, type Scene } from '../scene';
 
 function createProjectScene(
   name: string,
@@ -21,20 +20,12 @@ function createProjectScene(
   };
 }
 
-function openSegment(name: string): Pick<Scene, 'actions'> {
-  return { actions: (page) => page.getByRole('tab', { name }).click() };
-}
-
-function pressButton(name: string): Pick<Scene, 'actions'> {
-  return { actions: (page: Page) => page.getByRole('button', { name }).click() };
-}
-
 const scenes: Scene[] = [
   createProjectScene('scenes'),
-  createProjectScene('cast', openSegment('Cast')),
-  createProjectScene('bookings', openSegment('Bookings')),
-  createProjectScene('budget', openSegment('Budget')),
-  createProjectScene('payment', pressButton('Pay accepted')),
+  createProjectScene('cast', { actions: createTabAction('Cast') }),
+  createProjectScene('bookings', { actions: createTabAction('Bookings') }),
+  createProjectScene('budget', { actions: createTabAction('Budget') }),
+  createProjectScene('payment', { actions: createPressAction('Pay accepted') }),
   createProjectScene('no-script', {}, '', 'Salt Road'),
   createProjectScene('import', {}, '/script'),
   createProjectScene('scene-group', {}, '/scenes?locationName=WAREHOUSE'),
@@ -46,8 +37,19 @@ const scenes: Scene[] = [
   { name: 'editor', user: 'northlight', path: '/project-editor' },
   { name: 'credits', user: 'meher', path: '/credits' },
   { name: 'profile-credits', user: 'meher', path: '/profile' },
-  { name: 'discover', user: 'meher', path: '/projects', ...openSegment('Discover') },
+  { name: 'discover', user: 'meher', path: '/projects', actions: createTabAction('Discover') },
   ...createListScenes({ name: 'list', user: 'northlight', path: '/projects' }, '/me/projects'),
+  createProjectScene('detail-loading', { loadingEndpoint: /^\/projects\/./ }),
+  createProjectScene('detail-error', { failingEndpoint: /^\/projects\/./ }),
+  createProjectScene('own-page', {}, '/page'),
+  createProjectScene('new-call', {}, '/new-call?characterName=MARA'),
+  createProjectScene('attach-calls', {}, '/attach/casting_call'),
+  { name: 'credits-empty', user: 'sam.rivera', path: '/credits' },
+  {
+    name: 'user-credits',
+    user: 'tobi',
+    path: async (context) => `/credits/${await context.getUserId('meher')}`,
+  },
 ];
 
 export default scenes;

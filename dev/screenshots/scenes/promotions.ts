@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { listPromotions, listUserPosts } from '@/lib/api/generated/sdk.gen';
 
-import { createListScenes, type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, scrollDown } from '../actions';
+import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getPromotePath(context: SceneContext): Promise<string> {
   const path = { userId: await context.getUserId('tobi') };
@@ -36,6 +37,8 @@ const scenes: Scene[] = [
   { name: 'ad-card', user: 'meher', path: '/feed', actions: (page) => scrollToText(page, 'Ad') },
   { name: 'ad-queue', user: 'dana.mod', path: '/admin?tab=ads' },
   { name: 'ad-editor', user: 'dana.mod', path: '/admin/ads/new' },
+  { name: 'ad-queue-empty', user: 'dana.mod', path: '/admin?tab=ads', emptyEndpoint: '/admin/ads' },
+  { name: 'ad-editor-saved', user: 'dana.mod', path: '/admin?tab=ads', actions: createPressAction(/^Edit$/) },
 ];
 
 export default scenes;

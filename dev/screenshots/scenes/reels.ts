@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { chooseFiles } from '../../scripts/support/browser';
 import { swipeElement } from '../../scripts/support/gestures';
-import { type Scene, type SceneContext, scrollDown } from '../scene';
+import { createPressAction, pressButton, scrollDown } from '../actions';
+import type { Scene, SceneContext } from '../scene';
 
 const PORTRAIT_CLIP = 'video/tailor-marking-fabric-portrait.mp4';
 const SETTLE_DELAY_MS = 1200;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 export async function chooseSource(page: Page, context: SceneContext, ...names: string[]): Promise<void> {
   const paths = await Promise.all(names.map(context.getMediaPath));
@@ -51,7 +48,7 @@ const scenes: Scene[] = [
       await page.waitForTimeout(SETTLE_DELAY_MS);
     },
   },
-  { ...viewer, name: 'viewer-comments', actions: (page) => pressButton(page, /^Comment,/) },
+  { ...viewer, name: 'viewer-comments', actions: createPressAction(/^Comment,/) },
   { ...viewer, name: 'viewer-loading', loadingEndpoint: '/reels' },
   { ...viewer, name: 'viewer-error', failingEndpoint: '/reels' },
   { ...viewer, name: 'viewer-empty', emptyEndpoint: '/reels' },

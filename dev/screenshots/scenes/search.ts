@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { type Scene, scrollDown } from '../scene';
+import { scrollDown } from '../actions';
+import type { Scene } from '../scene';
 
 const searchScene = { user: 'meher', path: '/search' } as const;
 
@@ -54,6 +55,7 @@ const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Filters' }).click();
     },
   },
+  createTabScene('Projects', ''),
 ];
 
 export default scenes;

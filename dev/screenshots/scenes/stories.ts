@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Handle } from '../../seed/people';
+import { createPressAction } from '../actions';
 import type { Scene } from '../scene';
 import { chooseSource } from './reels';
 
@@ -22,7 +23,7 @@ const scenes: Scene[] = [
     name: 'viewers',
     user: 'meher',
     path: getViewerPath('meher'),
-    actions: (page) => page.getByRole('button', { name: /^\d+ views?$/ }).click(),
+    actions: createPressAction(/^\d+ views?$/),
   },
   { name: 'viewer-ended', user: 'meher', path: getViewerPath('walt') },
   { name: 'viewer-error', user: 'meher', path: getViewerPath('kenji'), failingEndpoint: /\/stories$/ },
@@ -36,6 +37,7 @@ const scenes: Scene[] = [
     name: 'composer-too-long',
     actions: (page, context) => chooseSource(page, context, 'video/director-and-operator-landscape.mp4'),
   },
+  { ...composer, name: 'composer-source' },
 ];
 
 export default scenes;
