@@ -11,11 +11,13 @@ import { CastingCallCard } from './casting-call-card';
 import { type CastingFilters, CastingFilterSheet } from './casting-filter-sheet';
 import { useCastingCallsQuery } from './casting-queries';
 
+type CastingCallResultsProps = { query: string; initialFilters?: CastingFilters };
+
 /** The open casting calls with their filter chips. An empty `query` lists all of them. */
-export function CastingCallResults({ query }: { query: string }) {
+export function CastingCallResults({ query, initialFilters = {} }: CastingCallResultsProps) {
   const navigation = useAppNavigation();
   const { city: homeCity } = useCurrentAccount();
-  const [filters, setFilters] = useState<CastingFilters>({});
+  const [filters, setFilters] = useState(initialFilters);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { city, ...searchFilters } = filters;
   const search = { ...searchFilters, cityId: city?.id, query: query.trim() || undefined };

@@ -23,7 +23,7 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
   const navigation = useAppNavigation();
   const [query, setQuery] = useState(initialText);
   const [isMapShown, setIsMapShown] = useState(false);
-  const { filters, search, ...controls } = useLocationFilters(initialDates);
+  const { filters, search, ...controls } = useLocationFilters({ dates: initialDates ?? null });
 
   const emptyState: EmptyStateProps = query
     ? {

@@ -2,13 +2,23 @@ import { View } from 'react-native';
 
 import { FiltersChip } from '@/components/catalog/search-bar';
 import { ChipRow } from '@/components/ui/chip';
+import { useCurrentAccount } from '@/hooks/use-current-user';
 
 import { LocationList } from './location-list';
 import { useLocationFilters } from './use-location-filters';
 
+type LocationResultsProps = {
+  query: string;
+  /** Starts sorted by the distance from the user's city, if they have one. */
+  isNearestFirst: boolean;
+};
+
 /** The Locations tab of Search. */
-export function LocationResults({ query }: { query: string }) {
-  const { filters, search, ...controls } = useLocationFilters();
+export function LocationResults({ query, isNearestFirst }: LocationResultsProps) {
+  const { city } = useCurrentAccount();
+  const { filters, search, ...controls } = useLocationFilters(
+    isNearestFirst && city ? { sort: 'distance' } : {},
+  );
   return (
     <View className="flex-1">
       <ChipRow className="py-1.5">

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useCurrentAccount } from '@/hooks/use-current-user';
-import type { DateRange } from '@/lib/format/dates';
 
 import { LocationFilterChips } from './location-filter-chips';
 import { type FilterSection, LocationFilterSheet } from './location-filter-sheet';
@@ -21,9 +20,9 @@ type LocationFilterControls = {
 };
 
 /** The chips and filter sheet of a list of locations, and the search that they describe. */
-export function useLocationFilters(initialDates: DateRange | null = null): LocationFilterControls {
+export function useLocationFilters(initialFilters: Partial<LocationFilters>): LocationFilterControls {
   const { city: homeCity } = useCurrentAccount();
-  const [filters, setFilters] = useState({ ...NO_FILTERS, dates: initialDates });
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...initialFilters });
   const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({ isOpen: false });
   const filterCount = countFilters(filters);
 

@@ -16,16 +16,19 @@ const TAB_OPTIONS: TabOption<SearchTab>[] = [{ value: 'all', label: 'All' }, ...
 export function SearchScreen() {
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
-  const [tab, setTab] = useState<SearchTab>('all');
+  const [{ tab, isSuggested }, setSelection] = useState({ tab: 'all' as SearchTab, isSuggested: false });
 
   // Opening a result takes the focus away, and shows that the text was a finished search.
   useEffect(() => navigation.addListener('blur', () => saveRecentSearch(query)), [navigation, query]);
 
+  const openTab = (newTab: SearchTab): void => setSelection({ tab: newTab, isSuggested: false });
+  const openSuggestedTab = (newTab: SearchTab): void => setSelection({ tab: newTab, isSuggested: true });
+
   function renderContent(): ReactElement {
     const areaTab = AREA_TABS.find(({ value }) => value === tab);
-    if (areaTab) return areaTab.renderResults(query);
-    if (query === '') return <SearchSuggestions onSearch={setQuery} onOpenTab={setTab} />;
-    return <AllResults query={query} onOpenTab={setTab} />;
+    if (areaTab) return areaTab.renderResults(query, isSuggested);
+    if (query === '') return <SearchSuggestions onSearch={setQuery} onOpenTab={openSuggestedTab} />;
+    return <AllResults query={query} onOpenTab={openTab} />;
   }
 
   return (
@@ -38,7 +41,7 @@ export function SearchScreen() {
         onSubmitEditing={({ nativeEvent }) => saveRecentSearch(nativeEvent.text.trim())}
         className="mx-4"
       />
-      <Tabs options={TAB_OPTIONS} value={tab} onChange={setTab} className="mt-1" />
+      <Tabs options={TAB_OPTIONS} value={tab} onChange={openTab} className="mt-1" />
       {/* The key keeps one tab's filters from applying to another. */}
       <View key={tab} className="flex-1">
         {renderContent()}

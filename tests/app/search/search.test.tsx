@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildCall } from '../casting/builders';
+import { buildLocation } from '../locations/builders';
 import { buildListing } from '../market/builders';
 import { buildPost } from '../posts/builders';
 import { buildPerson } from '../profile/builders';
@@ -50,6 +52,25 @@ test('"See all" opens the tab with the same text', async () => {
 
   expect(await screen.findByText('More haze')).toBeOnTheScreen();
   expect(api.getLastRequest('GET /search/posts').query).toEqual({ query: 'haze' });
+});
+
+test('"See all" under the auditions that fit turns on the Fits me filter', async () => {
+  const api = new FakeApi().on('GET /casting-calls', buildPage([buildCall()]));
+  const { user } = await renderScreen('Search', { api });
+
+  await user.press(await screen.findByLabelText('See all: Auditions that fit you'));
+
+  expect(await screen.findByRole('button', { name: 'Fits me' })).toBeSelected();
+});
+
+test('"See all" under the nearby locations lists the nearest first', async () => {
+  const api = new FakeApi().on('GET /locations', buildPage([buildLocation()]));
+  const { user } = await renderScreen('Search', { api });
+
+  await user.press(await screen.findByLabelText('See all: Locations nearby'));
+
+  await waitFor(() => expect(api.getRequests('GET /locations')).toHaveLength(2));
+  expect(api.getLastRequest('GET /locations').query.sort).toBe('distance');
 });
 
 test('the Vendors tab lists people with that role', async () => {
