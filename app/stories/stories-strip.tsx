@@ -1,6 +1,7 @@
 import { FlatList, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
+import { VerifiedBadge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -20,10 +21,11 @@ type StoryCircleProps = {
   label: string;
   accessibilityLabel: string;
   isUnseen: boolean;
+  isVerified?: boolean;
   onPress: () => void;
 };
 
-function StoryCircle({ user, label, accessibilityLabel, isUnseen, onPress }: StoryCircleProps) {
+function StoryCircle({ user, label, accessibilityLabel, isUnseen, isVerified, onPress }: StoryCircleProps) {
   return (
     <Pressable aria-label={accessibilityLabel} onPress={onPress} className="w-[76px] items-center gap-1">
       <Avatar
@@ -32,15 +34,18 @@ function StoryCircle({ user, label, accessibilityLabel, isUnseen, onPress }: Sto
         size={AVATAR_SIZE}
         ring={isUnseen ? 'unseen' : 'seen'}
       />
-      <Text
-        variant="small"
-        tone={isUnseen ? 'default' : 'muted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="px-0.5"
-      >
-        {label}
-      </Text>
+      <View className="max-w-full flex-row items-center gap-0.5 px-0.5">
+        <Text
+          variant="small"
+          tone={isUnseen ? 'default' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink"
+        >
+          {label}
+        </Text>
+        {isVerified && <VerifiedBadge size={12} />}
+      </View>
     </Pressable>
   );
 }
@@ -118,6 +123,7 @@ export function StoriesStrip() {
           label={author.handle}
           accessibilityLabel={`${author.displayName}'s story, ${author.hasUnseenStory ? 'new' : 'seen'}`}
           isUnseen={author.hasUnseenStory}
+          isVerified={author.verified}
           onPress={() => navigation.navigate('StoryViewer', { userId: author.id })}
         />
       )}

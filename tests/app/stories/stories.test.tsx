@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { dropExpiredStories } from '@/app/stories/story-queries';
 
@@ -57,6 +57,15 @@ test('without a story, the own circle opens the composer', async () => {
   await pressButton(user, 'Add to your story');
 
   expect(getCurrentRoute().name).toBe('StoryComposer');
+});
+
+test("a verified author's circle has the badge", async () => {
+  const api = createApi([buildStory('Morning', { author: { ...LENA, verified: true } })]);
+
+  await renderScreen('Feed', { api });
+
+  const circle = await screen.findByRole('button', { name: "Lena Ortiz's story, new" });
+  expect(within(circle).getByLabelText('Verified')).toBeOnTheScreen();
 });
 
 test('the viewer starts at the first unseen story', async () => {
