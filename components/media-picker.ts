@@ -34,7 +34,7 @@ export function showMediaSourceSheet({
   onPicked,
   extraActions = [],
 }: MediaSourceSheetOptions): void {
-  async function pickFrom(
+  async function pickFromSource(
     source: PickMediaOptions['source'],
     sourceKinds: PickedMedia['kind'][],
   ): Promise<void> {
@@ -46,7 +46,7 @@ export function showMediaSourceSheet({
   const cameraActions = kinds.map((kind): SheetAction => ({
     label: kind === 'image' ? 'Take a photo' : 'Record a video',
     icon: kind === 'image' ? 'camera-outline' : 'videocam-outline',
-    onPress: () => void pickFrom('camera', [kind]),
+    onPress: () => void pickFromSource('camera', [kind]),
   }));
 
   showActionSheet({
@@ -55,7 +55,7 @@ export function showMediaSourceSheet({
       {
         label: 'Choose from library',
         icon: 'images-outline',
-        onPress: () => void pickFrom('library', kinds),
+        onPress: () => void pickFromSource('library', kinds),
       },
       ...cameraActions,
       ...extraActions,

@@ -46,7 +46,7 @@ export function cacheApplicationDetail(application: Application): void {
   queryClient.setQueryData(getApplicationQueryKey({ path: { applicationId: application.id } }), application);
 }
 
-export function invalidateCallLists(): Promise<void> {
+function invalidateCallLists(): Promise<void> {
   return invalidateOperations('listCastingCalls', 'listOwnCastingCalls');
 }
 

@@ -30,7 +30,7 @@ function buildLeaveConfirmation({ membership, visibility, name }: Group): Confir
   };
 }
 
-async function join(group: Group): Promise<void> {
+async function submitJoin(group: Group): Promise<void> {
   const { data } = await joinGroup({ path: { groupId: group.id } });
   cacheGroup(data);
   showToast(data.membership === 'requested' ? 'Request sent to the owner.' : `You joined ${data.name}.`);
@@ -38,7 +38,7 @@ async function join(group: Group): Promise<void> {
   void invalidateOperations('listFeed');
 }
 
-async function leave(group: Group): Promise<void> {
+async function submitLeave(group: Group): Promise<void> {
   await leaveGroup({ path: { groupId: group.id } });
   updateCachedEntity<Group>(group.id, { membership: 'none' });
   void (group.membership === 'requested' ? invalidateGroups() : discardCachedContent());
@@ -50,7 +50,7 @@ type MembershipButtonProps = Pick<ButtonProps, 'size' | 'className'> & { group: 
 export function MembershipButton({ group, ...buttonProps }: MembershipButtonProps) {
   const isJoining = group.membership === 'none';
   const membershipMutation = useMutation({
-    mutationFn: () => (isJoining ? join(group) : leave(group)),
+    mutationFn: () => (isJoining ? submitJoin(group) : submitLeave(group)),
     onError: showErrorToast,
   });
 

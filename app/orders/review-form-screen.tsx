@@ -3,8 +3,6 @@ import { z } from 'zod';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FormField, FormTextField } from '@/components/form/form-field';
 import { SubmitBar } from '@/components/form/submit-bar';
-import { useItemReviewsQuery } from '@/components/reviews/item-reviews';
-import { ReviewList } from '@/components/reviews/review-list';
 import { StarInput } from '@/components/ui/rating';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
@@ -71,13 +69,5 @@ export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
     >
       {(order) => <ReviewForm order={order} />}
     </OrderActionScreen>
-  );
-}
-
-export function ItemReviewsScreen({ route }: ScreenProps<'ItemReviews'>) {
-  return (
-    <Screen title="Reviews">
-      <ReviewList query={useItemReviewsQuery(route.params.itemId)} />
-    </Screen>
   );
 }

@@ -3,10 +3,11 @@ import type { ProjectLink } from '@/hooks/use-project-link';
 
 import { CheckoutScreen } from './checkout-screen';
 import { DisputeFormScreen } from './dispute-form-screen';
+import { ItemReviewsScreen } from './item-reviews-screen';
 import { OrderDetailScreen } from './order-detail-screen';
 import { OrderPaymentScreen } from './order-payment-screen';
 import { OrdersScreen } from './orders-screen';
-import { ItemReviewsScreen, ReviewFormScreen } from './review-screens';
+import { ReviewFormScreen } from './review-form-screen';
 
 export type OrdersParamList = {
   Orders: undefined;

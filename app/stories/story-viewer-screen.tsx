@@ -51,7 +51,7 @@ function StorySequence({
   if (!story) return null;
   const index = stories.indexOf(story);
 
-  function moveBy(offset: 1 | -1): void {
+  function showAdjacentStory(offset: 1 | -1): void {
     const adjacentStory = stories[index + offset];
     if (adjacentStory) setCurrentStory(adjacentStory);
     else onAuthorChange(offset);
@@ -64,7 +64,7 @@ function StorySequence({
       index={index}
       storyCount={stories.length}
       pause={pause}
-      onMove={moveBy}
+      onMove={showAdjacentStory}
     />
   );
 }

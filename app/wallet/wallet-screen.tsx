@@ -25,10 +25,10 @@ export function WalletScreen() {
   const txns = flattenPages(txnsQuery.data);
 
   if (!wallet && hasQueryFailed(walletQuery)) {
-    const refetch = (): Promise<unknown> => Promise.all([walletQuery.refetch(), txnsQuery.refetch()]);
+    const refetchWallet = (): Promise<unknown> => Promise.all([walletQuery.refetch(), txnsQuery.refetch()]);
     return (
       <Screen title="Wallet">
-        <QueryErrorState query={{ ...walletQuery, refetch }} />
+        <QueryErrorState query={{ ...walletQuery, refetch: refetchWallet }} />
       </Screen>
     );
   }

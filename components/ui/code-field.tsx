@@ -6,7 +6,7 @@ import { Field, getInputBoxClassName, type FieldProps } from './field';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 type CodeFieldProps = FieldProps &
   Pick<TextInputProps, 'autoFocus' | 'editable' | 'ref'> & {

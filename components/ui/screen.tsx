@@ -82,7 +82,7 @@ export function Screen({
 }
 
 /** Hosts dialogs and toasts in a screen that is presented modally. */
-export function FocusedModalLayer() {
+function FocusedModalLayer() {
   return useIsFocused() ? <ModalLayer /> : null;
 }
 

@@ -28,9 +28,9 @@ export function SkeletonGroup({ className, children }: { className?: string; chi
 
   useEffect(() => {
     if (isMotionReduced) return undefined;
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+    const createFade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
-    const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    const animation = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     animation.start();
     return () => animation.stop();
   }, [isMotionReduced, opacity]);

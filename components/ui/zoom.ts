@@ -1,4 +1,4 @@
-export const MAX_ZOOM_SCALE = 4;
+const MAX_ZOOM_SCALE = 4;
 
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
