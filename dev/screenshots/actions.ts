@@ -14,6 +14,17 @@ export async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.wheel(0, distance);
 }
 
+/** Scrolls a virtualized list until the element with exactly `text` is near the top. */
+export async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  const label = page.getByText(text, { exact: true }).first();
+  for (let step = 0; step < 30 && (await label.count()) === 0; step += 1) {
+    await scrollDown(page, 400);
+    await page.waitForTimeout(200);
+  }
+  await label.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await scrollDown(page, -120);
+}
+
 /** Returns an action that presses the named buttons in order. */
 export function createPressAction(...names: (string | RegExp)[]): PageAction {
   return async (page) => {

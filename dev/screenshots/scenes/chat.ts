@@ -13,7 +13,7 @@ const scenes: Scene[] = [
   {
     ...threads,
     name: 'threads-swiped',
-    actions: (page) => swipeElement(page.getByRole('button', { name: /Lena Novak/ }), { x: -170 }),
+    actions: (page) => swipeElement(page.getByRole('button', { name: /Lena Novak/ }), { x: -190 }),
   },
   createThreadScene('thread', 'tobi'),
   createThreadScene('thread-photo', 'kenji'),

@@ -1,12 +1,12 @@
-import { scrollDown } from '../actions';
+import { scrollDown, scrollToText } from '../actions';
 import { createListScenes, type Scene } from '../scene';
 
 const feed: Scene = { name: 'feed', user: 'meher', path: '/feed' };
 
 const scenes: Scene[] = [
   ...createListScenes(feed, '/feed'),
-  { ...feed, name: 'poll', actions: (page) => scrollDown(page, 480) },
-  { ...feed, name: 'text-post', actions: (page) => scrollDown(page, 1250) },
+  { ...feed, name: 'poll', actions: (page) => scrollToText(page, /^Which department/) },
+  { ...feed, name: 'scrolled', actions: (page) => scrollDown(page, 1250) },
   { ...feed, name: 'post-menu', actions: (page) => page.getByLabel('Post options').first().click() },
   {
     name: 'first-follow',

@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { listPromotions, listUserPosts } from '@/lib/api/generated/sdk.gen';
 
-import { createPressAction, scrollDown } from '../actions';
+import { createPressAction, scrollDown, scrollToText } from '../actions';
 import { createListScenes, type Scene, type SceneContext } from '../scene';
 
 async function getPromotePath(context: SceneContext): Promise<string> {
@@ -14,16 +12,6 @@ async function getPromotePath(context: SceneContext): Promise<string> {
 async function getPromotionPath(context: SceneContext, index: number): Promise<string> {
   const { data } = await listPromotions({ client: context.getUser('tobi').client });
   return `/promotions/${data.items[index]!.id}`;
-}
-
-async function scrollToText(page: Page, text: string): Promise<void> {
-  const label = page.getByText(text, { exact: true }).first();
-  for (let step = 0; step < 30 && (await label.count()) === 0; step += 1) {
-    await scrollDown(page, 400);
-    await page.waitForTimeout(200);
-  }
-  await label.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await scrollDown(page, -120);
 }
 
 const scenes: Scene[] = [

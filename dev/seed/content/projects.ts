@@ -1,7 +1,17 @@
-import type { ProjectRequest } from '@/lib/api/generated/types.gen';
+import type { CastingCallRequest, ProjectRequest } from '@/lib/api/generated/types.gen';
 
 import type { Handle } from '../people';
 import { ACCEPT, CONFIRM, PAY, type SeedOrderStep } from './orders';
+
+interface SeedProjectCall extends Pick<
+  CastingCallRequest,
+  'title' | 'roleNeeded' | 'skills' | 'ageMin' | 'ageMax'
+> {
+  dayRateMinor: number;
+  daysToDeadline: number;
+  characterName?: string;
+  hire?: Handle;
+}
 
 export interface SeedProject {
   owner: Handle;
@@ -13,7 +23,7 @@ export interface SeedProject {
   targetMinor?: number;
   /** An order that ends with CONFIRM is for today and earns a credit. The others are for the first shoot day. */
   orders?: { title: string; locationName?: string; steps: SeedOrderStep[] }[];
-  calls?: { title: string; roleNeeded: string; characterName?: string; hire?: Handle }[];
+  calls?: SeedProjectCall[];
   posts?: { caption: string; photo: string }[];
   /** The credits of these users are confirmed by both sides. The rest stay offers. */
   confirmedHandles?: Handle[];
@@ -138,8 +148,25 @@ export const PROJECTS: SeedProject[] = [
       { title: 'Gaffer with a lighting van', steps: [] },
     ],
     calls: [
-      { title: 'Noor in The Last Showing', roleNeeded: 'Noor', characterName: 'NOOR', hire: 'meher' },
-      { title: 'Otis in The Last Showing', roleNeeded: 'Otis', characterName: 'OTIS' },
+      {
+        title: 'Noor in The Last Showing',
+        roleNeeded: 'Noor',
+        ageMin: 22,
+        ageMax: 30,
+        dayRateMinor: 30000,
+        daysToDeadline: 10,
+        characterName: 'NOOR',
+        hire: 'meher',
+      },
+      {
+        title: 'Otis in The Last Showing',
+        roleNeeded: 'Otis',
+        ageMin: 55,
+        ageMax: 70,
+        dayRateMinor: 28000,
+        daysToDeadline: 12,
+        characterName: 'OTIS',
+      },
     ],
     posts: [
       {
@@ -169,13 +196,37 @@ export const PROJECTS: SeedProject[] = [
       { title: 'Private bluff over the Pacific', locationName: 'CLIFF PATH', steps: [ACCEPT] },
     ],
     calls: [
-      { title: 'Mara in Low Tide', roleNeeded: 'Mara', characterName: 'MARA', hire: 'meher' },
-      { title: 'Dev in Low Tide', roleNeeded: 'Dev', characterName: 'DEV' },
-      { title: 'Boom operator for three days', roleNeeded: 'Boom operator' },
+      {
+        title: 'Mara in Low Tide',
+        roleNeeded: 'Mara',
+        ageMin: 24,
+        ageMax: 32,
+        dayRateMinor: 35000,
+        daysToDeadline: 6,
+        characterName: 'MARA',
+        hire: 'meher',
+      },
+      {
+        title: 'Dev in Low Tide',
+        roleNeeded: 'Dev',
+        ageMin: 26,
+        ageMax: 36,
+        skills: ['Stage combat'],
+        dayRateMinor: 32000,
+        daysToDeadline: 9,
+        characterName: 'DEV',
+      },
+      {
+        title: 'Boom operator for three days',
+        roleNeeded: 'Boom operator',
+        skills: ['Sound'],
+        dayRateMinor: 42000,
+        daysToDeadline: 16,
+      },
     ],
     posts: [
       { caption: 'Scouting the cliff path for Low Tide.', photo: 'locations/nature-sea-cliffs.jpg' },
-      { caption: 'Camera tests for the warehouse nights.', photo: 'sets/camera-operator-in-smoke.jpg' },
+      { caption: 'Camera tests for the warehouse nights.', photo: 'sets/videographer-with-gimbal.jpg' },
     ],
     confirmedHandles: ['meher', 'rohan.cuts'],
   },

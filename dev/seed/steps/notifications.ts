@@ -3,7 +3,7 @@ import type { Notification } from '@/lib/api/generated/types.gen';
 
 import accounts from '../accounts.json';
 import { mapConcurrently, type SeedContext } from '../context';
-import type { Handle } from '../people';
+import { type Handle, NEWCOMER_HANDLE } from '../people';
 
 const UNREAD_COUNT = 4;
 
@@ -19,9 +19,9 @@ async function listAllNotifications(context: SeedContext, handle: Handle): Promi
   return notifications;
 }
 
-/** Marks each test login's notifications as read, except the newest `UNREAD_COUNT`. */
+/** Marks the notifications of the test logins and the newcomer as read, except the newest `UNREAD_COUNT`. */
 export async function seedNotifications(context: SeedContext): Promise<void> {
-  for (const handle of accounts.map((account) => account.handle as Handle)) {
+  for (const handle of [...accounts.map((account) => account.handle as Handle), NEWCOMER_HANDLE]) {
     const { client } = context.getUser(handle);
     const notifications = await listAllNotifications(context, handle);
     await mapConcurrently(notifications.slice(UNREAD_COUNT), ({ id }) =>

@@ -83,7 +83,7 @@ async function hireActor(
 
 async function publishCalls(context: SeedContext, seed: CreatedProject): Promise<void> {
   const { logline, productionType, startDate, endDate } = seed.project;
-  for (const { characterName, hire, ...fields } of seed.calls ?? []) {
+  for (const { dayRateMinor, daysToDeadline, characterName, hire, ...fields } of seed.calls ?? []) {
     const { data: call } = await createCastingCall({
       client: context.getUser(seed.owner).client,
       body: {
@@ -91,8 +91,8 @@ async function publishCalls(context: SeedContext, seed: CreatedProject): Promise
         description: logline,
         productionType: productionType ?? 'other',
         cityId: CITY_IDS.losAngeles,
-        deadline: context.getDateFromToday(16),
-        pay: { amountMinor: 35000, unit: 'day' },
+        deadline: context.getDateFromToday(daysToDeadline),
+        pay: { amountMinor: dayRateMinor, unit: 'day' },
         shootStartDate: startDate,
         shootEndDate: endDate,
       },
