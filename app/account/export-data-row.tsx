@@ -32,7 +32,7 @@ export function ExportDataRow() {
     <ListRow
       icon="download-outline"
       title="Export my data"
-      subtitle="Its photo and video links last 6 hours"
+      subtitle="One file. Media links work for 6 hours"
       trailing={isPending ? <Spinner accessibilityLabel="Preparing your data" /> : undefined}
       hasChevron={false}
       isDisabled={isPending}

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { showErrorToast } from '@/components/error-toast';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 
 import { AuthPrompt } from './auth-layout';
@@ -27,11 +28,18 @@ export function ResendCodePrompt({ sendCode }: { sendCode: () => Promise<unknown
     return () => clearInterval(timer);
   }, [isCoolingDown]);
 
+  if (isCoolingDown) {
+    return (
+      <Text variant="label" weight="regular" tone="muted" isTabular className="py-3 text-center">
+        {`No email? Check your spam. Resend in ${remainingSeconds}s.`}
+      </Text>
+    );
+  }
   return (
     <AuthPrompt
       question="No email? Check your spam."
-      label={isCoolingDown ? `Resend in ${remainingSeconds}s` : 'Resend code'}
-      isDisabled={isCoolingDown || resendMutation.isPending}
+      label="Resend code"
+      isDisabled={resendMutation.isPending}
       onPress={() => resendMutation.mutate()}
     />
   );

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PhotoViewer } from '@/components/ui/photo-viewer';
 import { Spinner } from '@/components/ui/progress';
+import { useContentBottomPadding } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import type { Message, Thread } from '@/lib/api/generated';
 import { useMessageQueue } from '@/lib/chat/message-queue';
@@ -24,8 +25,8 @@ const SKELETON_BUBBLE_CLASSES = ['w-52', 'w-36', 'w-56 self-end', 'w-44', 'w-32 
 
 export function MessageListSkeleton() {
   return (
-    <View className="flex-1 justify-end">
-      <SkeletonGroup className="gap-2 p-4">
+    <View className="flex-1 justify-end" style={{ paddingBottom: useContentBottomPadding() }}>
+      <SkeletonGroup className="gap-2 px-4">
         {SKELETON_BUBBLE_CLASSES.map((className) => (
           <Skeleton key={className} shape="block" className={clsx('h-11', className)} />
         ))}

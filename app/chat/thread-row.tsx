@@ -20,7 +20,7 @@ import { formatRelativeTime } from '@/lib/format/dates';
 import { useSetThreadArchived } from './queries';
 import { SHARED_SUBJECTS } from './shared-subjects';
 
-const ACTION_WIDTH = 84;
+const ACTION_WIDTH = 92;
 const SWIPE_START_DISTANCE = 12;
 
 declare module 'react-native-swipe-list-view' {
@@ -43,7 +43,7 @@ function useRowActions({ user, isArchived, unreadCount, lastMessage }: ThreadSum
   const archiveAction: RowAction = {
     label: isArchived ? 'Unarchive' : 'Archive',
     icon: 'archive-outline',
-    className: 'bg-primary',
+    className: 'bg-text-muted',
     onPress: () => setThreadArchived(user.id, !isArchived),
   };
   const readAction: RowAction = {

@@ -7,6 +7,7 @@ import { type SheetAction, showActionSheet } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useGoBack } from '@/components/ui/screen-header';
+import { Divider } from '@/components/ui/section';
 import { UserRow } from '@/components/user-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSafetyActions } from '@/hooks/use-safety-actions';
@@ -79,6 +80,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
       footer={thread && <MessageComposer key={userId} userId={userId} />}
       resizesForKeyboard
     >
+      <Divider />
       <OfflineBanner message={OFFLINE_MESSAGE} />
       <QueryView
         query={threadQuery}

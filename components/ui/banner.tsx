@@ -69,8 +69,10 @@ type NoteProps = { icon: IconName; message: string; tone?: Tone; className?: str
 /** A line of secondary text with a leading icon. */
 export function Note({ icon, message, tone = 'muted', className }: NoteProps) {
   return (
-    <View className={clsx('flex-row items-center gap-1.5', className)}>
-      <Icon name={icon} size={14} tone={tone} />
+    <View className={clsx('flex-row items-start gap-1.5', className)}>
+      <View className="pt-0.5">
+        <Icon name={icon} size={14} tone={tone} />
+      </View>
       <Text variant="secondary" tone={tone} className="shrink">
         {message}
       </Text>

@@ -43,7 +43,7 @@ type CheckboxProps = Omit<FieldProps, 'isLabelHidden'> & {
 
 export function Checkbox({ description, value, onChange, isDisabled, ...fieldProps }: CheckboxProps) {
   return (
-    <Field {...fieldProps} isLabelHidden>
+    <Field {...fieldProps} isLabelHidden messageClassName="-mt-2 pb-1.5 pl-9">
       <Pressable
         role="checkbox"
         aria-label={fieldProps.label}

@@ -22,9 +22,10 @@ export function Field({
   hint,
   error,
   counter,
+  messageClassName,
   className,
   children,
-}: FieldProps & { counter?: ReactNode; children: ReactNode }) {
+}: FieldProps & { counter?: ReactNode; messageClassName?: string; children: ReactNode }) {
   const message = error || hint;
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -34,7 +35,7 @@ export function Field({
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {message || counter ? (
-        <View className="flex-row items-start gap-1.5">
+        <View className={clsx('flex-row items-start gap-1.5', messageClassName)}>
           {error ? <Icon name="alert-circle" size={17} tone="danger" /> : null}
           <Text
             variant="secondary"

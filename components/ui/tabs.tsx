@@ -56,7 +56,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'grow items-center justify-center rounded-[10px] border px-2',
-                isSelected ? 'border-border bg-surface' : 'border-transparent',
+                isSelected ? 'border-border bg-surface-raised' : 'border-transparent',
               )}
             >
               <TabLabel option={option} isSelected={isSelected} />

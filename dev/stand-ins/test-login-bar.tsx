@@ -24,13 +24,13 @@ export function TestLoginBar({ height }: { height: number }) {
   if (!isEnabled || !isSignedOut) return null;
   return (
     <ThemeScope scheme="dark" className="absolute inset-x-0 top-0">
-      <View style={{ height }} className="flex-row flex-wrap content-center justify-center gap-1 px-4">
+      <View style={{ height }} className="flex-row flex-wrap content-center justify-center gap-1 px-2">
         {accounts.map((account) => (
           <Pressable
             key={account.handle}
             aria-label={`Sign in as ${account.handle}`}
             onPress={() => void signInAs(account).catch(showErrorToast)}
-            className="rounded-full bg-surface-muted px-4 py-0.5"
+            className="rounded-full bg-surface-muted px-2 py-0.5"
           >
             <Text variant="caption" weight="semibold" tone={account.isModerator ? 'accent' : 'default'}>
               @{account.handle}
