@@ -41,6 +41,11 @@ async function openPage(scene: Scene, environment: CaptureEnvironment): Promise<
   return page;
 }
 
+/** On a busy machine the network can be idle before the screen has sent its first request. */
+function waitUntilLoaded(page: Page): Promise<void> {
+  return page.getByRole('progressbar', { name: 'Loading', exact: true }).first().waitFor({ state: 'hidden' });
+}
+
 async function arrangeScene(
   scene: Scene,
   page: Page,
@@ -53,6 +58,7 @@ async function arrangeScene(
   await page.goto(createPreviewUrl(previewOrigin, appPath, server));
   if (options.textScale > 1) await applyTextScale(page, options.textScale);
   await page.waitForFunction('document.getElementById("root").innerText !== ""');
+  if (!scene.loadingEndpoint) await waitUntilLoaded(page);
   if (scene.isOffline) {
     await network.waitUntilIdle();
     await page.context().setOffline(true);

@@ -54,7 +54,12 @@ const scenes: Scene[] = [
   { name: 'to-do', user: 'tobi', path: '/orders', actions: createTabAction(/To do/) },
   { name: 'list-suspended', user: SUSPENDED_HANDLE, path: '/orders' },
   { name: 'checkout-sale', user: 'meher', ...saleCheckout },
-  { name: 'checkout-short-balance', user: 'sam.rivera', ...saleCheckout },
+  {
+    name: 'checkout-short-balance',
+    user: 'sam.rivera',
+    ...saleCheckout,
+    actions: (page) => scrollDown(page, 600),
+  },
   {
     name: 'checkout-rental',
     user: 'meher',

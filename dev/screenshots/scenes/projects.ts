@@ -36,7 +36,7 @@ const scenes: Scene[] = [
   createProjectScene('public-scrolled', { user: 'meher', actions: (page) => scrollDown(page, 900) }),
   { name: 'editor', user: 'northlight', path: '/project-editor' },
   { name: 'credits', user: 'meher', path: '/credits' },
-  { name: 'profile-credits', user: 'meher', path: '/profile' },
+  { name: 'profile-credits', user: 'meher', path: '/profile', actions: (page) => scrollDown(page, 420) },
   { name: 'discover', user: 'meher', path: '/projects', actions: createTabAction('Discover') },
   ...createListScenes({ name: 'list', user: 'northlight', path: '/projects' }, '/me/projects'),
   createProjectScene('detail-loading', { loadingEndpoint: /^\/projects\/./ }),

@@ -197,7 +197,7 @@ export const PAST_BUYERS: Handle[] = [
   'lena.dp',
   'marcus.bell',
   'imogen.hart',
-  'sam.rivera',
+  'jade.moves',
   'meher',
 ];
 

@@ -49,7 +49,7 @@ export const REEL_BATCHES: SeedVideoBatch[] = [
           'meher',
           'A year on stage and on set. #dance #showreel',
           'showreel',
-          ['sets/dancer-on-stage.jpg'],
+          ['sets/music-video-blue-haze.jpg', 'sets/dancer-on-stage.jpg'],
           COVER_AFTER_TITLE_CARD_MS,
         ),
         comments: [
