@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Photo } from '@/components/ui/photo';
-import { SkeletonCards } from '@/components/ui/skeleton';
+import { SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { AdCampaign, AdStatus } from '@/lib/api/generated';
@@ -112,7 +112,7 @@ export function AdQueue() {
       renderItem={(campaign) => <CampaignCard campaign={campaign} />}
       gutter={16}
       gap={12}
-      skeleton={<SkeletonCards />}
+      skeleton={<SkeletonThumbnailCards />}
       emptyState={
         <EmptyState
           icon="megaphone-outline"

@@ -7,7 +7,7 @@ import { Calendar } from '@/components/ui/calendar';
 import { Card } from '@/components/ui/card';
 import { ScrollBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section';
-import { SkeletonCards } from '@/components/ui/skeleton';
+import { SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { OrderSummary } from '@/lib/api/generated';
 import { listOrderCalendarInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -61,7 +61,7 @@ export function BookingCalendar() {
         title={selectedDate ? `Bookings on ${formatDate(selectedDate)}` : 'Bookings'}
         action={selectedDate ? { label: 'Whole month', onPress: () => setSelectedDate(null) } : undefined}
       />
-      <QueryView query={bookingsQuery} skeleton={<SkeletonCards count={2} className="" />}>
+      <QueryView query={bookingsQuery} skeleton={<SkeletonThumbnailCards count={2} className="" />}>
         {() => (
           <>
             {listedBookings.map((order) => (

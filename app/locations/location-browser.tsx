@@ -14,8 +14,6 @@ import { isMapAvailable } from './map/map-frame';
 import { useLocationFilters } from './use-location-filters';
 import { ViewSwitch } from './view-switch';
 
-const VIEW_SWITCH_INSET = 48;
-
 type LocationBrowserProps = { initialText?: string; initialDates?: DateRange | null };
 
 /** The scene search, its filters, and the results as a list or a map. */
@@ -60,19 +58,14 @@ export function LocationBrowser({ initialText = '', initialDates }: LocationBrow
           onShowList={() => setIsMapShown(false)}
         />
       ) : (
-        <>
-          <LocationList
-            search={{ ...search, query: query || undefined }}
-            dates={filters.dates}
-            emptyState={controls.filteredEmptyState ?? emptyState}
-            endInset={VIEW_SWITCH_INSET}
-          />
-          {isMapAvailable() && (
-            <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4">
-              <ViewSwitch label="Map" icon="map" onPress={() => setIsMapShown(true)} />
-            </View>
-          )}
-        </>
+        <LocationList
+          search={{ ...search, query: query || undefined }}
+          dates={filters.dates}
+          emptyState={controls.filteredEmptyState ?? emptyState}
+          floatingControl={
+            isMapAvailable() && <ViewSwitch label="Map" icon="map" onPress={() => setIsMapShown(true)} />
+          }
+        />
       )}
       {controls.sheet}
     </View>

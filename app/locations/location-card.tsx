@@ -52,7 +52,7 @@ export function LocationCard({ location, dates, className }: LocationCardProps) 
       </Photo>
       <View className="gap-0.5 pb-1 pt-2">
         <View className="flex-row items-center gap-3">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+          <Text weight="semibold" numberOfLines={2} className="flex-1">
             {location.title}
           </Text>
           <Rating average={location.ratingAvg} count={location.ratingCount} tone="default" />

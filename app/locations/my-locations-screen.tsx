@@ -9,7 +9,7 @@ import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { CatalogStatus, LocationSummary } from '@/lib/api/generated';
 import {
@@ -77,9 +77,7 @@ export function MyLocationsScreen() {
   return (
     <Screen
       title="My locations"
-      actions={
-        <IconButton icon="add" variant="accent" accessibilityLabel="New location" onPress={openEditor} />
-      }
+      actions={<IconButton icon="add" accessibilityLabel="New location" onPress={openEditor} />}
     >
       <BookingRequestsLink />
       <StatusChips value={status} onChange={setStatus} />
@@ -89,7 +87,7 @@ export function MyLocationsScreen() {
         gutter={16}
         gap={12}
         renderItem={(location) => <OwnedLocationRow location={location} />}
-        skeleton={<SkeletonRows />}
+        skeleton={<SkeletonThumbnailCards />}
         emptyState={<EmptyState {...emptyState} />}
       />
     </Screen>

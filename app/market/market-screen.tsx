@@ -34,12 +34,7 @@ export function MarketScreen() {
       title="Market"
       actions={
         <>
-          <Button
-            {...createLabels}
-            icon="add"
-            size="small"
-            onPress={() => navigation.navigate(editorRoute)}
-          />
+          <Button {...createLabels} size="small" onPress={() => navigation.navigate(editorRoute)} />
           <OrdersButton />
           <IconButton
             icon="wallet-outline"

@@ -6,7 +6,7 @@ import { PaginatedList } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { CatalogStatus, ListingSummary } from '@/lib/api/generated';
 import { listOwnListingsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -41,9 +41,7 @@ export function MyListingsScreen() {
   return (
     <Screen
       title="My listings"
-      actions={
-        <IconButton icon="add" variant="accent" accessibilityLabel="New listing" onPress={openEditor} />
-      }
+      actions={<IconButton icon="add" accessibilityLabel="New listing" onPress={openEditor} />}
     >
       <StatusChips value={status} onChange={setStatus} />
       <PaginatedList
@@ -51,7 +49,7 @@ export function MyListingsScreen() {
         gutter={16}
         gap={12}
         renderItem={(listing) => <OwnedListingRow listing={listing} />}
-        skeleton={<SkeletonRows />}
+        skeleton={<SkeletonThumbnailCards />}
         emptyState={
           status ? (
             <EmptyState

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCurrentAccount } from '@/hooks/use-current-user';
 import type { Notification } from '@/lib/api/generated';
 import {
   listNotificationsInfiniteOptions,
@@ -25,6 +26,8 @@ import { openSubject } from './open-subject';
 
 export function NotificationsScreen() {
   const navigation = useAppNavigation();
+  const isActive = useCurrentAccount().status === 'active';
+  const findPeople = (): void => navigation.navigate('Tabs', { screen: 'SearchTab' }, { pop: true });
   const notificationsQuery = useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
     ...cursorPagination,
@@ -91,6 +94,7 @@ export function NotificationsScreen() {
             artwork="notifications"
             title="No notifications yet"
             message="Share your work and follow people to hear about likes, comments and auditions."
+            action={isActive ? { label: 'Find people', onPress: findPeople } : undefined}
           />
         }
       />

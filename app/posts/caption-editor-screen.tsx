@@ -42,7 +42,7 @@ function CaptionForm({ post }: { post: Post }) {
   });
 
   return (
-    <Screen header="close" title={TITLE} footer={<SubmitBar form={form} label="Save" variant="primary" />}>
+    <Screen header="close" title={TITLE} footer={<SubmitBar form={form} label="Save" />}>
       <FormBody>
         {cover && <Photo photo={cover} className="h-24 w-24 rounded-input" />}
         <FormField control={form.control} name="caption">

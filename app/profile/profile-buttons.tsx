@@ -41,7 +41,7 @@ export function OtherProfileButtons({ profile }: { profile: Profile }) {
   const navigation = useAppNavigation();
   return (
     <>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap gap-2">
         <FollowButton user={profile} size="medium" className="grow" />
         <ConnectButton profile={profile} className="grow" />
         <Button

@@ -67,7 +67,7 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
   const labels = listPersonLabels(profile);
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-3.5">
+      <View className="flex-row items-start gap-3.5">
         <ProfileAvatar profile={profile} />
         <View className="flex-1">
           <UserName user={profile} variant="header" weight="extrabold" numberOfLines={2} badgeSize={18} />

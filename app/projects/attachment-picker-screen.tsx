@@ -61,6 +61,7 @@ function AttachButton({ picker, itemId, title }: AttachButtonProps) {
       size="small"
       isLoading={toggle.isPending}
       onPress={() => toggle.mutate()}
+      className="min-w-[84px]"
     />
   );
 }

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonCards } from '@/components/ui/skeleton';
+import { SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { listPromotionsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { pluralize } from '@/lib/format/counts';
@@ -44,7 +44,7 @@ export function PromotionsScreen() {
         )}
         gutter={16}
         gap={12}
-        skeleton={<SkeletonCards />}
+        skeleton={<SkeletonThumbnailCards />}
         emptyState={
           <EmptyState
             artwork="feed"

@@ -31,7 +31,7 @@ export function OwnedItemRow({ item, detail, onPress, ...controls }: OwnedItemRo
         <Pressable onPress={onPress} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
           <Photo photo={item.coverPhoto} className="h-[76px] w-[76px] rounded-input" />
           <View className="flex-1 gap-1">
-            <Text weight="semibold" numberOfLines={1}>
+            <Text weight="semibold" numberOfLines={2}>
               {item.title}
             </Text>
             <ItemPrice item={item} variant="label" />
@@ -44,7 +44,7 @@ export function OwnedItemRow({ item, detail, onPress, ...controls }: OwnedItemRo
           </View>
         </Pressable>
         <IconButton
-          icon="ellipsis-vertical"
+          icon="ellipsis-horizontal"
           variant="plain"
           tone="muted"
           accessibilityLabel={`Options for ${item.title}`}

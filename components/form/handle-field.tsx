@@ -10,9 +10,15 @@ import { handleSchema } from '@/lib/forms/profile-rules';
 
 import type { InputBinding } from './form-field';
 
+type HandleFieldProps = InputBinding<string> & {
+  /** The user's own handle, which needs no availability check. */
+  savedHandle?: string;
+};
+
 /** A handle input that checks availability while the user types. Validate it with `handleSchema`. */
-export function HandleField({ value, onChange, error }: InputBinding<string>) {
-  const handle = handleSchema.safeParse(value).data ?? '';
+export function HandleField({ value, onChange, error, savedHandle }: HandleFieldProps) {
+  const validHandle = handleSchema.safeParse(value).data ?? '';
+  const handle = validHandle === savedHandle ? '' : validHandle;
   const checkedHandle = useDebouncedValue(handle, 350);
   const availabilityQuery = useQuery({
     ...getHandleAvailabilityOptions({ query: { handle: checkedHandle } }),

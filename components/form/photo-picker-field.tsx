@@ -76,7 +76,13 @@ function AddPhotoTile({ onPress }: { onPress: () => void }) {
         className="aspect-square items-center justify-center gap-1 rounded-input border border-dashed border-text-muted bg-surface-muted"
       >
         <Icon name="camera-outline" size={26} tone="primary" />
-        <Text variant="secondary" weight="semibold" tone="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          variant="secondary"
+          weight="semibold"
+          tone="primary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="px-1.5 text-center"
+        >
           Add photos
         </Text>
       </Pressable>

@@ -37,7 +37,7 @@ function PollResult({ text, percent, isChosen, isLeading }: PollResultProps) {
       className="overflow-hidden rounded-input border border-border"
     >
       <View
-        className={clsx('absolute bottom-0 left-0 top-0', isLeading ? 'bg-accent/30' : 'bg-surface-muted')}
+        className={clsx('absolute bottom-0 left-0 top-0', isLeading ? 'bg-accent/30' : 'bg-text-muted/15')}
         style={{ width: `${percent}%` }}
       />
       <View className="min-h-11 flex-row items-center gap-1.5 px-3.5 py-2">

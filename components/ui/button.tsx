@@ -18,9 +18,10 @@ const VARIANTS = {
   onPhoto: { className: 'bg-on-photo/15', tone: 'onPhoto' },
 } satisfies Record<string, { className: string; tone: Tone }>;
 
+/** `grow` gives the buttons of a row one height when a label wraps. */
 const SIZE_CLASSES = {
-  large: 'min-h-[52px] rounded-button px-4 py-2',
-  medium: 'min-h-11 rounded-button px-4 py-1.5',
+  large: 'min-h-[52px] grow rounded-button px-4 py-2',
+  medium: 'min-h-11 grow rounded-button px-3 py-1.5',
   small: 'min-h-9 rounded-input px-3.5 py-1',
 };
 

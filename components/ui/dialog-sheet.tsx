@@ -24,7 +24,7 @@ export function DialogSheet({ request }: { request: DialogRequest }) {
   return (
     <SheetFrame
       isOpen={!choice}
-      title={request.title}
+      title={request.title ?? 'Options'}
       onClose={() => closeSheet()}
       onDismissed={handleDismissed}
     >

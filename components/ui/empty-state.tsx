@@ -37,7 +37,7 @@ export function EmptyState({ title, message, artwork, icon, action, className }:
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} size="medium" className="mt-3 min-w-36" />}
+      {action && <Button {...action} size="medium" className="mt-3 min-w-44" />}
     </View>
   );
 }

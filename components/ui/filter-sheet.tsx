@@ -21,6 +21,7 @@ export function FilterSheet({
     <Sheet
       {...sheetProps}
       title={title}
+      hasFooterDivider
       footer={
         <>
           <Button label="Reset" variant="secondary" onPress={onReset} className="flex-1" />

@@ -24,7 +24,11 @@ export function PhotoScrim({ edge, className = 'h-1/2' }: PhotoScrimProps) {
       )}
     >
       <LinearGradient
-        colors={edge === 'top' ? [applyOpacity(scrim, 0.6), clear] : [clear, applyOpacity(scrim, 0.85)]}
+        colors={
+          edge === 'top'
+            ? [applyOpacity(scrim, 0.6), clear]
+            : [clear, applyOpacity(scrim, 0.6), applyOpacity(scrim, 0.85)]
+        }
         style={StyleSheet.absoluteFill}
       />
     </View>

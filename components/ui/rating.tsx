@@ -39,7 +39,7 @@ export function Rating({
       className="shrink flex-row items-center gap-1"
     >
       <Icon name={hasReviews ? 'star' : 'star-outline'} size={13} tone={hasReviews ? 'gold' : 'muted'} />
-      <Text variant={variant} tone={tone} numberOfLines={1} className="shrink">
+      <Text variant={variant} tone={tone} numberOfLines={isVerbose ? 2 : 1} className="shrink">
         {[hasReviews ? summary : emptySummary, detail].filter(Boolean).join(' · ')}
       </Text>
     </View>

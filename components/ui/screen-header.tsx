@@ -52,6 +52,7 @@ export type ScreenHeaderProps = {
 
 export function ScreenHeader({ kind, title, subtitle, actions, onBack }: ScreenHeaderProps) {
   const isCentered = kind === 'close';
+  const centeredTitleClassName = clsx('pl-3.5', actions ? 'max-w-[50%]' : 'max-w-[80%]');
   return (
     <View className="pb-1">
       <View className={clsx('min-h-14 flex-row items-center pr-4', kind === 'large' ? 'pl-4' : 'pl-0.5')}>
@@ -60,7 +61,7 @@ export function ScreenHeader({ kind, title, subtitle, actions, onBack }: ScreenH
             <BackButton kind={kind} onPress={onBack} />
           </View>
         )}
-        <View className={isCentered ? 'max-w-[50%] pl-3.5' : 'flex-1'}>
+        <View className={isCentered ? centeredTitleClassName : 'flex-1'}>
           {typeof title === 'string' ? (
             <Text variant={TITLE_VARIANTS[kind]} role="heading" numberOfLines={1}>
               {title}

@@ -160,7 +160,7 @@ function SheetModal({
               style={{ paddingBottom: insets.bottom + 12 }}
             >
               <View {...panResponder.panHandlers}>
-                <View className="mt-2 h-1 w-9 self-center rounded-full bg-border" />
+                <View className="mt-2 h-1 w-9 self-center rounded-full bg-text-muted/30" />
                 <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
                   <View className="flex-1 py-2">
                     {title ? (

@@ -9,6 +9,8 @@ import { ToastHost } from './toast';
 export type SheetProps = Omit<SheetFrameProps, 'overlay'> & {
   /** A row of buttons that stays below the content. */
   footer?: ReactNode;
+  /** Separates the footer from content that is long enough to scroll under it. */
+  hasFooterDivider?: boolean;
   /** Set to false when the content is a list that scrolls itself. */
   isScrollable?: boolean;
   /** Replaces the default content layout: a 16 pt gutter and a gap between children. */
@@ -17,6 +19,7 @@ export type SheetProps = Omit<SheetFrameProps, 'overlay'> & {
 
 export function Sheet({
   footer,
+  hasFooterDivider = false,
   isScrollable = true,
   className = 'gap-4 px-4 pb-2',
   onDismissed,
@@ -51,7 +54,11 @@ export function Sheet({
       ) : (
         <View className={clsx('shrink grow', className)}>{children}</View>
       )}
-      {footer ? <View className="flex-row items-center gap-2 px-4 pt-3">{footer}</View> : null}
+      {footer ? (
+        <View className={clsx('flex-row gap-2 px-4 pt-3', hasFooterDivider && 'border-t border-border')}>
+          {footer}
+        </View>
+      ) : null}
     </SheetFrame>
   );
 }

@@ -87,6 +87,23 @@ export function SkeletonCards({ count = 4, className = 'px-4' }: SkeletonListPro
   );
 }
 
+/** Cards with a thumbnail beside their text, such as orders. */
+export function SkeletonThumbnailCards({ count = 5, className = 'px-4' }: SkeletonListProps) {
+  return (
+    <SkeletonGroup className={clsx('gap-3', className)}>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} className="flex-row items-center gap-3">
+          <Skeleton shape="block" className="h-[72px] w-[72px]" />
+          <View className="flex-1 gap-2.5">
+            <SkeletonLines />
+            <Skeleton shape="circle" className="h-6 w-20" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 type SkeletonGridProps = SkeletonListProps & {
   columnCount?: number;
   aspectRatio?: number;

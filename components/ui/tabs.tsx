@@ -18,23 +18,35 @@ type TabsProps<Value> = {
   className?: string;
 };
 
+/** Without a count, the visible label is the accessible name. */
+function getTabName({ label, count }: TabOption<string>): string | undefined {
+  return count === undefined ? undefined : `${label} ${count}`;
+}
+
 function TabLabel({ option, isSelected }: { option: TabOption<string>; isSelected: boolean }) {
   return (
-    <Text
-      variant="label"
-      tone={isSelected ? 'default' : 'muted'}
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
-      {option.label}
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Text
+        variant="label"
+        className="shrink"
+        tone={isSelected ? 'default' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {option.label}
+      </Text>
       {option.count !== undefined && (
-        <Text weight="medium" tone="muted">{` ${formatCompactCount(option.count)}`}</Text>
+        <View className="min-w-5 items-center rounded-full bg-primary/12 px-1.5 py-0.5">
+          <Text variant="caption" weight="semibold" tone="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {formatCompactCount(option.count)}
+          </Text>
+        </View>
       )}
-    </Text>
+    </View>
   );
 }
 
-/** Two to four views of one screen. */
+/** Two to four views of one screen. Segments that do not fit with large text wrap to a second row. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -42,20 +54,21 @@ export function SegmentedControl<Value extends string>({
   className,
 }: TabsProps<Value>) {
   return (
-    <View role="tablist" className={clsx('flex-row rounded-input bg-surface-muted', className)}>
+    <View role="tablist" className={clsx('flex-row flex-wrap rounded-input bg-surface-muted', className)}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Pressable
             key={option.value}
             role="tab"
+            aria-label={getTabName(option)}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={clsx('min-h-11 p-[3px]', options.length > 2 ? 'shrink grow' : 'flex-1')}
+            className={clsx('min-h-11 p-[3px]', options.length > 2 ? 'grow' : 'flex-1')}
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[10px] border px-2',
+                'grow items-center justify-center rounded-[10px] border px-0.5',
                 isSelected ? 'border-border bg-surface-raised' : 'border-transparent',
               )}
             >
@@ -93,6 +106,7 @@ export function Tabs<Value extends string>({ options, value, onChange, className
             <Pressable
               key={option.value}
               role="tab"
+              aria-label={getTabName(option)}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>

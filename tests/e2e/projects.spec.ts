@@ -105,7 +105,7 @@ async function publishCharacterCall(page: Page) {
   await page.getByRole('button', { name: 'Cast Mara' }).click();
   await page.getByRole('radio', { name: 'Unpaid' }).click();
   await page.getByRole('button', { name: 'Publish' }).click();
-  await expect(page.getByText('0 applicants')).toBeVisible();
+  await expect(page.getByText('No applicants yet')).toBeVisible();
 }
 
 test('a script leads to a paid location, a paid rental, a hired actor and a confirmed credit', async ({

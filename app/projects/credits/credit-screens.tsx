@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { PaginatedList } from '@/components/paginated-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonCards, SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonRows, SkeletonThumbnailCards } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import {
   listOwnCreditsInfiniteOptions,
@@ -30,7 +30,7 @@ export function OwnCreditList() {
       renderItem={(credit) => <CreditCard credit={credit} />}
       gutter={16}
       gap={12}
-      skeleton={<SkeletonCards />}
+      skeleton={<SkeletonThumbnailCards />}
       emptyState={
         <EmptyState
           artwork="casting"

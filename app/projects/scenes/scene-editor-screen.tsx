@@ -74,7 +74,7 @@ function SceneForm({ project, sceneId }: { project: OwnProject; sceneId: string 
           />
         ) : undefined
       }
-      footer={<SubmitBar form={form} label="Save scene" variant="primary" />}
+      footer={<SubmitBar form={form} label="Save scene" />}
     >
       <FormBody>
         <FormTextField

@@ -36,7 +36,9 @@ export function CallRow({ call }: { call: CastingCall }) {
     <ListRow
       icon="megaphone-outline"
       title={call.title}
-      subtitle={pluralize(call.applicationCount, 'applicant')}
+      subtitle={
+        call.applicationCount === 0 ? 'No applicants yet' : pluralize(call.applicationCount, 'applicant')
+      }
       trailing={<StatusPill {...getCallProgress(call)} />}
       onPress={() => navigation.push('CastingCallDetail', { castingCallId: call.id })}
       className="px-0"

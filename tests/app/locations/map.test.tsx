@@ -9,6 +9,7 @@ import { getDeviceMapView, GoogleMapView } from '@/lib/device/google-map-view';
 import { getBounds } from '@/lib/maps/regions';
 
 import { buildAccount, buildCity } from '../support/builders';
+import { timeoutError } from '../support/fake-api';
 import { getCurrentRoute, renderComponent } from '../support/render';
 import { buildLocation, createLocationsApi } from './builders';
 
@@ -44,6 +45,15 @@ async function openReadyMap(locations?) {
   await fireEvent(screen.getByTestId('google-map'), 'mapReady');
   return view;
 }
+
+test('the Map button is hidden while the list has failed to load', async () => {
+  const api = createLocationsApi().on('GET /locations', timeoutError);
+
+  await renderComponent(<LocationBrowser />, { api, services: { MapView: GoogleMapView } });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Map' })).toBeNull();
+});
 
 test('the map centres on the profile city when location access is denied', async () => {
   await openReadyMap();
