@@ -42,7 +42,7 @@ export function UserRow({
       >
         <Avatar name={user.displayName} photo={user.avatar} size={avatarSize} />
         <View className="flex-1">
-          <UserName user={user} />
+          <UserName user={user} numberOfLines={trailing ? 2 : 1} />
           <Text variant="secondary" tone="muted" numberOfLines={1}>
             {subtitle}
           </Text>

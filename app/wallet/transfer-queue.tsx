@@ -106,7 +106,7 @@ export function TransferQueue() {
         label="Search by reference"
         query={reference}
         onQueryChange={setReference}
-        className="mx-4 mt-3"
+        className="mx-4 mb-1 mt-3"
       />
       <QueueList
         query={transfersQuery}

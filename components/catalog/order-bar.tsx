@@ -68,7 +68,7 @@ export function OrderBar({ draft, label, isDisabled = false, onEdit }: OrderBarP
 
   return (
     <ActionBar>
-      <View aria-live="polite" className="flex-1">
+      <View aria-live="polite" className="flex-1 justify-center">
         <OrderTotal draft={draft} />
       </View>
       <Button {...getButtonProps()} className="flex-1" />

@@ -67,11 +67,11 @@ function PhotoTile({ photo, position, isCover, status, onPress, onRetry, onRemov
   );
 }
 
-function AddPhotoTile({ onPress }: { onPress: () => void }) {
+function AddPhotoTile({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <View className="w-1/3 p-1">
       <Pressable
-        aria-label="Add photos"
+        aria-label={label}
         onPress={onPress}
         className="aspect-square items-center justify-center gap-1 rounded-input border border-dashed border-text-muted bg-surface-muted"
       >
@@ -83,7 +83,7 @@ function AddPhotoTile({ onPress }: { onPress: () => void }) {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="px-1.5 text-center"
         >
-          Add photos
+          {label}
         </Text>
       </Pressable>
     </View>
@@ -168,7 +168,9 @@ export function PhotoPickerField({
             onRemove={() => removePhoto(index)}
           />
         ))}
-        {value.length < maxCount && <AddPhotoTile onPress={addPhotos} />}
+        {value.length < maxCount && (
+          <AddPhotoTile label={maxCount === 1 ? 'Add a photo' : 'Add photos'} onPress={addPhotos} />
+        )}
       </View>
     </Field>
   );

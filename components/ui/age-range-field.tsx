@@ -31,7 +31,7 @@ export function AgeRangeField({ value, onChange, onBlur, ...fieldProps }: AgeRan
         <TextField
           {...inputProps}
           label="Minimum age"
-          placeholder="From"
+          placeholder="Youngest"
           value={String(value.min ?? '')}
           onChangeText={(text) => onChange({ ...value, min: parseAge(text) })}
         />
@@ -41,7 +41,7 @@ export function AgeRangeField({ value, onChange, onBlur, ...fieldProps }: AgeRan
         <TextField
           {...inputProps}
           label="Maximum age"
-          placeholder="To"
+          placeholder="Oldest"
           value={String(value.max ?? '')}
           onChangeText={(text) => onChange({ ...value, max: parseAge(text) })}
         />

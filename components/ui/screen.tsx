@@ -86,12 +86,12 @@ function FocusedModalLayer() {
   return useIsFocused() ? <ModalLayer /> : null;
 }
 
-/** The bar of a Screen's footer. Children form a row: give a Button `className="flex-1"`. */
+/** The bar of a Screen's footer. Children form a row of one height: give a Button `className="flex-1"`. */
 export function ActionBar({ children, className }: { children: ReactNode; className?: string }) {
   const paddingBottom = useBottomInset() + 12;
   return (
     <View className="border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
-      <View className={clsx('flex-row items-center gap-2', className)}>{children}</View>
+      <View className={clsx('flex-row gap-2', className)}>{children}</View>
     </View>
   );
 }

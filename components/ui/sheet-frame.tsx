@@ -156,7 +156,7 @@ function SheetModal({
           >
             <View
               onAccessibilityEscape={onClose}
-              className="shrink grow rounded-t-sheet bg-surface"
+              className="shrink grow rounded-t-sheet border border-b-0 border-border bg-surface"
               style={{ paddingBottom: insets.bottom + 12 }}
             >
               <View {...panResponder.panHandlers}>

@@ -84,8 +84,11 @@ export function SegmentedControl<Value extends string>({
 /** Underlined tabs that span the screen's width and scroll the selected one into view. */
 export function Tabs<Value extends string>({ options, value, onChange, className }: TabsProps<Value>) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[value] ?? 0;
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const selectedOffset = options
+    .slice(0, selectedIndex)
+    .reduce((offset, option) => offset + (widths[option.value] ?? 0), 0);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - PRECEDING_TAB_WIDTH, 0) });
@@ -110,9 +113,9 @@ export function Tabs<Value extends string>({ options, value, onChange, className
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+                setWidths((previous) => ({ ...previous, [option.value]: layout.width }))
               }
-              className="min-h-11 justify-center px-3"
+              className="min-h-11 min-w-11 items-center justify-center px-3"
             >
               <TabLabel option={option} isSelected={isSelected} />
               {isSelected && (

@@ -95,7 +95,8 @@ export async function captureScene(
     await network.waitUntilIdle().catch(recordError);
     await page.screenshot({ path: getScreenshotPath(area, scene, getVariantName(theme, options)) });
   }
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  // A response that is still being rewritten would fail once the page is closed.
+  if (options.hasLongText) await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.close();
   return errors.filter((error) => !(scene.failingEndpoint && SIMULATED_FAILURE_LOG.test(error)));
 }

@@ -52,7 +52,7 @@ export function PaymentBar({ project }: { project: OwnProject }) {
 
   return (
     <ActionBar>
-      <View className="flex-1">
+      <View className="flex-1 justify-center">
         <Text variant="cardTitle" isTabular>
           {formatAmount(toPayMinor)}
         </Text>

@@ -50,6 +50,7 @@ function TemplateTile({ template, draft, isSelected, onPress }: TemplateTileProp
         variant="small"
         tone={isSelected ? 'default' : 'muted'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="px-0.5"
       >
         {template.name}
       </Text>

@@ -21,7 +21,12 @@ const scenes: Scene[] = [
   { name: 'promote-estimate', user: 'tobi', path: getPromotePath, actions: (page) => scrollDown(page, 900) },
   { name: 'running', user: 'tobi', path: (context) => getPromotionPath(context, 0) },
   { name: 'ended', user: 'tobi', path: (context) => getPromotionPath(context, 1) },
-  { name: 'promoted-post', user: 'meher', path: '/feed', actions: (page) => scrollToText(page, 'Promoted') },
+  {
+    name: 'promoted-post',
+    user: 'northlight',
+    path: '/feed',
+    actions: (page) => scrollToText(page, 'Promoted'),
+  },
   { name: 'ad-card', user: 'meher', path: '/feed', actions: (page) => scrollToText(page, 'Ad') },
   { name: 'ad-queue', user: 'dana.mod', path: '/admin?tab=ads' },
   { name: 'ad-editor', user: 'dana.mod', path: '/admin/ads/new' },
