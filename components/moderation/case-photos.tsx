@@ -18,7 +18,7 @@ export function CasePhotos({ photos }: { photos: readonly PhotoSource[] }) {
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => setViewedIndex(index)}
           >
-            <Photo photo={photo} className="h-28 w-36 rounded-input" />
+            <Photo photo={photo} className="h-28 w-32 rounded-input" />
           </Pressable>
         ))}
       </ScrollView>

@@ -41,7 +41,7 @@ export function Field({
             variant="secondary"
             tone={error ? 'danger' : 'muted'}
             role={error ? 'alert' : undefined}
-            className="flex-1"
+            className="flex-1 pr-2"
           >
             {message}
           </Text>

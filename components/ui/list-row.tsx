@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
+import { applyOpacity } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -104,7 +105,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           onValueChange={onChange}
           disabled={isDisabled}
           hitSlop={12}
-          trackColor={{ false: colors.border, true: colors.success }}
+          trackColor={{ false: applyOpacity(colors.textMuted, 0.4), true: colors.success }}
           thumbColor={colors.onPhoto}
         />
       }

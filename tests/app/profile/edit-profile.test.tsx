@@ -37,6 +37,14 @@ test('Save sends the edits together with the unchanged fields', async () => {
   );
 });
 
+test("the user's own handle is not checked for availability", async () => {
+  const { api } = await renderEditor();
+
+  expect(await screen.findByLabelText('Handle')).toHaveDisplayValue('meher');
+
+  expect(api.getRequests('GET /handle-availability')).toEqual([]);
+});
+
 test('half an age range is not sent', async () => {
   const { user, api } = await renderEditor();
 
