@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { Agent } from 'node:http';
 import path from 'node:path';
 
 import {
@@ -27,7 +28,9 @@ const sendRequest = getAdapter('http');
 
 /** Creates a client for the generated functions. Its errors name the request and include the response body. */
 export function createApiClient(apiUrl: string, adapter: AxiosAdapter = sendRequest): Client {
-  const client = createClient({ baseURL: apiUrl, adapter, proxy: false, throwOnError: true });
+  // On a busy machine, a reused connection can be one that the server has just closed as idle.
+  const httpAgent = new Agent({ keepAlive: false });
+  const client = createClient({ baseURL: apiUrl, adapter, httpAgent, proxy: false, throwOnError: true });
   client.instance.interceptors.response.use(undefined, (error: unknown) => {
     if (isAxiosError(error) && error.response) {
       const { config, status, data } = error.response;
