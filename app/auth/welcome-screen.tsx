@@ -30,7 +30,7 @@ export function WelcomeScreen() {
         <View className="grow justify-end gap-3 px-6">
           <Wordmark size="small" />
           <Text variant="display" role="heading">
-            {'Cast it. Crew it.\nShoot it.'}
+            {'Cast it. Crew\u00a0it.\nShoot it.'}
           </Text>
           <Text tone="muted">People, gear and locations for your next shoot, in one place.</Text>
           <View className="mt-8 gap-3">
