@@ -152,6 +152,6 @@ async fn erasure_deletes_the_calls_of_a_user_with_their_applications() {
 
     for user in [&casting.creator, &casting.artist] {
         let export = export_user_data(&mut connection, user.id).await.unwrap();
-        assert_eq!(export, json!({ "castingCalls": [], "applications": [] }));
+        assert_eq!(export, json!({ "castingCalls": [], "applications": [], "invitations": [] }));
     }
 }
