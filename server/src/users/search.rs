@@ -83,7 +83,6 @@ pub async fn find_people(
     if query.is_some() {
         tiers.insert(0, Some(EXACT_HANDLE_TIER));
     }
-    // The matches are sorted before the join, so that only those of the page are joined.
     let rows = fetch_tiers(&state.pool, tiers, page.row_limit(), async |connection, tier, row_limit| {
         sqlx::query!(
             r#"SELECT person AS "person!: PersonRecord", rank AS "rank!"
@@ -103,7 +102,6 @@ pub async fn find_people(
                      AND ($9::integer IS NULL OR age_min <= $9)
                      AND ($10::integer IS NULL OR city_id = $10)
                      AND ($11::boolean IS NULL OR verified = $11)
-                   ORDER BY rank DESC, verified DESC, id DESC
                ) matches
                JOIN visible_people($1) person ON person.id = matches.id
                WHERE rank < $12 OR rank = $12 AND (verified, matches.id) < ($13, $14)
