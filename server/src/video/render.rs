@@ -32,7 +32,10 @@ const UNTRIMMED_TOLERANCE_MS: i32 = 33;
 /// FFmpeg succeeds on a truncated source, so an output that is shorter by more than this reveals one.
 const MAX_MISSING_DURATION_MS: i32 = 1000;
 
-const VIDEO_ENCODER_OPTIONS: &str = "-c:v libx264 -preset superfast -crf 24 -maxrate 8M -bufsize 16M -g 60 \
+/// A fixed B-frame pattern and fewer partitions make `superfast` faster at about the same size and quality. The further
+/// savings of `ultrafast` cost much of both.
+const VIDEO_ENCODER_OPTIONS: &str = "-c:v libx264 -preset superfast -b_strategy 0 -partitions i8x8 \
+    -crf 24 -maxrate 8M -bufsize 16M -g 60 \
     -color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709";
 const AUDIO_ENCODER_OPTIONS: &str =
     "-af aresample=48000:async=1:first_pts=0 -ac 2 -c:a aac -aac_coder fast -b:a 128k";
