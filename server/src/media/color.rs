@@ -69,8 +69,10 @@ pub fn build_scale_and_color_filters(stream: &Stream, dimensions: Dimensions) ->
         None if stream.pix_fmt == "yuvj420p" => ("pc", "format=yuvj420p".to_owned()),
         None => ("tv", "format=yuv420p".to_owned()),
     };
+    // `scale` passes a frame through uncopied only when both of its range options are the same.
+    let source_range = if stream.color_range == "tv" { "tv" } else { "auto" };
     format!(
-        "scale={width}:{height}:out_range={range},setsar=1,{luma_filters},\
+        "scale={width}:{height}:in_range={source_range}:out_range={range},setsar=1,{luma_filters},\
          setparams=range={range}:color_primaries={primaries}:color_trc={transfer}:colorspace={matrix},\
          zscale=range=tv:primaries=bt709:transfer=bt709:matrix=bt709:npl={WHITE_LUMINANCE_NITS},format=yuv420p"
     )
