@@ -18,10 +18,9 @@ const VARIANTS = {
   onPhoto: { className: 'bg-on-photo/15', tone: 'onPhoto' },
 } satisfies Record<string, { className: string; tone: Tone }>;
 
-/** `grow` gives the buttons of a row one height when a label wraps. */
 const SIZE_CLASSES = {
-  large: 'min-h-[52px] grow rounded-button px-4 py-2',
-  medium: 'min-h-11 grow rounded-button px-3 py-1.5',
+  large: 'min-h-[52px] rounded-button px-4 py-2',
+  medium: 'min-h-11 rounded-button px-3 py-1.5',
   small: 'min-h-9 rounded-input px-3.5 py-1',
 };
 
@@ -62,6 +61,32 @@ export function Button({
     onPress();
   }
 
+  const isSmall = size === 'small';
+  const boxClassName = clsx('items-center justify-center', SIZE_CLASSES[size], variantClassName);
+  const content = (
+    <>
+      <View className={clsx('max-w-full flex-row items-center gap-2', isLoading && 'opacity-0')}>
+        {icon && <Icon name={icon} size={isSmall ? 16 : 18} tone={tone} />}
+        <Text
+          variant={isSmall ? 'label' : 'body'}
+          weight={isSmall ? 'semibold' : 'bold'}
+          tone={tone}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </View>
+      {isLoading && (
+        <View className="absolute inset-0 items-center justify-center">
+          <ActivityIndicator color={spinnerColor} aria-hidden />
+        </View>
+      )}
+    </>
+  );
+
+  // The Pressable is the visible box, so that the buttons of a row have one height when a label wraps. An inner
+  // box with `grow` would fill the screen on a phone, where Yoga expands a parent around a growing child.
   return (
     <Pressable
       aria-label={accessibilityLabel ?? label}
@@ -69,27 +94,9 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={handlePress}
       testID={testID}
-      className={clsx('justify-center', size === 'small' && 'min-h-11', className)}
+      className={clsx(isSmall ? 'min-h-11 justify-center' : boxClassName, className)}
     >
-      <View className={clsx('items-center justify-center', SIZE_CLASSES[size], variantClassName)}>
-        <View className={clsx('max-w-full flex-row items-center gap-2', isLoading && 'opacity-0')}>
-          {icon && <Icon name={icon} size={size === 'small' ? 16 : 18} tone={tone} />}
-          <Text
-            variant={size === 'small' ? 'label' : 'body'}
-            weight={size === 'small' ? 'semibold' : 'bold'}
-            tone={tone}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="shrink text-center"
-          >
-            {label}
-          </Text>
-        </View>
-        {isLoading && (
-          <View className="absolute inset-0 items-center justify-center">
-            <ActivityIndicator color={spinnerColor} aria-hidden />
-          </View>
-        )}
-      </View>
+      {isSmall ? <View className={boxClassName}>{content}</View> : content}
     </Pressable>
   );
 }
