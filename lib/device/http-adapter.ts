@@ -9,6 +9,11 @@ import { File, type UploadResult, UploadType } from 'expo-file-system';
 
 import { UPLOAD_FIELD_NAME } from '@/lib/media/upload';
 
+/** `File.type` is typed as a string, but is null on both platforms for an unknown extension such as `.fountain`. */
+function isVideoType(mimeType: string | null): boolean {
+  return mimeType?.startsWith('video/') ?? false;
+}
+
 function sendFile(file: File, config: InternalAxiosRequestConfig): Promise<UploadResult> {
   // The upload task writes its own Content-Type, with the boundary.
   const headers = config.headers.concat().setContentType(false).toJSON(true);
@@ -17,7 +22,7 @@ function sendFile(file: File, config: InternalAxiosRequestConfig): Promise<Uploa
     fieldName: UPLOAD_FIELD_NAME,
     headers,
     // An iOS background session continues on a locked phone, but waits for an unreachable server instead of failing.
-    sessionType: file.type.startsWith('video/') ? 'background' : 'foreground',
+    sessionType: isVideoType(file.type) ? 'background' : 'foreground',
     signal: config.signal as AbortSignal | undefined,
     onProgress: ({ bytesSent, totalBytes }) =>
       config.onUploadProgress?.({

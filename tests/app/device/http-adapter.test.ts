@@ -39,6 +39,18 @@ test('an upload resolves to the parsed response', async () => {
   expect(await uploadMedia(createPickedFile())).toMatchObject({ key: 'media-7' });
 });
 
+test.each([
+  ['video/quicktime', 'background'],
+  ['image/jpeg', 'foreground'],
+  [null, 'foreground'],
+])('a file whose type is %s is sent in a %s session', async (mimeType, sessionType) => {
+  jest.spyOn(File.prototype, 'type', 'get').mockReturnValueOnce(mimeType);
+
+  await uploadMedia(createPickedFile());
+
+  expect(uploadSpy.mock.lastCall[1].sessionType).toBe(sessionType);
+});
+
 test('an upload reports the sent fraction', async () => {
   const onProgress = jest.fn();
   await uploadMedia(createPickedFile(), { onProgress });
