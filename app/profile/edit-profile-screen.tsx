@@ -70,7 +70,7 @@ function EditProfileForm({ profile }: { profile: Profile }) {
     <Screen header="close" title={TITLE} footer={<SubmitBar form={form} label="Save" />}>
       <FormBody>
         <FormProvider {...form}>
-          <IdentityFields />
+          <IdentityFields savedHandle={handle} />
         </FormProvider>
         <FormTextField
           control={form.control}

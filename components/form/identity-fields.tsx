@@ -27,8 +27,8 @@ export const identitySchema = z.object({
 });
 
 /** The fields of `identitySchema`. Render them inside the FormProvider of a form that includes that schema. */
-export function IdentityFields() {
-  const { control, formState } = useFormContext<z.input<typeof identitySchema>>();
+export function IdentityFields({ savedHandle }: { savedHandle?: string }) {
+  const { control } = useFormContext<z.input<typeof identitySchema>>();
   const isCompany = useWatch({ control, name: 'accountType' }) === 'company';
   return (
     <>
@@ -49,7 +49,7 @@ export function IdentityFields() {
         autoCorrect={false}
       />
       <FormField control={control} name="handle">
-        {(field) => <HandleField {...field} savedHandle={formState.defaultValues?.handle} />}
+        {(field) => <HandleField {...field} savedHandle={savedHandle} />}
       </FormField>
       <FormField control={control} name="role">
         {(field) => <ChipSelect label="Role" options={ROLE_OPTIONS} {...field} />}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { simulateRestart } from '../support/app-state';
 import { buildAccount, buildCity, buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
@@ -57,6 +58,16 @@ test.each([
   await user.paste(screen.getByLabelText('Handle'), handle);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test("a draft's handle is checked again after a restart", async () => {
+  const { user } = await renderOnboarding();
+  await user.paste(screen.getByLabelText('Handle'), 'lena.dp');
+
+  await simulateRestart();
+  await renderOnboarding();
+
+  expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
 });
 
 test('a handle taken since the check is reported under its field', async () => {
