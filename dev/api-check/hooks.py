@@ -16,7 +16,7 @@ UPLOAD_FIELD_NAMES = ("avatarKey", "coverKey", "imageKey")
 UPLOAD_LIST_FIELD_NAMES = ("evidenceKeys", "mediaKeys", "photoKeys")
 # The most that an entity requires: a location's photos.
 UPLOAD_COUNT = 3
-SPARED_FIELD_PROBABILITY = 0.5
+KEEP_GENERATED_FIELD_PROBABILITY = 0.5
 TIMEOUT_SECONDS = 60
 
 generator = random.Random(SETTINGS["seed"])
@@ -76,7 +76,7 @@ def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwar
         values |= dict.fromkeys(UPLOAD_FIELD_NAMES, keys[0]) | dict.fromkeys(UPLOAD_LIST_FIELD_NAMES, keys)
     fields = [field for field in list_fields([case.path_parameters, case.query, case.body]) if field[1] in values]
     # One generated value among valid ones reaches code that several invalid values would not.
-    if fields and generator.random() < SPARED_FIELD_PROBABILITY:
+    if fields and generator.random() < KEEP_GENERATED_FIELD_PROBABILITY:
         fields.pop(generator.randrange(len(fields)))
     for parent, name in fields:
         parent[name] = copy.deepcopy(values[name])
