@@ -48,6 +48,7 @@ async fn undone_decision_never_reaches_the_applicant() {
 
     assert_eq!(casting.get_application(&application).await["status"], "submitted");
     assert_eq!(list_decision_texts(&casting).await.len(), 0);
+    casting.server.wait_for_jobs().await;
     assert_eq!(casting.server.mailer.list_emails(&casting.artist.email).await.len(), 1);
 }
 
