@@ -71,7 +71,7 @@ impl Mailer for SmtpMailer {
             .message_id(None)
             .header(ContentType::TEXT_PLAIN)
             .body(email.body)?;
-        // lettre's own timeout covers only the TCP connection, so a silent server would hold the job for good.
+        // lettre's own timeout covers only the TCP connection, so a silent server would block the job indefinitely.
         tokio::time::timeout(self.timeout, self.transport.send(message))
             .await
             .with_context(|| {

@@ -19,7 +19,7 @@ use prometheus_client::{
 
 use crate::http::get_app_state;
 
-/// A client can send any method and any path, and each new label value would take memory for good.
+/// A client can send any method and any path, and the memory of a label value is never freed.
 const LABELED_METHODS: [&str; 5] = ["GET", "POST", "PUT", "PATCH", "DELETE"];
 const OTHER_LABEL: &str = "other";
 const DURATION_BUCKETS_SECONDS: [f64; 11] = [0.001, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1.0, 5.0, 30.0];

@@ -80,7 +80,7 @@ impl Driver for BatchingDriver {
         self.driver.init(table).await
     }
 
-    /// The stream of `SqlxDriver` ends for good when a database outage outlasts the pool's timeout.
+    /// The stream of `SqlxDriver` ends permanently when a database outage outlasts the pool's timeout.
     async fn listen(&self, channels: &[&str]) -> sqlx::Result<Self::NotificationStream> {
         let mut listener = PgListener::connect_with(&self.pool).await?;
         listener.listen_all(channels.iter().copied()).await?;
