@@ -7,17 +7,19 @@ CREATE TABLE poll_vote_counts (
     PRIMARY KEY (post_id, option_index)
 );
 
+-- The share lock orders a vote and a concurrent change of the voter's status. Without it, recount_user_votes misses
+-- the uncommitted vote while this trigger misses the uncommitted status, and the count stays one too high.
 CREATE FUNCTION update_poll_vote_count() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    vote poll_votes := coalesce(NEW, OLD);
-    weight integer := (SELECT count(*) FROM users WHERE id = vote.user_id AND status = 'active');
+    weight integer;
 BEGIN
     IF TG_OP = 'INSERT' THEN
-        INSERT INTO poll_vote_counts AS stored VALUES (vote.post_id, vote.option_index, weight)
+        SELECT (status = 'active')::integer INTO weight FROM users WHERE id = NEW.user_id FOR SHARE;
+        INSERT INTO poll_vote_counts AS stored VALUES (NEW.post_id, NEW.option_index, weight)
         ON CONFLICT (post_id, option_index) DO UPDATE SET vote_count = stored.vote_count + weight;
-    ELSIF weight > 0 THEN
+    ELSIF EXISTS (SELECT FROM users WHERE id = OLD.user_id AND status = 'active') THEN
         UPDATE poll_vote_counts SET vote_count = vote_count - 1
-        WHERE post_id = vote.post_id AND option_index = vote.option_index;
+        WHERE post_id = OLD.post_id AND option_index = OLD.option_index;
     END IF;
     RETURN NULL;
 END $$;

@@ -1,5 +1,5 @@
--- These functions replace matches_search_name, rank_search_match, match_catalog_items and match_location_scene,
--- which stay for the replicas that have not been upgraded yet.
+-- The search tiers below replace these functions.
+DROP FUNCTION match_location_scene, match_catalog_items, rank_search_match, matches_search_name;
 
 CREATE FUNCTION remove_accents(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
