@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { OrderCard } from '@/app/orders/order-card';
 import { QueryView } from '@/components/query-view';
+import { Note } from '@/components/ui/banner';
 import { Calendar } from '@/components/ui/calendar';
 import { Card } from '@/components/ui/card';
 import { ScrollBody } from '@/components/ui/screen';
@@ -57,6 +58,7 @@ export function BookingCalendar() {
           onMonthChange={changeMonth}
         />
       </Card>
+      <Note icon="calendar-outline" message="To block dates, edit the location in My locations." />
       <SectionHeader
         title={selectedDate ? `Bookings on ${formatDate(selectedDate)}` : 'Bookings'}
         action={selectedDate ? { label: 'Whole month', onPress: () => setSelectedDate(null) } : undefined}

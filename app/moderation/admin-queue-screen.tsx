@@ -31,7 +31,12 @@ export type QueueName = (typeof QUEUES)[number]['name'];
 
 function QueueTabs({ initialName }: { initialName: QueueName | undefined }) {
   const [selectedName, setSelectedName] = useState(initialName);
-  const counts: Partial<Record<QueueName, number>> | undefined = useQuery(getQueueCountsOptions()).data;
+  const countsQuery = useQuery({ ...getQueueCountsOptions(), staleTime: 0 });
+  const counts: Partial<Record<QueueName, number>> | undefined = countsQuery.data;
+  // Stored in state, so that deciding a queue's last case does not switch tabs.
+  if (selectedName === undefined && countsQuery.isFetchedAfterMount) {
+    setSelectedName((QUEUES.find(({ name }) => counts?.[name]) ?? QUEUES[0]).name);
+  }
   const selected = QUEUES.find(({ name }) => name === selectedName) ?? QUEUES[0];
   const options = QUEUES.map(({ name, label }) => ({ value: name, label, count: counts?.[name] }));
   return (

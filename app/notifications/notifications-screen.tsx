@@ -46,7 +46,9 @@ export function NotificationsScreen() {
     // The notification reports a change that the subject's cached queries do not have yet.
     void queryClient.invalidateQueries({ refetchType: 'none' });
     if (notification.kind === 'verification') void invalidateOperations('getAccount');
-    openSubject(navigation, notification);
+    // A moderation notice is about the user's profile, which a restricted account cannot open.
+    if (notification.kind === 'moderation' && !isActive) navigation.popToTop();
+    else openSubject(navigation, notification);
   }
 
   function renderNotification(notification: Notification, index: number) {

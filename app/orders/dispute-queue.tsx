@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { CaseCard } from '@/components/moderation/case-card';
+import { CaseCard, CaseUserRow } from '@/components/moderation/case-card';
 import { DecisionButtons } from '@/components/moderation/decision-buttons';
 import type { Decision } from '@/components/moderation/decision-sheet';
 import { QueueList } from '@/components/moderation/queue-list';
@@ -56,9 +56,11 @@ function DisputeCaseCard({ dispute }: { dispute: DisputeCase }) {
   const formatAmount = useMoneyFormat();
   const decisions = useDisputeDecisions(dispute);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const [opener, respondent] =
+    dispute.openerId === order.buyerId ? [order.buyer, order.seller] : [order.seller, order.buyer];
   return (
     <CaseCard
-      user={dispute.openerId === order.buyerId ? order.buyer : order.seller}
+      user={opener}
       openedAt={dispute.createdAt}
       badges={
         <StatusPill
@@ -67,6 +69,7 @@ function DisputeCaseCard({ dispute }: { dispute: DisputeCase }) {
         />
       }
     >
+      <CaseUserRow user={respondent} />
       <OrderItemRow
         item={order}
         subtitle={`${formatOrderTerms(order)} · ${formatAmount(order.totalMinor)}`}

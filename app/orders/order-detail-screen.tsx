@@ -2,14 +2,17 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryScreen } from '@/components/query-screen';
 import { StatusPill } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ActionBar, Screen, ScrollBody } from '@/components/ui/screen';
+import { Divider } from '@/components/ui/section';
 import { Timeline } from '@/components/ui/timeline';
+import { UserRow } from '@/components/user-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentAccount } from '@/hooks/use-current-user';
 import { useTimeLeft } from '@/hooks/use-time-left';
-import type { OrderDetail } from '@/lib/api/generated';
+import type { OrderAction, OrderDetail } from '@/lib/api/generated';
 import { refetchMoneyQueries } from '@/lib/query/money-queries';
 
 import { BookingAddressCard } from './booking-address-card';
@@ -26,32 +29,43 @@ import { createTimelineSteps } from './order-timeline';
 
 const FOOTER_ACTION_COUNT = 2;
 
-/** A suspended or deleting user can open neither the item nor a chat. */
+function useOpenItem({ targetType, targetId }: OrderDetail): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (targetType === 'listing') navigation.push('ListingDetail', { listingId: targetId });
+    else navigation.push('LocationDetail', { locationId: targetId });
+  };
+}
+
+/** A suspended or deleting user can open neither the item, a profile nor a chat. */
 function ItemCard({ order }: { order: OrderDetail }) {
   const navigation = useAppNavigation();
   const isActive = useCurrentAccount().status === 'active';
   const counterpart = getCounterpart(order);
+  const terms = formatOrderTerms(order);
+  const openItem = useOpenItem(order);
 
-  function openItem(): void {
-    if (order.targetType === 'listing') navigation.push('ListingDetail', { listingId: order.targetId });
-    else navigation.push('LocationDetail', { locationId: order.targetId });
+  if (!isActive) {
+    return (
+      <Card>
+        <OrderItemRow item={order} subtitle={terms} counterpart={counterpart} />
+      </Card>
+    );
   }
-
   return (
-    <Card>
-      <OrderItemRow
-        item={order}
-        subtitle={formatOrderTerms(order)}
-        counterpart={counterpart}
-        onPress={isActive ? openItem : undefined}
+    <Card className="gap-3">
+      <OrderItemRow item={order} subtitle={terms} onPress={openItem} />
+      <Divider />
+      <UserRow
+        user={counterpart}
+        subtitle="See profile and reviews"
+        className=""
         trailing={
-          isActive && (
-            <IconButton
-              icon="chatbubble-outline"
-              accessibilityLabel={`Message ${counterpart.displayName}`}
-              onPress={() => navigation.navigate('Thread', { userId: counterpart.id })}
-            />
-          )
+          <IconButton
+            icon="chatbubble-outline"
+            accessibilityLabel={`Message ${counterpart.displayName}`}
+            onPress={() => navigation.navigate('Thread', { userId: counterpart.id })}
+          />
         }
       />
     </Card>
@@ -67,6 +81,25 @@ function NextStepBanner({ order }: { order: OrderDetail }) {
   );
 }
 
+function OrderFooter({ order, actions }: { order: OrderDetail; actions: OrderAction[] }) {
+  const openItem = useOpenItem(order);
+  const isActive = useCurrentAccount().status === 'active';
+  const isUnbooked = order.startDate !== null && ['declined', 'cancelled'].includes(order.status);
+  if (isUnbooked && isActive && order.role === 'buyer') {
+    return (
+      <ActionBar>
+        <Button label="Choose other dates" onPress={openItem} className="flex-1" />
+      </ActionBar>
+    );
+  }
+  if (actions.length === 0) return null;
+  return (
+    <ActionBar>
+      <OrderActionButtons order={order} actions={actions} className="flex-1" />
+    </ActionBar>
+  );
+}
+
 function OrderContent({ order }: { order: OrderDetail }) {
   const actions = sortActions(order);
   const footerActions = actions.slice(0, FOOTER_ACTION_COUNT);
@@ -75,24 +108,18 @@ function OrderContent({ order }: { order: OrderDetail }) {
     <Screen
       title="Order"
       actions={<StatusPill {...ORDER_STATUSES[order.status]} />}
-      footer={
-        footerActions.length > 0 && (
-          <ActionBar>
-            <OrderActionButtons order={order} actions={footerActions} className="flex-1" />
-          </ActionBar>
-        )
-      }
+      footer={<OrderFooter order={order} actions={footerActions} />}
     >
       <ScrollBody onRefresh={refetchMoneyQueries}>
         <ItemCard order={order} />
         <NextStepBanner order={order} />
         <BookingAddressCard order={order} />
         {order.dispute && <DisputeCard dispute={order.dispute} order={order} />}
+        <OrderFactsCard order={order} />
         <Card>
           <Timeline steps={createTimelineSteps(order.timeline, { order, viewerRole: order.role })} />
         </Card>
         <OrderPriceCard order={order} />
-        <OrderFactsCard order={order} />
         <OrderReviewCards order={order} />
         {order.role === 'buyer' && order.status === 'paid' && <CancellationNote terms={order} />}
         {otherActions.length > 0 && <OrderActionButtons order={order} actions={otherActions} size="medium" />}

@@ -86,7 +86,8 @@ function OrderList({ segment, onRefresh }: { segment: Segment; onRefresh: () => 
 export function OrdersScreen() {
   const countsQuery = useQuery({ ...getOrderCountsOptions(), staleTime: 0 });
   const needsActionCount = countsQuery.data?.needsActionCount ?? 0;
-  const [segment, setSegment] = useState<Segment>(needsActionCount > 0 ? 'needsAction' : 'buyer');
+  const usualRole = useCurrentAccount().profile.role === 'Vendor' ? 'seller' : 'buyer';
+  const [segment, setSegment] = useState<Segment>(needsActionCount > 0 ? 'needsAction' : usualRole);
   const segments: TabOption<Segment>[] = [
     { value: 'needsAction', label: 'To do', count: needsActionCount || undefined },
     { value: 'buyer', label: 'Buying' },

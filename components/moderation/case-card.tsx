@@ -8,8 +8,21 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { UserSummary } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/format/dates';
 
+/** A party to a case. The row opens their moderation history. */
+export function CaseUserRow({ user }: { user: UserSummary }) {
+  const navigation = useAppNavigation();
+  return (
+    <UserRow
+      user={user}
+      subtitle={`@${user.handle} · ${user.role}`}
+      className=""
+      onPress={() => navigation.push('UserHistory', { userId: user.id })}
+    />
+  );
+}
+
 type CaseCardProps = {
-  /** The author or applicant. Their row opens their moderation history. */
+  /** The author or applicant. */
   user?: UserSummary | null;
   openedAt: string;
   /** StatusPills for the kind or urgency of the case. */
@@ -20,7 +33,6 @@ type CaseCardProps = {
 
 /** One case of the Admin Queue. */
 export function CaseCard({ user, openedAt, badges, children }: CaseCardProps) {
-  const navigation = useAppNavigation();
   return (
     <Card className="gap-3" testID="case-card">
       <View className="flex-row items-center gap-2">
@@ -29,14 +41,7 @@ export function CaseCard({ user, openedAt, badges, children }: CaseCardProps) {
           {formatDateTime(openedAt)}
         </Text>
       </View>
-      {user && (
-        <UserRow
-          user={user}
-          subtitle={`@${user.handle} · ${user.role}`}
-          className=""
-          onPress={() => navigation.push('UserHistory', { userId: user.id })}
-        />
-      )}
+      {user && <CaseUserRow user={user} />}
       {children}
     </Card>
   );

@@ -23,10 +23,22 @@ export function refetchNotifications(): Promise<void> {
   return invalidateOperations('listNotifications', 'getUnreadNotificationCount');
 }
 
+/** Refetches the queries that show a decision that the user waits for. */
+function refetchPendingDecisions(): Promise<void> {
+  return invalidateOperations(
+    'getVerification',
+    'getApplication',
+    'listOwnApplications',
+    'listOwnListings',
+    'listOwnLocations',
+  );
+}
+
 function refetchMissedChanges(): void {
   void refetchThreadList();
   void refetchNotifications();
   void refetchMoneyQueries();
+  void refetchPendingDecisions();
   void invalidateOperations('listMessages', 'getThread');
 }
 
@@ -50,6 +62,7 @@ function createEventListeners(currentUserId: string): ChatSocketOptions['eventLi
       void refetchNotifications();
       // Every change that another user or a timer makes to an order or a transfer sends a notification.
       void refetchMoneyQueries();
+      void refetchPendingDecisions();
     },
   };
 }

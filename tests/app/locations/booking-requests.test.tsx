@@ -56,3 +56,12 @@ test('a booked date from any page narrows the calendar to its bookings', async (
   expect(screen.getByText('Warehouse')).toBeOnTheScreen();
   expect(screen.queryByText('Loft')).toBeNull();
 });
+
+test('the calendar says where to block dates', async () => {
+  const api = new FakeApi().on('GET /orders', buildPage([])).on('GET /orders/calendar', buildPage([]));
+  const { user } = await renderScreen('BookingRequests', { api });
+
+  await user.press(screen.getByRole('tab', { name: 'Calendar' }));
+
+  expect(await screen.findByText(/^To block dates, edit the location/)).toBeOnTheScreen();
+});

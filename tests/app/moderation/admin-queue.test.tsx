@@ -38,6 +38,17 @@ test('each tab shows its count', async () => {
   expect(await screen.findByRole('tab', { name: 'Verifications 4' })).toBeOnTheScreen();
 });
 
+test('the first tab with a pending case opens', async () => {
+  const api = new FakeApi()
+    .on('GET /admin/queue-counts', { reports: 0, verifications: 0, disputes: 2 })
+    .on(LIST_ROUTE, buildPage([]))
+    .on('GET /admin/disputes', buildPage([]));
+
+  await renderQueue(api);
+
+  expect(await screen.findByRole('tab', { name: 'Disputes 2', selected: true })).toBeOnTheScreen();
+});
+
 test('a removal sends its note and leaves the queue', async () => {
   const { api, user } = await renderQueue(createApi().on(DECISION_ROUTE, null));
   await screen.findByText('Pay to audition');

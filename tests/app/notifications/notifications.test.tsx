@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, buildUser } from '../support/builders';
+import { buildAccount, buildPage, buildUser } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 
@@ -43,6 +43,25 @@ test('a tap marks the notification read and opens its subject', async () => {
 
   expect(getCurrentRoute()).toEqual({ name: 'PostDetail', params: { postId: 'post-1' } });
   await waitFor(() => expect(api.getRequests('POST /notifications/notification-1/read')).toHaveLength(1));
+});
+
+test('a suspension notice returns a suspended user to the explanation', async () => {
+  const notice = {
+    ...LIKE,
+    kind: 'moderation',
+    actor: null,
+    subjectType: 'user',
+    text: 'Your account is suspended: Spam.',
+  };
+  const { user } = await renderScreen('Feed', {
+    api: new FakeApi().on('GET /notifications', buildPage([notice])),
+    account: buildAccount({ status: 'suspended' }),
+  });
+  await user.press(await screen.findByRole('button', { name: 'Notifications' }));
+
+  await user.press(await screen.findByLabelText(/Your account is suspended/));
+
+  expect(getCurrentRoute().name).toBe('RestrictedAccount');
 });
 
 test('"Mark all as read" clears the unread marks', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DisputeQueue } from '@/app/orders/dispute-queue';
 
+import { moderatorAccount } from '../moderation/builders';
 import { buildPage } from '../support/builders';
 import { FakeApi } from '../support/fake-api';
 import { getCurrentRoute, renderComponent, renderScreen } from '../support/render';
@@ -60,4 +61,19 @@ test('a moderator refunds the buyer of an overdue dispute', async () => {
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect(api.getLastRequest(decisionRoute).body).toEqual({ inFavorOf: 'buyer', note: 'No proof of damage.' });
+});
+
+test('a moderator opens the history of the party who did not open the dispute', async () => {
+  const order = buildOrder();
+  const disputeCase = { ...buildDispute({ openerId: order.buyerId }), order, timeline: [] };
+  const api = new FakeApi().on('GET /admin/disputes', buildPage([disputeCase]));
+  const { user } = await renderScreen('AdminQueue', {
+    api,
+    account: moderatorAccount,
+    params: { tab: 'disputes' },
+  });
+
+  await user.press(await screen.findByText('Tobi Ade'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'UserHistory', params: { userId: order.sellerId } });
 });

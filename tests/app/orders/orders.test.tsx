@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { OrderDetailScreen } from '@/app/orders/order-detail-screen';
 
-import { buildAccount, buildPage } from '../support/builders';
+import { buildAccount, buildCurrentUser, buildPage } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
-import { renderComponent, renderScreen } from '../support/render';
+import { getCurrentRoute, renderComponent, renderScreen } from '../support/render';
 import { buildOrder, buildStep } from './builders';
 
 const ORDER_ROUTE = 'GET /orders/{orderId}';
@@ -86,6 +86,30 @@ test('a refused action shows the current order', async () => {
   expect(await screen.findByText('Nothing was charged')).toBeOnTheScreen();
 });
 
+test("an order opens the other party's profile", async () => {
+  const { user } = await renderOrder(buildOrder());
+
+  await user.press(await screen.findByText('Tobi Ade'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Profile', params: { userId: 'user-tobi' } });
+});
+
+test('a declined rental leads its buyer back to the listing', async () => {
+  const { user } = await renderOrder(buildOrder({ status: 'declined' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Choose other dates' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'ListingDetail', params: { listingId: 'listing-1' } });
+});
+
+test("the buyer's note comes before the timeline and the price", async () => {
+  await renderOrder({ ...buildRequest(), note: 'Night shoot' });
+
+  const [firstText] = await screen.findAllByText(/^(Night shoot|Paid|Not paid yet)$/);
+
+  expect(firstText).toHaveTextContent('Night shoot');
+});
+
 test('a suspended user can finish an order but not message', async () => {
   const api = new FakeApi().on(ORDER_ROUTE, buildOrder({ actions: ['confirm_receipt'] }));
   const account = buildAccount({ status: 'suspended' });
@@ -126,4 +150,12 @@ test.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(api.getLastRequest('GET /orders').query).toEqual(expectedQuery);
+});
+
+test("a vendor's orders open on Selling", async () => {
+  const account = buildAccount({ profile: buildCurrentUser({ role: 'Vendor' }) });
+
+  await renderScreen('Orders', { api: new FakeApi().on('GET /orders', buildPage([])), account });
+
+  expect(await screen.findByText('No sales yet')).toBeOnTheScreen();
 });
