@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { type FeedPlacement, recordAdImpression, recordPromotionImpression } from '@/lib/api/generated';
 
@@ -13,14 +14,27 @@ function sendImpression(placement: FeedPlacement): Promise<unknown> {
     : recordPromotionImpression({ path: { promotionId: placement.promotionId }, body });
 }
 
-/** Reports each promoted post and ad once it is on screen. A failed report is retried when it next is. */
+function sendNewImpressions(items: FeedItem[], reportedTokens: Set<string>): void {
+  for (const item of items) {
+    if (item.type === 'post' || reportedTokens.has(item.offerToken)) continue;
+    reportedTokens.add(item.offerToken);
+    sendImpression(item).catch(() => reportedTokens.delete(item.offerToken));
+  }
+}
+
+/**
+ * Reports each promoted post and ad once it is on screen. A failed report is retried when it next is.
+ * A list also reports viewable items while another screen covers it, so those wait for the focus.
+ */
 export function useImpressionReporter(): ViewabilityHandler {
+  const navigation = useNavigation();
   const [reportedTokens] = useState(() => new Set<string>());
+  const viewableItemsRef = useRef<FeedItem[]>([]);
+  useFocusEffect(
+    useCallback(() => sendNewImpressions(viewableItemsRef.current, reportedTokens), [reportedTokens]),
+  );
   return ({ viewableItems }) => {
-    for (const { item } of viewableItems) {
-      if (item.type === 'post' || reportedTokens.has(item.offerToken)) continue;
-      reportedTokens.add(item.offerToken);
-      sendImpression(item).catch(() => reportedTokens.delete(item.offerToken));
-    }
+    viewableItemsRef.current = viewableItems.map(({ item }) => item);
+    if (navigation.isFocused()) sendNewImpressions(viewableItemsRef.current, reportedTokens);
   };
 }

@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
 import { AdCard } from '@/app/ads/ad-card';
 import { AdQueue } from '@/app/ads/ad-queue';
+import { useImpressionReporter } from '@/app/feed/use-impression-reporter';
+import { navigationRef } from '@/app/navigation/navigation-ref';
 
 import { buildFeedPage, buildPost } from '../posts/builders';
 import { buildAccount, buildMedia, buildPage } from '../support/builders';
@@ -66,6 +69,26 @@ test('the feed shows each placement after its post', async () => {
   ['Card: first', 'Promoted', 'Card: second', 'Ad'].forEach((text, index) =>
     expect(labels[index]).toHaveTextContent(text),
   );
+});
+
+test('an ad under another screen is reported only once the feed is shown', async () => {
+  const api = new FakeApi().on('POST /ads/{adId}/impressions', null);
+  let reportImpressions;
+  function Feed() {
+    const handler = useImpressionReporter();
+    useEffect(() => {
+      reportImpressions = handler;
+    });
+    return null;
+  }
+  await renderComponent(<Feed />, { api });
+  await act(() => navigationRef.navigate('Terms'));
+
+  await act(() => reportImpressions({ viewableItems: [{ item: { type: 'ad', ad, offerToken: 'token' } }] }));
+  expect(api.getRequests('POST /ads/{adId}/impressions')).toHaveLength(0);
+
+  await act(() => navigationRef.goBack());
+  await waitFor(() => expect(api.getRequests('POST /ads/{adId}/impressions')).toHaveLength(1));
 });
 
 test("an ad's button opens its link and counts the tap", async () => {
