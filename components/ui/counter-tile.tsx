@@ -5,7 +5,10 @@ import type { Tone } from '@/constants/theme';
 import { formatCount } from '@/lib/format/counts';
 
 import { Pressable } from './pressable';
-import { COMPACT_FONT_SCALE, Text } from './text';
+import { Text } from './text';
+
+/** Above this scale, a one-word label is wider than a tile in a row of four on a 360 pt screen. */
+const LABEL_FONT_SCALE = 1.15;
 
 type CounterTileProps = {
   count: number;
@@ -38,7 +41,7 @@ export function CounterTile({
         <Text
           variant="small"
           tone={isSelected ? 'default' : 'muted'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={LABEL_FONT_SCALE}
           className="text-center"
         >
           {label}

@@ -59,7 +59,7 @@ export function ListRow({
           </View>
         ))}
       <View className="flex-1">
-        <Text weight="semibold" tone={tone}>
+        <Text weight="semibold" tone={tone} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

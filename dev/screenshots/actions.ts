@@ -15,7 +15,7 @@ export async function scrollDown(page: Page, distance: number): Promise<void> {
 }
 
 /** Scrolls a virtualized list until the element with exactly `text` is near the top. */
-export async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+export async function scrollToText(page: Page, text: string): Promise<void> {
   const label = page.getByText(text, { exact: true }).first();
   for (let step = 0; step < 30 && (await label.count()) === 0; step += 1) {
     await scrollDown(page, 400);

@@ -27,7 +27,7 @@ export function StageButtons({ currentStages, onMove }: StageButtonsProps) {
         variant={isCurrent ? 'secondary' : variant}
         isDisabled={isEmpty}
         onPress={() => onMove(isCurrent ? 'new' : stage)}
-        className="flex-1"
+        className="grow"
       />
     );
   });

@@ -1,11 +1,10 @@
-import { scrollDown, scrollToText } from '../actions';
+import { scrollDown } from '../actions';
 import { createListScenes, type Scene } from '../scene';
 
 const feed: Scene = { name: 'feed', user: 'meher', path: '/feed' };
 
 const scenes: Scene[] = [
   ...createListScenes(feed, '/feed'),
-  { ...feed, name: 'poll', actions: (page) => scrollToText(page, /^Which department/) },
   { ...feed, name: 'scrolled', actions: (page) => scrollDown(page, 1250) },
   { ...feed, name: 'post-menu', actions: (page) => page.getByLabel('Post options').first().click() },
   {
