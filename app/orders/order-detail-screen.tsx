@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/app/navigation/routes';
+import { findOrderProjectLink } from '@/app/projects/project-queries';
 import { QueryScreen } from '@/components/query-screen';
 import { StatusPill } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
@@ -11,6 +12,7 @@ import { Timeline } from '@/components/ui/timeline';
 import { UserRow } from '@/components/user-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentAccount } from '@/hooks/use-current-user';
+import type { ProjectLink } from '@/hooks/use-project-link';
 import { useTimeLeft } from '@/hooks/use-time-left';
 import type { OrderAction, OrderDetail } from '@/lib/api/generated';
 import { refetchMoneyQueries } from '@/lib/query/money-queries';
@@ -29,11 +31,11 @@ import { createTimelineSteps } from './order-timeline';
 
 const FOOTER_ACTION_COUNT = 2;
 
-function useOpenItem({ targetType, targetId }: OrderDetail): () => void {
+function useOpenItem({ targetType, targetId }: OrderDetail): (projectLink?: ProjectLink) => void {
   const navigation = useAppNavigation();
-  return () => {
-    if (targetType === 'listing') navigation.push('ListingDetail', { listingId: targetId });
-    else navigation.push('LocationDetail', { locationId: targetId });
+  return (projectLink) => {
+    if (targetType === 'listing') navigation.push('ListingDetail', { listingId: targetId, ...projectLink });
+    else navigation.push('LocationDetail', { locationId: targetId, ...projectLink });
   };
 }
 
@@ -54,7 +56,7 @@ function ItemCard({ order }: { order: OrderDetail }) {
   }
   return (
     <Card className="gap-3">
-      <OrderItemRow item={order} subtitle={terms} onPress={openItem} />
+      <OrderItemRow item={order} subtitle={terms} onPress={() => openItem()} />
       <Divider />
       <UserRow
         user={counterpart}
@@ -88,7 +90,11 @@ function OrderFooter({ order, actions }: { order: OrderDetail; actions: OrderAct
   if (isUnbooked && isActive && order.role === 'buyer') {
     return (
       <ActionBar>
-        <Button label="Choose other dates" onPress={openItem} className="flex-1" />
+        <Button
+          label="Choose other dates"
+          onPress={() => openItem(findOrderProjectLink(order.id))}
+          className="flex-1"
+        />
       </ActionBar>
     );
   }

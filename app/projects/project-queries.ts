@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import type { ProjectLink } from '@/hooks/use-project-link';
 import type { ProjectBreakdown, ProjectDetail, ProjectWorkspace } from '@/lib/api/generated';
 import { getProjectOptions, getProjectQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '@/lib/query/cache-updates';
@@ -19,6 +20,18 @@ export function cacheBreakdown(projectId: string, breakdown: ProjectBreakdown): 
   queryClient.setQueryData<ProjectDetail>(getProjectQueryKey({ path: { projectId } }), (project) =>
     project?.workspace ? { ...project, workspace: { ...project.workspace, breakdown } } : project,
   );
+}
+
+/** An order's response does not name its project, so this searches the cached workspaces for `orderId`. */
+export function findOrderProjectLink(orderId: string): ProjectLink {
+  const entries = queryClient.getQueriesData<ProjectDetail>({ queryKey: [{ _id: 'getProject' }] });
+  for (const [, project] of entries) {
+    const attachment = project?.workspace?.orders.find(({ order }) => order.id === orderId);
+    if (project && attachment) {
+      return { linkedProjectId: project.id, breakdownName: attachment.locationName ?? undefined };
+    }
+  }
+  return {};
 }
 
 export function invalidateProjects(): Promise<void> {

@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,9 @@ import { showToast } from '@/components/ui/toast';
 import { WalletPaymentCard } from '@/components/wallet/wallet-payment-card';
 import { useMoneyFormat } from '@/hooks/use-money-format';
 import { useWalletPayment } from '@/hooks/use-wallet';
+import { hasErrorCode } from '@/lib/api/api-error';
 import { payProjectOrders } from '@/lib/api/generated';
+import { getWalletOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { pluralize } from '@/lib/format/counts';
 
 import type { OwnProject } from '../project-queries';
@@ -23,6 +26,9 @@ export function PaymentBar({ project }: { project: OwnProject }) {
   const formatAmount = useMoneyFormat();
   const payFromWallet = useWalletPayment({ subjectType: 'project', subjectId: project.id });
   const [isReviewing, setIsReviewing] = useState(false);
+  const [isAwaitingTopUp, setIsAwaitingTopUp] = useState(false);
+  const isFocused = useIsFocused();
+  const { data: wallet } = useQuery({ ...getWalletOptions(), enabled: isAwaitingTopUp });
   const confirmedTotalRef = useRef<number>(null);
   const orders = project.workspace.orders.map((link) => link.order);
   const acceptedOrders = orders.filter((order) => order.status === 'accepted');
@@ -36,8 +42,19 @@ export function PaymentBar({ project }: { project: OwnProject }) {
       return payFromWallet(payload, (headers) => payProjectOrders({ ...request, headers }));
     },
     onSuccess: (_, totalMinor) => showToast(`You paid ${formatAmount(totalMinor)}.`),
-    onError: showErrorToast,
+    onError(error) {
+      // `payFromWallet` rejects with `cancelled` after it opens Top up.
+      setIsAwaitingTopUp(hasErrorCode(error, 'cancelled'));
+      showErrorToast(error);
+    },
   });
+
+  if (isAwaitingTopUp && isFocused && wallet && wallet.availableMinor >= toPayMinor) openReview();
+
+  function openReview(): void {
+    setIsAwaitingTopUp(false);
+    setIsReviewing(true);
+  }
 
   function confirmPayment(): void {
     confirmedTotalRef.current = toPayMinor;
@@ -64,7 +81,7 @@ export function PaymentBar({ project }: { project: OwnProject }) {
         label="Pay accepted"
         variant="accent"
         isLoading={payment.isPending}
-        onPress={() => setIsReviewing(true)}
+        onPress={openReview}
         className="flex-1"
       />
       <Sheet

@@ -5,6 +5,7 @@ import { buildOrder } from '../orders/builders';
 import { buildPage, buildUser } from '../support/builders';
 import { apiError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
+import { buildTransfer, buildWallet } from '../wallet/builders';
 import {
   buildBreakdown,
   buildCredit,
@@ -24,11 +25,16 @@ function buildPayableProject() {
   });
 }
 
-async function payAcceptedOrders(reply) {
-  const api = createProjectApi(buildPayableProject()).on(PAYMENT_ROUTE, reply);
+async function confirmPayment(api) {
   const { user } = await renderScreen('ProjectDetail', { api, params });
   await user.press(await screen.findByRole('button', { name: 'Pay accepted' }));
   await user.press(await screen.findByRole('button', { name: 'Pay $63.00' }));
+  return user;
+}
+
+async function payAcceptedOrders(reply) {
+  const api = createProjectApi(buildPayableProject()).on(PAYMENT_ROUTE, reply);
+  await confirmPayment(api);
   return api;
 }
 
@@ -58,6 +64,22 @@ test("a suggestion opens with the project's dates and link", async () => {
     endDate: '2099-06-17',
     linkedProjectId: 'project-1',
     breakdownName: 'WAREHOUSE',
+  });
+});
+
+test('rebooking a declined order keeps its project and location name', async () => {
+  const order = buildOrder({ status: 'declined', targetType: 'location', targetId: 'location-1' });
+  const project = buildOwnProject({ orders: [{ order, locationName: 'WAREHOUSE' }] });
+  const api = createProjectApi(project).on('GET /orders/order-1', order);
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+  await user.press(await screen.findByRole('tab', { name: 'Bookings' }));
+  await user.press(await screen.findByText(order.title));
+
+  await user.press(await screen.findByRole('button', { name: 'Choose other dates' }));
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'LocationDetail',
+    params: { locationId: 'location-1', linkedProjectId: 'project-1', breakdownName: 'WAREHOUSE' },
   });
 });
 
@@ -108,6 +130,37 @@ test('a short balance opens Top up with the shortfall', async () => {
   await waitFor(() =>
     expect(getCurrentRoute()).toMatchObject({ name: 'TopUp', params: { amountMinor: 300 } }),
   );
+});
+
+async function openTopUp() {
+  const api = createProjectApi(buildPayableProject())
+    .on('GET /wallet', buildWallet({ availableMinor: 6000 }))
+    .on(PAYMENT_ROUTE, apiError(409, 'insufficient_balance', { shortfallMinor: '300' }))
+    .on('POST /wallet/top-ups', () => {
+      api.on('GET /wallet', buildWallet({ availableMinor: 6300 }));
+      return buildTransfer({ status: 'confirmed' });
+    });
+  const user = await confirmPayment(api);
+  await screen.findByRole('button', { name: 'Add money' });
+  return { api, user };
+}
+
+test('the payment sheet reopens after a top-up, without paying', async () => {
+  const { api, user } = await openTopUp();
+
+  await user.press(screen.getByRole('button', { name: 'Add money' }));
+
+  expect(await screen.findByRole('button', { name: 'Pay $63.00' })).toBeOnTheScreen();
+  expect(api.getRequests(PAYMENT_ROUTE)).toHaveLength(1);
+});
+
+test('the payment sheet stays closed after an abandoned top-up', async () => {
+  const { user } = await openTopUp();
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  await screen.findByRole('button', { name: 'Pay accepted' });
+  expect(screen.queryByText('Pay accepted bookings')).toBeNull();
 });
 
 test('another user sees the team and no workspace', async () => {
