@@ -159,3 +159,24 @@ test("a vendor's orders open on Selling", async () => {
 
   expect(await screen.findByText('No sales yet')).toBeOnTheScreen();
 });
+
+function createSellerApi() {
+  const sales = [buildOrder({ role: 'seller' })];
+  return new FakeApi().on('GET /orders', ({ query }) => buildPage(query.role === 'seller' ? sales : []));
+}
+
+test('a user with sales and no purchases opens on Selling', async () => {
+  await renderScreen('Orders', { api: createSellerApi() });
+
+  expect(await screen.findByText('LED softbox pair')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Selling' })).toBeSelected();
+});
+
+test('an empty tab that the user selects stays open', async () => {
+  const { user } = await renderScreen('Orders', { api: createSellerApi() });
+  await screen.findByText('LED softbox pair');
+
+  await user.press(screen.getByRole('tab', { name: 'Buying' }));
+
+  expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});
