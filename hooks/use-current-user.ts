@@ -4,6 +4,8 @@ import { createContext, use } from 'react';
 import type { Account, UserSummary } from '@/lib/api/generated';
 import { getAccountOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
+const SUSPENSION_POLL_INTERVAL_MS = 15_000;
+
 export type CurrentAccount = Account & { profile: UserSummary };
 
 /** Provided above the signed-in screens. Unlike the query, it keeps its value while they unmount on sign-out. */
@@ -14,7 +16,12 @@ export function hasProfile(account: Account): account is CurrentAccount {
 }
 
 export function useAccountQuery(): UseQueryResult<Account> {
-  return useQuery({ ...getAccountOptions(), meta: { persist: 'always' } });
+  return useQuery({
+    ...getAccountOptions(),
+    // The server refuses a suspended user's socket, so no event reports the restoration.
+    refetchInterval: ({ state }) => state.data?.status === 'suspended' && SUSPENSION_POLL_INTERVAL_MS,
+    meta: { persist: 'always' },
+  });
 }
 
 /** Returns the signed-in account: its email, status, moderator role and city. */

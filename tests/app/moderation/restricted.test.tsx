@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAccount } from '../support/builders';
 import { apiError, FakeApi } from '../support/fake-api';
 import { renderScreen } from '../support/render';
 
 const suspendedAccount = buildAccount({ status: 'suspended' });
+
+afterEach(() => jest.useRealTimers());
 
 test('an account_restricted error replaces the app with the reason for the suspension', async () => {
   const api = new FakeApi()
@@ -16,6 +18,17 @@ test('an account_restricted error replaces the app with the reason for the suspe
 
   expect(await screen.findByText('Account suspended')).toBeOnTheScreen();
   expect(await screen.findByText('Repeated spam.')).toBeOnTheScreen();
+});
+
+test('a restored account leaves the suspension screen without a focus change', async () => {
+  jest.useFakeTimers();
+  const { api } = await renderScreen('Feed', { account: suspendedAccount });
+  await screen.findByText('Account suspended');
+  api.on('GET /me', buildAccount());
+
+  await act(() => jest.advanceTimersByTimeAsync(16_000));
+
+  expect(screen.queryByText('Account suspended')).toBeNull();
 });
 
 test('a restricted account cannot open a profile', async () => {
