@@ -25,6 +25,8 @@ type AppFormOptions<Input extends FieldValues, Output> = {
   draftKey?: string;
   /** Set to false where leaving loses little, as in a sign-in form or a sheet. */
   confirmsDiscard?: boolean;
+  /** Runs before the input is discarded. A rejection is shown, and keeps the input. */
+  prepareDiscard?: () => Promise<void>;
   /** Shows these error codes under a field instead of in `submitError`. */
   errorFields?: Partial<Record<ApiErrorCode, Path<NoInfer<Input>>>>;
 };
@@ -47,6 +49,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   onSubmit,
   draftKey,
   confirmsDiscard = true,
+  prepareDiscard,
   errorFields,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
   const [draft] = useState(() => (draftKey ? loadDraft<Input>(draftKey) : undefined));
@@ -79,6 +82,7 @@ export function useAppForm<Input extends FieldValues, Output>({
       confirmsDiscard && (formState.isDirty || (draft !== undefined && !formState.isSubmitSuccessful)),
     canLeave: () => isSubmittingRef.current || isTransferredRef.current,
     hasDraft: draftKey !== undefined,
+    prepareDiscard,
     onDiscard: discardDraft,
   });
 

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
+import { showErrorToast } from '@/components/error-toast';
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs';
 
 type DiscardGuardOptions = {
@@ -8,6 +9,8 @@ type DiscardGuardOptions = {
   canLeave?: () => boolean;
   /** Offers "Keep draft" next to "Discard". */
   hasDraft?: boolean;
+  /** Runs before `onDiscard`. A rejection is shown, and keeps the screen open. */
+  prepareDiscard?: () => Promise<void>;
   onDiscard?: () => void;
 };
 
@@ -16,15 +19,20 @@ export function useDiscardGuard({
   hasChanges,
   canLeave,
   hasDraft = false,
+  prepareDiscard,
   onDiscard,
 }: DiscardGuardOptions): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
-    const discardChanges = (): void => {
+    const completeDiscard = (): void => {
       onDiscard?.();
       leaveScreen();
+    };
+    const discardChanges = (): void => {
+      if (prepareDiscard) prepareDiscard().then(completeDiscard, showErrorToast);
+      else completeDiscard();
     };
 
     if (canLeave?.()) {

@@ -3,27 +3,35 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { showErrorToast } from '@/components/error-toast';
 import { FormField } from '@/components/form/form-field';
 import { PhotoPickerField } from '@/components/form/photo-picker-field';
 import { choosePhotos } from '@/components/form/photo-source';
 import { SubmitBar } from '@/components/form/submit-bar';
 import { OfflineBanner } from '@/components/offline-banner';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SwitchRow } from '@/components/ui/list-row';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { OFFLINE_MESSAGE } from '@/lib/api/error-messages';
-import { createPost } from '@/lib/api/generated';
 import { getGroupOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { listMediaKeys, reuploadPhotos } from '@/lib/media/photo-items';
 import { addCachedPost } from '@/lib/posts/post-cache';
 
 import { AudiencePicker } from './audience-picker';
 import { CaptionField } from './caption-field';
 import { EMPTY_POLL, PollField } from './poll-field';
+import {
+  cancelUnconfirmedRequest,
+  clearUnconfirmedRequest,
+  hasOutdatedRequest,
+  sendPostRequest,
+  useHasUnconfirmedRequest,
+} from './post-request';
 import { MAX_PHOTO_COUNT, postSchema } from './post-schema';
 
 const USER_INPUT = { shouldDirty: true };
@@ -45,14 +53,20 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   const initialGroupId = route.params?.groupId ?? null;
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const sendIdempotently = useIdempotencyKey();
+  const draftKey = initialGroupId ? `post:${initialGroupId}` : 'post';
+  const hasUnconfirmedRequest = useHasUnconfirmedRequest(draftKey);
   const form = useAppForm({
     schema: postSchema,
     defaultValues: { caption: '', mediaKeys: [], poll: null, groupId: initialGroupId, isPortfolio: false },
-    draftKey: initialGroupId ? `post:${initialGroupId}` : 'post',
+    draftKey,
+    prepareDiscard: withdrawPost,
     async onSubmit(values) {
       const body = { ...values, isPortfolio: values.isPortfolio && canAddToPortfolio };
-      const { data: post } = await sendIdempotently(body, (headers) => createPost({ body, headers }));
+      if (hasOutdatedRequest(draftKey, body)) {
+        await cancelUnconfirmedRequest(draftKey);
+        body.mediaKeys = await renewMediaKeys();
+      }
+      const post = await sendPostRequest(draftKey, body);
       addCachedPost(post);
       showToast('Posted');
       navigation.replace('PostDetail', { postId: post.id });
@@ -66,6 +80,18 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
   }).data;
   const hasPhotos = photos.length > 0;
   const canAddToPortfolio: boolean = hasPhotos && (groupId === null || group?.visibility === 'public');
+
+  /** The server deletes a cancelled post's media, so its keys cannot be reused. */
+  async function renewMediaKeys(): Promise<string[]> {
+    const uploadedPhotos = await reuploadPhotos(photos);
+    setValue('mediaKeys', uploadedPhotos, USER_INPUT);
+    return listMediaKeys(uploadedPhotos);
+  }
+
+  async function withdrawPost(): Promise<void> {
+    await cancelUnconfirmedRequest(draftKey);
+    clearUnconfirmedRequest(draftKey);
+  }
 
   function addPhotos(): void {
     choosePhotos({
@@ -93,6 +119,13 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
     >
       <OfflineBanner message={OFFLINE_MESSAGE} />
       <FormBody>
+        {hasUnconfirmedRequest && !form.isSubmitting && (
+          <Banner
+            tone="warning"
+            title="This post may already be published"
+            message="Posting again won't make a copy. Posting changes replaces it, and discarding deletes it."
+          />
+        )}
         <AudiencePicker
           groupId={groupId}
           group={group}
@@ -110,7 +143,7 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>) {
         {!hasPhotos && !poll && (
           <AttachmentButtons
             onPhotos={addPhotos}
-            onVideo={openVideoComposer}
+            onVideo={() => void withdrawPost().then(openVideoComposer, showErrorToast)}
             onPoll={() => setValue('poll', EMPTY_POLL, USER_INPUT)}
           />
         )}

@@ -38,6 +38,11 @@ export function hasErrorStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof ApiError && error.status !== null && statuses.includes(error.status);
 }
 
+/** A 5xx response can come from a proxy, or after the commit, so only a 4xx proves that nothing happened. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
+}
+
 /** Converts an axios error to an `ApiError`, and returns any other error unchanged. */
 export function convertAxiosError(error: unknown): unknown {
   if (isCancel(error)) return new ApiError('cancelled', 'The request was cancelled');

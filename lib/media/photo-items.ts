@@ -5,6 +5,8 @@ import type { Media } from '@/lib/api/generated';
 import { pluralize } from '@/lib/format/counts';
 import { getServices, type PickedMedia } from '@/lib/services';
 
+import { uploadMedia } from './upload';
+
 /** A photo in a form: one that the server already has, or a picked file with its upload once that ends. */
 export type PhotoItem = {
   id: string;
@@ -30,6 +32,21 @@ export function isUploaded({ media, uploadedAtMs }: PhotoItem): boolean {
   return media !== null && (uploadedAtMs === null || Date.now() - uploadedAtMs < UPLOAD_MAX_AGE_MS);
 }
 
+/** Uploads the picked files of `photos` again, one at a time, and returns the photos with their new media. */
+export async function reuploadPhotos(photos: PhotoItem[]): Promise<PhotoItem[]> {
+  const uploadedPhotos: PhotoItem[] = [];
+  for (const photo of photos) {
+    uploadedPhotos.push(
+      photo.file ? { ...photo, media: await uploadMedia(photo.file), uploadedAtMs: Date.now() } : photo,
+    );
+  }
+  return uploadedPhotos;
+}
+
+export function listMediaKeys(photos: PhotoItem[]): string[] {
+  return photos.flatMap(({ media }) => media?.key ?? []);
+}
+
 const UPLOAD_PENDING_MESSAGE = 'Wait for uploads to finish, and retry or remove any that failed.';
 
 /** Validates a PhotoPickerField and yields its media keys, in order. */
@@ -45,7 +62,7 @@ export function createPhotosSchema({
     .refine((photos) => photos.length >= min, `Add at least ${pluralize(min, 'photo')}.`)
     .refine((photos) => photos.length <= max, `Add at most ${pluralize(max, 'photo')}.`)
     .refine((photos) => photos.every(isUploaded), UPLOAD_PENDING_MESSAGE)
-    .transform((photos) => photos.flatMap(({ media }) => media?.key ?? []));
+    .transform(listMediaKeys);
 }
 
 /** Validates an AvatarPicker and yields its media key, or null for no photo. */

@@ -1,16 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
-import { ApiError, hasErrorCode, hasErrorStatus } from '@/lib/api/api-error';
+import { ApiError, hasErrorCode, hasErrorStatus, isRefusal } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import {
-  cancelPostRequest,
-  createPost,
-  deletePost,
-  getPost,
-  type Post,
-  retryPost,
-} from '@/lib/api/generated';
+import { createPost, deletePost, getPost, type Post, retryPost } from '@/lib/api/generated';
 import { uploadMedia } from '@/lib/media/upload';
+import { cancelPublishRequest } from '@/lib/posts/post-cancellation';
 import { removeCachedEntity } from '@/lib/query/cache-updates';
 import { getServices, type LocalFile } from '@/lib/services';
 
@@ -50,11 +44,6 @@ async function sendFiles(upload: Upload, { signal, setProgress }: AttemptContext
 
 function getIdempotencyKey(upload: Upload): string {
   return upload.idempotencyKey ?? upload.id;
-}
-
-/** A 5xx response can come from a proxy, or after the commit, so only a 4xx proves that nothing happened. */
-function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== null && error.status < 500;
 }
 
 /** Marks the upload before the request leaves, because the app can close before the response arrives. */
@@ -176,8 +165,7 @@ async function deleteSubmittedPost(upload: Upload): Promise<void> {
     });
     removeCachedEntity(upload.postId);
   } else if (upload.isUnconfirmed) {
-    const { data } = await cancelPostRequest({ body: { idempotencyKey: getIdempotencyKey(upload) } });
-    if (data.deletedPostId) removeCachedEntity(data.deletedPostId);
+    await cancelPublishRequest(getIdempotencyKey(upload));
   }
 }
 

@@ -5,7 +5,7 @@ import { loadDraft } from '@/lib/storage/drafts';
 import { simulateRestart } from '../support/app-state';
 import { buildMedia, buildPage, buildPickedMedia, buildUser } from '../support/builders';
 import { chooseDialogAction } from '../support/dialogs';
-import { FakeApi, timeoutError } from '../support/fake-api';
+import { apiError, FakeApi, networkError, timeoutError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { buildPost } from './builders';
 
@@ -133,6 +133,81 @@ test('a retry after a timeout repeats the idempotency key', async () => {
     .map(({ headers }) => headers['Idempotency-Key']);
   expect(secondKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+describe('after a failed publish request', () => {
+  const CANCELLATION_ROUTE = 'POST /post-cancellations';
+
+  async function failPublishing(failure = timeoutError) {
+    const composer = await renderComposer();
+    composer.api.on('POST /posts', failure, buildPost()).on(CANCELLATION_ROUTE, { deletedPostId: 'post-1' });
+    await composer.fillField('Caption', 'Wrapped!');
+    await composer.addPhoto();
+    await composer.pressButton('Post');
+    await waitFor(() => expect(composer.api.getRequests('POST /posts')).toHaveLength(1));
+    const idempotencyKey = composer.api.getLastRequest('POST /posts').headers['Idempotency-Key'];
+    return { ...composer, idempotencyKey };
+  }
+
+  test('an edited post cancels the request and uses a new key', async () => {
+    const { api, fillField, publishPost, idempotencyKey } = await failPublishing();
+    await fillField('Caption', 'Wrapped at last!');
+
+    await publishPost();
+
+    expect(api.getLastRequest(CANCELLATION_ROUTE).body).toEqual({ idempotencyKey });
+    expect(api.getLastRequest('POST /posts').headers['Idempotency-Key']).not.toBe(idempotencyKey);
+  });
+
+  test('an edited post uploads its photos again', async () => {
+    const { api, fillField, publishPost } = await failPublishing();
+    api.on('POST /media', buildMedia({ key: 'media-2' }));
+
+    await fillField('Caption', 'Wrapped at last!');
+
+    expect(await publishPost()).toMatchObject({ mediaKeys: ['media-2'] });
+  });
+
+  test('Discard cancels the request', async () => {
+    const { api, user, pressButton, idempotencyKey } = await failPublishing();
+
+    await pressButton('Close');
+    await chooseDialogAction(user, 'Discard');
+
+    await waitFor(() => expect(loadDraft('post')).toBeUndefined());
+    expect(api.getLastRequest(CANCELLATION_ROUTE).body).toEqual({ idempotencyKey });
+  });
+
+  test('the draft stays when the cancellation fails', async () => {
+    const { api, user, pressButton } = await failPublishing();
+    api.on(CANCELLATION_ROUTE, networkError);
+
+    await pressButton('Close');
+    await chooseDialogAction(user, 'Discard');
+
+    await screen.findByText("You're offline.");
+    expect(loadDraft('post')).toMatchObject({ caption: 'Wrapped!' });
+  });
+
+  test('a retry after a restart repeats the idempotency key', async () => {
+    const { idempotencyKey } = await failPublishing();
+    await simulateRestart();
+    const { api, publishPost } = await renderComposer();
+    await screen.findByText('This post may already be published');
+
+    await publishPost();
+
+    expect(api.getLastRequest('POST /posts').headers['Idempotency-Key']).toBe(idempotencyKey);
+  });
+
+  test('a refused request needs no cancellation', async () => {
+    const { api, fillField, publishPost } = await failPublishing(apiError(429, 'rate_limited'));
+    await fillField('Caption', 'Wrapped at last!');
+
+    await publishPost();
+
+    expect(api.getRequests(CANCELLATION_ROUTE)).toEqual([]);
+  });
 });
 
 test('a draft with a photo survives a restart', async () => {
