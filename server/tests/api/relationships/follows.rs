@@ -107,6 +107,12 @@ async fn export_lists_handles() {
 
     assert_eq!(
         data,
-        json!({ "following": ["lena"], "followers": [], "connections": [], "sentConnectionRequests": [] })
+        json!({
+            "following": ["lena"],
+            "followers": [],
+            "connections": [],
+            "sentConnectionRequests": [],
+            "receivedConnectionRequests": [],
+        })
     );
 }
