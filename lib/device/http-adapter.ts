@@ -40,7 +40,9 @@ async function uploadFile(file: File, config: InternalAxiosRequestConfig): Promi
   const { status, headers, body } = await sendFile(file, config).catch((error: unknown) =>
     Promise.reject(AxiosError.from(error, AxiosError.ERR_NETWORK, config)),
   );
-  const response = { status, statusText: '', headers, data: body, config };
+  // iOS capitalizes header names, and axios gives them in lower case.
+  const headerEntries = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
+  const response = { status, statusText: '', headers: Object.fromEntries(headerEntries), data: body, config };
   if (config.validateStatus?.(status)) return response;
   const message = `The upload failed with status ${status}`;
   throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, undefined, response);

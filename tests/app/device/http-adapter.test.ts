@@ -66,6 +66,13 @@ test("a refused upload rejects with the server's error code", async () => {
   await expect(uploadMedia(createPickedFile())).rejects.toMatchObject({ code: 'unsupported_media_type' });
 });
 
+test('a rate-limited upload reads Retry-After as iOS spells it', async () => {
+  const result = buildResult(429, { code: 'rate_limited', message: 'too many uploads' });
+  uploadSpy.mockResolvedValue({ ...result, headers: { 'Retry-After': '120' } });
+
+  await expect(uploadMedia(createPickedFile())).rejects.toMatchObject({ retryAfterSeconds: 120 });
+});
+
 test('an upload with an expired access token is repeated with a new one', async () => {
   uploadSpy.mockResolvedValueOnce(buildResult(401, { code: 'unauthenticated', message: 'expired' }));
 
