@@ -13,7 +13,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { deleteProject, type Project } from '@/lib/api/generated';
 
 import { ProjectCover } from './project-cover';
-import { invalidateProjects } from './project-queries';
+import { invalidateProjects, removeCachedProject } from './project-queries';
 
 const COVER_HEIGHT = 190;
 
@@ -33,6 +33,7 @@ export function useOwnerActions(project: Project): SheetAction[] {
     await deleteProject({ path: params });
     showToast('Project deleted.');
     goBack();
+    removeCachedProject(project.id);
     await invalidateProjects();
   }
 

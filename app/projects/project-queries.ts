@@ -22,6 +22,10 @@ export function cacheBreakdown(projectId: string, breakdown: ProjectBreakdown): 
   );
 }
 
+export function removeCachedProject(projectId: string): void {
+  queryClient.removeQueries({ queryKey: getProjectQueryKey({ path: { projectId } }) });
+}
+
 /** An order's response does not name its project, so this searches the cached workspaces for `orderId`. */
 export function findOrderProjectLink(orderId: string): ProjectLink {
   const entries = queryClient.getQueriesData<ProjectDetail>({ queryKey: [{ _id: 'getProject' }] });

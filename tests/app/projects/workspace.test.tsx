@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findOrderProjectLink } from '@/app/projects/project-queries';
+
 import { buildLocation } from '../locations/builders';
 import { buildOrder } from '../orders/builders';
 import { buildPage, buildUser } from '../support/builders';
+import { chooseDialogAction } from '../support/dialogs';
 import { apiError } from '../support/fake-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { buildTransfer, buildWallet } from '../wallet/builders';
@@ -81,6 +84,19 @@ test('rebooking a declined order keeps its project and location name', async () 
     name: 'LocationDetail',
     params: { locationId: 'location-1', linkedProjectId: 'project-1', breakdownName: 'WAREHOUSE' },
   });
+});
+
+test("a deleted project's order has no project link", async () => {
+  const api = createProjectApi(buildPayableProject()).on('DELETE /projects/project-1', null);
+  const { user } = await renderScreen('ProjectDetail', { api, params });
+  await user.press(await screen.findByRole('button', { name: 'Project options' }));
+  api.on('GET /projects/project-1', apiError(404, 'not_found'));
+
+  await chooseDialogAction(user, 'Delete project');
+  await chooseDialogAction(user, 'Delete project');
+
+  await screen.findByText('Project deleted.');
+  expect(findOrderProjectLink('order-1')).toEqual({});
 });
 
 test('failed suggestions can be retried', async () => {
