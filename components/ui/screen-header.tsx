@@ -40,6 +40,9 @@ export function BackButton({ kind = 'back', variant = 'plain', onPress }: BackBu
 
 const TITLE_VARIANTS = { large: 'screenTitle', back: 'header', close: 'cardTitle' } as const;
 
+// Both sides of a centered title need the same minWidth, since Yoga uses it as the flex basis and grows from there.
+const CENTERED_SIDE_CLASS_NAME = 'min-w-11 grow basis-0';
+
 export type HeaderKind = keyof typeof TITLE_VARIANTS;
 
 export type ScreenHeaderProps = {
@@ -57,7 +60,7 @@ export function ScreenHeader({ kind, title, subtitle, actions, onBack }: ScreenH
     <View className="pb-1">
       <View className={clsx('min-h-14 flex-row items-center pr-4', kind === 'large' ? 'pl-4' : 'pl-0.5')}>
         {kind !== 'large' && (
-          <View className={clsx(isCentered && 'min-w-11 grow basis-0')}>
+          <View className={clsx(isCentered && CENTERED_SIDE_CLASS_NAME)}>
             <BackButton kind={kind} onPress={onBack} />
           </View>
         )}
@@ -71,7 +74,10 @@ export function ScreenHeader({ kind, title, subtitle, actions, onBack }: ScreenH
           )}
         </View>
         <View
-          className={clsx('flex-row items-center justify-end gap-2', isCentered ? 'grow basis-0' : 'pl-2')}
+          className={clsx(
+            'flex-row items-center justify-end gap-2',
+            isCentered ? CENTERED_SIDE_CLASS_NAME : 'pl-2',
+          )}
         >
           {actions}
         </View>
