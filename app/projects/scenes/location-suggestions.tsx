@@ -34,9 +34,9 @@ function SuggestionTile({ project, group, location }: GroupProps & { location: L
         photo={location.coverPhoto}
         variant="thumbnail"
         aspectRatio={PHOTO_ASPECT_RATIO}
-        className="mb-1.5 rounded-input"
+        className="rounded-input"
       />
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={1} className="mt-1.5">
         {location.title}
       </Text>
       <Text variant="caption" tone="muted" numberOfLines={1}>
